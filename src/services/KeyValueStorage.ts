@@ -1,0 +1,5 @@
+/** The part of async-storage that holds preferences. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
