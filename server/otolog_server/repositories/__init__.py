@@ -1,0 +1,1 @@
+"""SQL statements. No function in this package commits."""

@@ -1,0 +1,65 @@
+from collections.abc import Sequence
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import text
+from sqlmodel import col, delete
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from otolog_server.storage import FileKey
+from otolog_server.tables import StoredFile, SyncSpace
+
+SELECT_LIVE_FILES = text("""
+    SELECT record.id, record.file_sha256, stored_file.size IS NOT NULL
+    FROM sync_record AS record
+    LEFT JOIN stored_file ON (stored_file.space_id, record_id, sha256)
+        = (record.space_id, record.id, record.file_sha256)
+    WHERE record.space_id = :space_id
+        AND record.id = ANY(:record_ids)
+        AND record.file_sha256 IS NOT NULL
+        AND NOT record.deleted
+""")
+
+
+class FileStatus(NamedTuple):
+    key: FileKey
+    is_stored: bool
+
+
+async def list_live_files(
+    session: AsyncSession, space_id: UUID, record_ids: list[UUID]
+) -> list[FileStatus]:
+    """Return the file status of each of `record_ids` that is not a tombstone."""
+    connection = await session.connection()
+    result = await connection.execute(
+        SELECT_LIVE_FILES, {"space_id": space_id, "record_ids": record_ids}
+    )
+    return [
+        FileStatus(FileKey(space_id, record_id, sha256), is_stored)
+        for record_id, sha256, is_stored in result.all()
+    ]
+
+
+async def find_stored_file(session: AsyncSession, key: FileKey) -> StoredFile | None:
+    return await session.get(StoredFile, key._asdict(), populate_existing=True)
+
+
+def add_stored_file(
+    session: AsyncSession, locked_space: SyncSpace, key: FileKey, size: int
+) -> None:
+    session.add(StoredFile(**key._asdict(), size=size))
+    locked_space.total_file_size += size
+
+
+async def delete_stored_files(
+    session: AsyncSession, locked_space: SyncSpace, record_ids: Sequence[UUID]
+) -> None:
+    result = await session.exec(
+        delete(StoredFile)
+        .where(
+            col(StoredFile.space_id) == locked_space.id,
+            col(StoredFile.record_id).in_(record_ids),
+        )
+        .returning(col(StoredFile.size))
+    )
+    locked_space.total_file_size -= sum(result.scalars())

@@ -1,0 +1,129 @@
+"""Media files in a directory or an S3-compatible bucket."""
+
+import asyncio
+import os
+import shutil
+from collections.abc import AsyncIterator, Iterator
+from contextlib import contextmanager, suppress
+from datetime import timedelta
+from pathlib import Path
+from typing import NamedTuple
+from urllib.parse import unquote
+from uuid import UUID
+
+from obstore.exceptions import BaseError
+from obstore.store import LocalStore, S3Store
+from pydantic import AnyUrl
+
+UPLOAD_PART_SIZE = 5 * 2**20  # The minimum that S3 accepts.
+UPLOAD_PART_CONCURRENCY = 2
+DOWNLOAD_CHUNK_SIZE = 2**20
+# Less than the client's request timeout, so that it receives the 503.
+S3_RETRY_TIMEOUT = timedelta(seconds=10)
+
+
+class StorageError(Exception):
+    """Media storage is unreachable, or refused an operation."""
+
+
+class FileKey(NamedTuple):
+    space_id: UUID
+    record_id: UUID
+    sha256: str
+
+    @property
+    def path(self) -> str:
+        return f"{self.space_id}/{self.record_id}/{self.sha256}"
+
+
+@contextmanager
+def translate_storage_errors() -> Iterator[None]:
+    try:
+        yield
+    except (BaseError, OSError) as error:
+        raise StorageError(str(error)) from error
+
+
+class MediaStorage:
+    def __init__(self, store: LocalStore | S3Store) -> None:
+        self._store = store
+
+    async def write_file(self, key: FileKey, chunks: AsyncIterator[bytes]) -> None:
+        """Store a file durably. If `chunks` raises, nothing is stored."""
+        with translate_storage_errors():
+            await self._store.put_async(
+                key.path,
+                chunks,
+                chunk_size=UPLOAD_PART_SIZE,
+                max_concurrency=UPLOAD_PART_CONCURRENCY,
+            )
+
+    async def open_file(self, key: FileKey) -> AsyncIterator[memoryview] | None:
+        """Return the file's chunks, or None if it does not exist."""
+        with translate_storage_errors():
+            try:
+                result = await self._store.get_async(key.path)
+            except FileNotFoundError:
+                return None
+        return (memoryview(chunk) async for chunk in result.stream(DOWNLOAD_CHUNK_SIZE))
+
+    async def has_file(self, key: FileKey) -> bool:
+        with translate_storage_errors():
+            try:
+                await self._store.head_async(key.path)
+            except FileNotFoundError:
+                return False
+        return True
+
+    async def delete_record_files(self, space_id: UUID, record_id: UUID) -> None:
+        with translate_storage_errors():
+            await self._delete_prefix(f"{space_id}/{record_id}")
+
+    async def delete_space_files(self, space_id: UUID) -> None:
+        with translate_storage_errors():
+            await self._delete_prefix(str(space_id))
+
+    async def _delete_prefix(self, prefix: str) -> None:
+        async for objects in self._store.list(prefix, chunk_size=1000):
+            await self._store.delete_async([item["path"] for item in objects])
+
+
+class DirectoryMediaStorage(MediaStorage):
+    """Adds what `LocalStore` lacks: fsync, and deletion of its staging files."""
+
+    def __init__(self, directory: Path) -> None:
+        directory.mkdir(mode=0o700, parents=True, exist_ok=True)
+        super().__init__(LocalStore(directory))
+        self._directory = directory
+
+    async def write_file(self, key: FileKey, chunks: AsyncIterator[bytes]) -> None:
+        await super().write_file(key, chunks)
+        with translate_storage_errors():
+            await asyncio.to_thread(self._fsync_with_parents, Path(key.path))
+
+    def _fsync_with_parents(self, relative_path: Path) -> None:
+        for path in (relative_path, *relative_path.parents):
+            descriptor = os.open(self._directory / path, os.O_RDONLY)
+            try:
+                os.fsync(descriptor)
+            finally:
+                os.close(descriptor)
+
+    async def _delete_prefix(self, prefix: str) -> None:
+        with suppress(FileNotFoundError):
+            await asyncio.to_thread(shutil.rmtree, self._directory / prefix)
+
+
+def create_media_storage(url: AnyUrl) -> MediaStorage:
+    """S3 credentials and the endpoint come from the `AWS_*` environment variables."""
+    with translate_storage_errors():
+        if url.scheme == "file":
+            return DirectoryMediaStorage(Path(unquote(url.path or "")))
+        return MediaStorage(
+            S3Store.from_url(
+                str(url),
+                # The default total timeout of 30 s would abort slow downloads.
+                client_options={"timeout": timedelta(hours=6)},
+                retry_config={"retry_timeout": S3_RETRY_TIMEOUT},
+            )
+        )
