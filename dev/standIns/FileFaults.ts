@@ -36,6 +36,8 @@ function isMatch(
 
 /** Decides which file operations reject. */
 export class FileFaults {
+  /** While true, every operation that writes rejects. */
+  isFailingWrites = false;
   private readonly matchCounts = new Map<FileFault, number>();
 
   add(fault: FileFault = {}): void {
@@ -47,14 +49,16 @@ export class FileFaults {
   }
 
   throwIfFaulted(operation: FileOperation, path: string): void {
+    let isFaulted = this.isFailingWrites && isMatch({}, operation, path);
     for (const [fault, previousCount] of this.matchCounts) {
       if (isMatch(fault, operation, path)) {
         const count = previousCount + 1;
         this.matchCounts.set(fault, count);
-        if (count === (fault.callNumber ?? count)) {
-          throw new Error(`EIO: injected fault in ${operation} of ${path}`);
-        }
+        isFaulted ||= count === (fault.callNumber ?? count);
       }
+    }
+    if (isFaulted) {
+      throw new Error(`EIO: injected fault in ${operation} of ${path}`);
     }
   }
 }

@@ -1,0 +1,55 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+import {
+  LOOPBACK_HOST,
+  PREVIEW_PORT,
+  SYNC_SERVER_PORTS,
+} from './server/addresses';
+import { pdfPlugin } from './server/pdfPlugin';
+import { workletsPlugin } from './server/workletsPlugin';
+
+// The `.web.*` extensions select the libraries' own web builds.
+const EXTENSIONS = ['.mjs', '.js', '.ts', '.jsx', '.tsx', '.json'];
+const extensions = [...EXTENSIONS.map((name) => `.web${name}`), ...EXTENSIONS];
+const moduleTypes = { '.js': 'jsx' } as const;
+
+const proxy = Object.fromEntries(
+  SYNC_SERVER_PORTS.map((port, index) => [
+    `/api/${index}/`,
+    {
+      target: `http://${LOOPBACK_HOST}:${port}`,
+      rewrite: (path: string) => path.replace(`/api/${index}`, ''),
+    },
+  ]),
+);
+const server = {
+  host: LOOPBACK_HOST,
+  port: PREVIEW_PORT,
+  strictPort: true,
+  proxy,
+};
+
+export default defineConfig(() => ({
+  cacheDir: '../.cache/vite',
+  clearScreen: false,
+  plugins: [react(), workletsPlugin, pdfPlugin],
+  define: {
+    global: 'globalThis',
+    __DEV__: String(process.env.NODE_ENV !== 'production'),
+  },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions,
+  },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  build: {
+    outDir: `../.cache/preview-${PREVIEW_PORT}`,
+    emptyOutDir: true,
+    minify: false,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: { input: `${import.meta.dirname}/app.html`, moduleTypes },
+  },
+  server,
+  preview: server,
+}));
