@@ -1,0 +1,89 @@
+import type { SqlRow } from '../../services/SqlDatabase';
+import type { PendingRecording, Side } from '../../types/records';
+import { ensureLiveParent } from '../ancestors';
+import type { DatabaseConnection } from '../DatabaseConnection';
+import { buildDelete, buildInsert } from '../statements';
+import { insertCheck, type NewCheck } from './CheckRepository';
+
+function readPendingRecording(row: SqlRow): PendingRecording {
+  return {
+    mediaId: String(row.mediaId),
+    checkId: String(row.checkId),
+    side: row.side as Side,
+    width: Number(row.width),
+    height: Number(row.height),
+    capturedAt: String(row.capturedAt),
+  };
+}
+
+/** Rows outlive their Check's deletion; `MediaFiles.addVideo` replaces them. */
+export class PendingRecordingRepository {
+  constructor(private readonly connection: DatabaseConnection) {}
+
+  /** With `newCheck`, also creates the Check whose id is `recording.checkId`. */
+  async create(
+    recording: PendingRecording,
+    newCheck?: NewCheck,
+  ): Promise<void> {
+    const { mediaId, checkId, side, width, height, capturedAt } = recording;
+    await this.connection.write(async (transaction) => {
+      if (newCheck) {
+        await insertCheck(this.connection, transaction, checkId, {
+          checkedAt: capturedAt,
+          ...newCheck,
+        });
+      } else {
+        await ensureLiveParent(
+          this.connection,
+          transaction,
+          'check_record',
+          checkId,
+        );
+      }
+      transaction.add(
+        buildInsert('pending_recording', {
+          mediaId,
+          checkId,
+          side,
+          width,
+          height,
+          capturedAt,
+        }),
+      );
+    });
+  }
+
+  /** Oldest first. */
+  async listAll(): Promise<PendingRecording[]> {
+    const rows = await this.connection.query(
+      'SELECT * FROM pending_recording ORDER BY capturedAt',
+    );
+    return rows.map(readPendingRecording);
+  }
+
+  async listByCheck(checkId: string): Promise<PendingRecording[]> {
+    return (await this.listAll()).filter(
+      (recording) => recording.checkId === checkId,
+    );
+  }
+
+  async get(mediaId: string): Promise<PendingRecording | null> {
+    return (
+      (await this.listAll()).find(
+        (recording) => recording.mediaId === mediaId,
+      ) ?? null
+    );
+  }
+
+  /** Discards a recording that has no frame to encode. */
+  async remove(mediaId: string): Promise<void> {
+    await this.connection.write((transaction) =>
+      transaction.add(
+        buildDelete('pending_recording', {
+          sql: 'mediaId = ?',
+          parameters: [mediaId],
+        }),
+      ),
+    );
+  }
+}

@@ -1,0 +1,10 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import { encodeScaledJpeg, fitSize, getImageSize } from './skiaImages';
+
+const THUMBNAIL_MAX_EDGE = 400;
+const THUMBNAIL_QUALITY = 80;
+
+export function createThumbnail(image: SkImage): Uint8Array {
+  const size = fitSize(getImageSize(image), THUMBNAIL_MAX_EDGE);
+  return encodeScaledJpeg(image, size, THUMBNAIL_QUALITY);
+}
