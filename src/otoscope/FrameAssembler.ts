@@ -76,7 +76,7 @@ export class FrameAssembler {
     const jpeg = payloads && joinJpegPayloads(payloads);
     if (jpeg) {
       this.lastEmitted = { frameId, emittedAtMs: receivedAtMs };
-      this.pendingFrames = this.pendingFrames.filter(pending =>
+      this.pendingFrames = this.pendingFrames.filter((pending) =>
         isNewerFrameId(pending.frameId, frameId),
       );
     }
@@ -107,7 +107,7 @@ export class FrameAssembler {
       packetCount: 0,
     };
     this.pendingFrames = this.pendingFrames
-      .filter(pending => !hasExpired(pending.startedAtMs, nowMs))
+      .filter((pending) => !hasExpired(pending.startedAtMs, nowMs))
       .slice(1 - MAX_PENDING_FRAME_COUNT);
     this.pendingFrames.push(frame);
     return frame;

@@ -13,7 +13,8 @@ export interface Frame {
  * `connecting` precedes the first frame. `paused` follows 500 ms without a
  * frame and `disconnected` 3 s; the next frame restores `streaming`.
  */
-export type StreamStatus = 'connecting' | 'streaming' | 'paused' | 'disconnected';
+export type StreamStatus =
+  'connecting' | 'streaming' | 'paused' | 'disconnected';
 
 export interface FrameSourceState {
   status: StreamStatus;

@@ -46,8 +46,14 @@ export class OtoscopeSession {
   readonly events = new EventEmitter<SessionEvents>();
   private readonly assembler = new FrameAssembler();
   private readonly angleFilter = new UprightAngleFilter();
-  private readonly identityRequest = new RetriedRequest(COMMANDS.identity, Infinity);
-  private readonly lightRequest = new RetriedRequest(COMMANDS.light, MAX_LIGHT_ATTEMPT_COUNT);
+  private readonly identityRequest = new RetriedRequest(
+    COMMANDS.identity,
+    Infinity,
+  );
+  private readonly lightRequest = new RetriedRequest(
+    COMMANDS.light,
+    MAX_LIGHT_ATTEMPT_COUNT,
+  );
   private readonly batteryTimer = new Timer();
   private readonly videoStarter: VideoStarter;
   private socket?: UdpSocket;
@@ -63,7 +69,7 @@ export class OtoscopeSession {
     this.videoStarter = new VideoStarter({
       history: dependencies.startHistory,
       requestIdentity: () => this.requestIdentity(),
-      requestStart: form => this.requestStart(form),
+      requestStart: (form) => this.requestStart(form),
     });
   }
 
@@ -75,7 +81,7 @@ export class OtoscopeSession {
   async open(): Promise<void> {
     const socket = await this.dependencies.wifiNetwork.openUdpSocket({
       localPort: 0,
-      onDatagrams: datagrams => this.handleDatagrams(datagrams),
+      onDatagrams: (datagrams) => this.handleDatagrams(datagrams),
     });
     if (this.isClosed) {
       socket.close();
@@ -88,7 +94,9 @@ export class OtoscopeSession {
   setLight(isOn: boolean): void {
     this.isLightRequested = isOn;
     if (this.isIdentified && !this.isClosed) {
-      this.sendWithRetry(this.lightRequest, id => encodeLightRequest(id, isOn));
+      this.sendWithRetry(this.lightRequest, (id) =>
+        encodeLightRequest(id, isOn),
+      );
     }
   }
 

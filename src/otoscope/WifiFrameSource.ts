@@ -93,9 +93,9 @@ export class WifiFrameSource implements FrameSource {
     this.session = session;
     session.setLight(this.isLightRequested);
     session.events
-      .on('frame', frame => this.handleFrame(frame))
-      .on('light', isLightOn => this.updateState({ isLightOn }))
-      .on('identity', identity => this.updateState({ identity }));
+      .on('frame', (frame) => this.handleFrame(frame))
+      .on('light', (isLightOn) => this.updateState({ isLightOn }))
+      .on('identity', (identity) => this.updateState({ identity }));
     this.removeButtonListener = listenForButtonPresses(
       this.dependencies.wifiNetwork,
       endpoint,

@@ -46,13 +46,13 @@ async function checkSession(
   { onStep, signal }: ConnectionCheckOptions,
 ): Promise<ConnectionResult> {
   const replies: { identity?: OtoscopeIdentity; isMalformed?: boolean } = {};
-  const identityReply = new Promise<void>(resolve => {
-    session.events.once('identity', identity => {
+  const identityReply = new Promise<void>((resolve) => {
+    session.events.once('identity', (identity) => {
       replies.identity = identity;
       resolve();
     });
   });
-  const firstFrame = new Promise(resolve => {
+  const firstFrame = new Promise((resolve) => {
     session.events.once('frame', resolve);
   });
   session.events.once('malformedReply', () => {
@@ -76,7 +76,11 @@ async function checkSession(
   const { identity, isMalformed } = replies;
   if (identity) {
     onStep?.('frame');
-    const frame = await waitWithTimeout(firstFrame, FIRST_FRAME_TIMEOUT_MS, signal);
+    const frame = await waitWithTimeout(
+      firstFrame,
+      FIRST_FRAME_TIMEOUT_MS,
+      signal,
+    );
     return { kind: frame ? 'compatible' : 'noFrame', identity };
   }
   if (familyName || isMalformed) {

@@ -28,7 +28,7 @@ function readString(payload: Uint8Array, offset: number, size: number): string {
 }
 
 function formatMacAddress(bytes: Uint8Array): string {
-  return Array.from(bytes, byte => byte.toString(16).padStart(2, '0')).join(
+  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join(
     ':',
   );
 }

@@ -1,5 +1,9 @@
 import { parseButtonCounter } from './controlMessages';
-import type { Datagram, OtoscopeEndpoint, WifiNetwork } from '../services/WifiNetwork';
+import type {
+  Datagram,
+  OtoscopeEndpoint,
+  WifiNetwork,
+} from '../services/WifiNetwork';
 import type { Unsubscribe } from '../types/tasks';
 
 /**
@@ -16,7 +20,11 @@ export function listenForButtonPresses(
 
   function handleDatagram({ bytes, sourceAddress }: Datagram): void {
     const counter = parseButtonCounter(bytes);
-    if (!isListening || sourceAddress !== endpoint.host || counter === undefined) {
+    if (
+      !isListening ||
+      sourceAddress !== endpoint.host ||
+      counter === undefined
+    ) {
       return;
     }
     const isPressed = lastCounter !== undefined && counter !== lastCounter;
@@ -29,13 +37,13 @@ export function listenForButtonPresses(
   const pendingSocket = wifiNetwork
     .openUdpSocket({
       localPort: endpoint.statusPort,
-      onDatagrams: datagrams => datagrams.forEach(handleDatagram),
+      onDatagrams: (datagrams) => datagrams.forEach(handleDatagram),
     })
     // Another app may hold the port; video does not depend on it.
     .catch(() => undefined);
 
   return () => {
     isListening = false;
-    void pendingSocket.then(socket => socket?.close());
+    void pendingSocket.then((socket) => socket?.close());
   };
 }

@@ -38,7 +38,7 @@ export const UNSUPPORTED_FAMILIES: UnsupportedFamily[] = [
       transport: 'udp',
       port: 58090,
       request: Uint8Array.of(0x66, 0x3a),
-      isExpectedReply: reply => reply.length === 4,
+      isExpectedReply: (reply) => reply.length === 4,
     },
   },
   {
@@ -59,7 +59,7 @@ export const UNSUPPORTED_FAMILIES: UnsupportedFamily[] = [
       port: 50000,
       // The zeros are a 4-byte counter and 16 bytes of padding.
       request: Uint8Array.of(0x99, 0x99, 0x02, 0x10, ...new Uint8Array(20)),
-      isExpectedReply: reply => reply[0] === 0x99 && reply[1] === 0x99,
+      isExpectedReply: (reply) => reply[0] === 0x99 && reply[1] === 0x99,
     },
   },
   {
@@ -79,7 +79,8 @@ export const UNSUPPORTED_FAMILIES: UnsupportedFamily[] = [
       transport: 'tcp',
       port: 7070,
       request: encodeAscii('OPTIONS * RTSP/1.0\r\nCSeq: 1\r\n\r\n'),
-      isExpectedReply: reply => /^RTSP\/\d\.\d \d{3}/.test(decodeAscii(reply)),
+      isExpectedReply: (reply) =>
+        /^RTSP\/\d\.\d \d{3}/.test(decodeAscii(reply)),
     },
   },
   {
@@ -89,14 +90,14 @@ export const UNSUPPORTED_FAMILIES: UnsupportedFamily[] = [
       transport: 'tcp',
       port: 7060,
       request: new Uint8Array(),
-      isExpectedReply: reply => decodeAscii(reply).includes('BoundaryS'),
+      isExpectedReply: (reply) => decodeAscii(reply).includes('BoundaryS'),
     },
   },
 ];
 
 function hasAnyPrefix(ssid: string, prefixes: readonly string[]): boolean {
   const name = ssid.toLowerCase();
-  return prefixes.some(prefix => name.startsWith(prefix.toLowerCase()));
+  return prefixes.some((prefix) => name.startsWith(prefix.toLowerCase()));
 }
 
 export function isSupportedSsid(ssid: string): boolean {

@@ -1,4 +1,7 @@
-import { findUnsupportedFamily, UNSUPPORTED_FAMILIES } from './otoscopeFamilies';
+import {
+  findUnsupportedFamily,
+  UNSUPPORTED_FAMILIES,
+} from './otoscopeFamilies';
 import { waitWithTimeout } from './waitWithTimeout';
 import type { FamilyProbe } from './otoscopeFamilies';
 import type { WifiNetwork, WifiStatus } from '../services/WifiNetwork';
@@ -13,12 +16,12 @@ async function runUdpProbe(
   signal?: AbortSignal,
 ): Promise<boolean> {
   let handleMatch = (): void => {};
-  const match = new Promise<true>(resolve => {
+  const match = new Promise<true>((resolve) => {
     handleMatch = () => resolve(true);
   });
   const socket = await wifiNetwork.openUdpSocket({
     localPort: 0,
-    onDatagrams: datagrams => {
+    onDatagrams: (datagrams) => {
       const hasMatch = datagrams.some(
         ({ bytes, sourceAddress }) =>
           sourceAddress === host && probe.isExpectedReply(bytes),
