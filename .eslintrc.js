@@ -98,6 +98,8 @@ module.exports = {
           { allowExpressions: true },
         ],
         '@typescript-eslint/no-explicit-any': 'error',
+        // MobX advises `const Name = observer(function Name() {})`.
+        '@typescript-eslint/no-shadow': 'off',
       },
     },
     {

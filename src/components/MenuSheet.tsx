@@ -1,0 +1,42 @@
+import { BottomSheet } from './BottomSheet';
+import { ListGroup } from './ListGroup';
+import { ListRow, type ListRowProps } from './ListRow';
+import type { JSX, ReactNode } from 'react';
+
+export interface MenuItem extends ListRowProps {
+  onPress: () => void;
+}
+
+interface MenuSheetProps {
+  title: string;
+  items: MenuItem[];
+  /** Also called before an item's `onPress`. */
+  onClose: () => void;
+  footer?: ReactNode;
+}
+
+/** A sheet of actions, or of options when its items have `kind: 'choice'`. */
+export function MenuSheet({
+  title,
+  items,
+  onClose,
+  footer,
+}: MenuSheetProps): JSX.Element {
+  return (
+    <BottomSheet title={title} onClose={onClose} footer={footer}>
+      <ListGroup>
+        {items.map((item, itemIndex) => (
+          <ListRow
+            key={itemIndex}
+            kind="action"
+            {...item}
+            onPress={() => {
+              onClose();
+              item.onPress();
+            }}
+          />
+        ))}
+      </ListGroup>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,46 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import type { JSX, ReactNode } from 'react';
+
+export interface PressTargetProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'disabled'
+> {
+  /** The name that a screen reader announces. */
+  label: string;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: a role, a label, pressed and disabled states. */
+export function PressTarget({
+  label,
+  isDisabled = false,
+  style,
+  ...pressableProps
+}: PressTargetProps): JSX.Element {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={isDisabled}
+      {...pressableProps}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.4 },
+});

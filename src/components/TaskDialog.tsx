@@ -1,0 +1,29 @@
+import { observer } from 'mobx-react-lite';
+import { useTaskStore } from '../hooks/storeHooks';
+import { ActionButton } from './ActionButton';
+import { DialogCard } from './DialogCard';
+import { ProgressBar } from './ProgressBar';
+import type { JSX } from 'react';
+
+/** Shows the progress of the task that `TaskStore` is running. */
+export const TaskDialog = observer(function TaskDialog(): JSX.Element | null {
+  const taskStore = useTaskStore();
+  if (taskStore.visibleTitle === null) {
+    return null;
+  }
+  return (
+    // Only the button cancels, so that a stray tap does not discard the work.
+    <DialogCard title={taskStore.visibleTitle} onDismiss={() => {}}>
+      <ProgressBar
+        label={taskStore.visibleTitle}
+        fraction={taskStore.fraction}
+      />
+      <ActionButton
+        label="Cancel"
+        variant="secondary"
+        isBusy={taskStore.isCancelling}
+        onPress={taskStore.cancel}
+      />
+    </DialogCard>
+  );
+});

@@ -1,0 +1,7 @@
+import { useContext } from 'react';
+import { PaletteContext } from '../theme/PaletteProvider';
+import type { Palette } from '../theme/palettes';
+
+export function usePalette(): Palette {
+  return useContext(PaletteContext);
+}

@@ -1,0 +1,14 @@
+import { PaletteProvider } from '../theme/PaletteProvider';
+import { immersivePalette } from '../theme/palettes';
+import type { JSX, ReactNode } from 'react';
+
+/** Gives a screen that shows a picture the dark colors on black. */
+export function ImmersiveLayout({
+  children,
+}: {
+  children: ReactNode;
+}): JSX.Element {
+  return (
+    <PaletteProvider palette={immersivePalette}>{children}</PaletteProvider>
+  );
+}

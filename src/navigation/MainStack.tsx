@@ -1,0 +1,35 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { observer } from 'mobx-react-lite';
+import { useReducedMotion } from 'react-native-reanimated';
+import { usePreferenceStore, useProfileStore } from '../hooks/storeHooks';
+import { FirstProfileScreen } from '../screens/FirstRun/FirstProfileScreen';
+import { WelcomeScreen } from '../screens/FirstRun/WelcomeScreen';
+import { HomeScreen } from '../screens/Home/HomeScreen';
+import type { RouteParams } from './routes';
+import type { JSX } from 'react';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+/** Only the first-run screens exist until the notice and a profile do. */
+export const MainStack = observer(function MainStack(): JSX.Element {
+  const hasAcceptedNotice =
+    usePreferenceStore().values.disclaimerAcceptedAt !== null;
+  const hasProfile = useProfileStore().profiles.length > 0;
+  const animation = useReducedMotion() ? 'fade' : 'default';
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      {!hasAcceptedNotice && (
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      )}
+      {hasAcceptedNotice && !hasProfile && (
+        <Stack.Screen name="FirstProfile" component={FirstProfileScreen} />
+      )}
+      {hasAcceptedNotice && hasProfile && (
+        <>
+          <Stack.Screen name="Home" component={HomeScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+});

@@ -1,0 +1,40 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useMemo, type JSX } from 'react';
+import { useColorScheme } from 'react-native';
+import { Snackbar } from '../components/Snackbar';
+import { TaskDialog } from '../components/TaskDialog';
+import { usePreferenceStore } from '../hooks/storeHooks';
+import { PaletteProvider } from '../theme/PaletteProvider';
+import { getPalette } from '../theme/palettes';
+import { MainStack } from './MainStack';
+
+/** The navigator in the user's appearance, with the app-wide overlays. */
+export const NavigationRoot = observer(function NavigationRoot(): JSX.Element {
+  const systemScheme = useColorScheme();
+  const { appearance } = usePreferenceStore().values;
+  const palette = getPalette(
+    appearance === 'system' ? systemScheme : appearance,
+  );
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: palette.isDark,
+      colors: {
+        ...DefaultTheme.colors,
+        background: palette.backgroundGradient[0],
+      },
+    }),
+    [palette],
+  );
+
+  return (
+    <PaletteProvider palette={palette}>
+      <NavigationContainer theme={navigationTheme}>
+        <MainStack />
+      </NavigationContainer>
+      <Snackbar />
+      <TaskDialog />
+    </PaletteProvider>
+  );
+});

@@ -1,0 +1,35 @@
+import type { PlusFeature } from '../stores/subscription/tiers';
+import type { Side } from '../types/records';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** The capture target. Without a Check, the first capture creates one. */
+export interface LiveViewParams {
+  checkId?: string;
+  side?: Side;
+}
+
+export type RouteParams = {
+  Welcome: undefined;
+  FirstProfile: undefined;
+  Home: undefined;
+  /** `liveView` is passed on to Live View after a successful check. */
+  Connect: { liveView?: LiveViewParams };
+  LiveView: LiveViewParams;
+  CheckDetail: { checkId: string; side?: Side };
+  Library: undefined;
+  Annotate: { mediaId: string };
+  Compare: { profileId: string; side?: Side; checkId?: string };
+  Narrate: { mediaId: string };
+  Report: { checkId: string };
+  Settings: undefined;
+  Upgrade: { feature?: PlusFeature };
+};
+
+export type ScreenProps<Name extends keyof RouteParams> =
+  NativeStackScreenProps<RouteParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RouteParams {}
+  }
+}

@@ -1,0 +1,25 @@
+import { ActionButton } from '../../components/ActionButton';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { TextField } from '../../components/TextField';
+import { useProfileStore } from '../../hooks/storeHooks';
+import { useProfileNameForm } from '../../hooks/useProfileNameForm';
+import { FirstRunIntroduction } from './FirstRunIntroduction';
+import type { JSX } from 'react';
+
+export function FirstProfileScreen(): JSX.Element {
+  const form = useProfileNameForm('', useProfileStore().createProfile);
+  return (
+    <ScreenLayout>
+      <FirstRunIntroduction
+        title="Who is this for?"
+        message="Photos and videos are filed under this name. You can change it later."
+      />
+      <TextField {...form.fieldProps} />
+      <ActionButton
+        label="Continue"
+        isBusy={form.isSaving}
+        onPress={form.submit}
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,70 @@
+import { observer } from 'mobx-react-lite';
+import { useState, type JSX } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppIcon } from '../../../components/AppIcon';
+import { FilterChip } from '../../../components/FilterChip';
+import { getLockableLabel } from '../../../components/LockBadge';
+import { ProfileAvatar } from '../../../components/ProfileAvatar';
+import { ProfileNameSheet } from '../../../components/ProfileNameSheet';
+import { useProfileStore } from '../../../hooks/storeHooks';
+import { usePlusFeature } from '../../../hooks/usePlusFeature';
+import { SCREEN_MARGIN, space } from '../../../theme/metrics';
+
+export const ProfileSwitcher = observer(
+  function ProfileSwitcher(): JSX.Element {
+    const { profiles, selectedProfile, selectProfile } = useProfileStore();
+    const [isAdding, setIsAdding] = useState(false);
+    const addProfile = usePlusFeature('extraProfile', () => setIsAdding(true));
+
+    return (
+      <View>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.chips}
+        >
+          {profiles.map((profile, profileIndex) => (
+            <FilterChip
+              key={profile.id}
+              role="radio"
+              aria-checked={profile === selectedProfile}
+              text={profile.name}
+              isSelected={profile === selectedProfile}
+              leading={
+                <ProfileAvatar
+                  name={profile.name}
+                  profileIndex={profileIndex}
+                />
+              }
+              onPress={() => selectProfile(profile.id)}
+            />
+          ))}
+          <FilterChip
+            text="Add profile"
+            label={getLockableLabel('Add profile', addProfile.isLocked)}
+            leading={
+              <View style={styles.icon}>
+                <AppIcon
+                  name={addProfile.isLocked ? 'lock-outline' : 'plus'}
+                  size={19}
+                />
+              </View>
+            }
+            onPress={addProfile.onPress}
+          />
+        </ScrollView>
+        {isAdding && <ProfileNameSheet onClose={() => setIsAdding(false)} />}
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  chips: {
+    gap: space.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: space.sm,
+  },
+  icon: { marginLeft: 6 },
+});

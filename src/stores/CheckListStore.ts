@@ -1,0 +1,28 @@
+import { PagedQuery } from './queries/PagedQuery';
+import type { Database } from '../database/Database';
+import type { Check } from '../types/records';
+import type { CheckSummary } from '../types/summaries';
+
+const PAGE_SIZE = 30;
+
+/** One profile's Checks, newest first. */
+export class CheckListStore {
+  readonly checks: PagedQuery<CheckSummary>;
+  private readonly database: Database;
+
+  constructor(
+    { database }: { database: Database },
+    private readonly profileId: string,
+  ) {
+    this.database = database;
+    this.checks = new PagedQuery(
+      database,
+      (request) => database.checks.listSummaries({ profileId, ...request }),
+      PAGE_SIZE,
+    );
+  }
+
+  createCheck(): Promise<Check> {
+    return this.database.checks.create({ profileId: this.profileId });
+  }
+}

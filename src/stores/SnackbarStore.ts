@@ -1,0 +1,80 @@
+import { makeAutoObservable, observableRef } from 'mobx';
+import { CancelledError } from '../utils/cancellation';
+import { logHandledError } from '../utils/logging';
+
+const MESSAGE_DURATION_MS = 3000;
+const LONG_MESSAGE_DURATION_MS = 7000;
+
+export interface SnackbarAction {
+  label: string;
+  onPress: () => void;
+}
+
+export interface SnackbarMessage {
+  text: string;
+  isError: boolean;
+  action?: SnackbarAction;
+}
+
+/** The one brief message that is shown above every screen. */
+export class SnackbarStore {
+  message: SnackbarMessage | null = null;
+  private dismissTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor() {
+    makeAutoObservable<this, 'dismissTimer'>(
+      this,
+      { message: observableRef, dismissTimer: false },
+      { autoBind: true },
+    );
+  }
+
+  showMessage(text: string, action?: SnackbarAction): void {
+    this.show({ text, action, isError: false });
+  }
+
+  showError(text: string, action?: SnackbarAction): void {
+    this.show({ text, action, isError: true });
+  }
+
+  /**
+   * Runs a user's action and returns whether it succeeded. A failure shows
+   * `failureText`; a cancellation shows nothing.
+   */
+  async runOrReport(
+    failureText: string,
+    operation: () => Promise<unknown>,
+  ): Promise<boolean> {
+    try {
+      await operation();
+      return true;
+    } catch (error) {
+      if (!(error instanceof CancelledError)) {
+        logHandledError(error);
+        this.showError(failureText);
+      }
+      return false;
+    }
+  }
+
+  runAction(): void {
+    const action = this.message?.action;
+    this.dismiss();
+    action?.onPress();
+  }
+
+  dismiss(): void {
+    clearTimeout(this.dismissTimer);
+    this.message = null;
+  }
+
+  private show(message: SnackbarMessage): void {
+    clearTimeout(this.dismissTimer);
+    this.message = message;
+    const isLong = message.isError || message.action !== undefined;
+    this.dismissTimer = setTimeout(
+      this.dismiss,
+      isLong ? LONG_MESSAGE_DURATION_MS : MESSAGE_DURATION_MS,
+    );
+  }
+}

@@ -1,0 +1,67 @@
+import { openDatabase, type Database } from '../database/Database';
+import { MediaFiles } from '../media/library/MediaFiles';
+import { DateFormatter } from '../utils/DateFormatter';
+import { LaunchLinkStore } from './LaunchLinkStore';
+import { PreferenceStore } from './PreferenceStore';
+import { ProfileStore } from './ProfileStore';
+import { SnackbarStore } from './SnackbarStore';
+import { SubscriptionStore } from './subscription/SubscriptionStore';
+import { TaskStore } from './TaskStore';
+import type { Services } from '../services/Services';
+import type { Unsubscribe } from '../types/tasks';
+
+/** The app-wide stores, and everything that a store can depend on. */
+export interface AppStores extends Services {
+  database: Database;
+  mediaFiles: MediaFiles;
+  dateFormatter: DateFormatter;
+  snackbarStore: SnackbarStore;
+  taskStore: TaskStore;
+  preferenceStore: PreferenceStore;
+  subscriptionStore: SubscriptionStore;
+  profileStore: ProfileStore;
+  launchLinkStore: LaunchLinkStore;
+}
+
+/** Opens the library and loads what the first screen needs. */
+export async function createAppStores(services: Services): Promise<AppStores> {
+  const database = await openDatabase(services.sqlDatabase);
+  const mediaFiles = new MediaFiles({ ...services, database });
+  await mediaFiles.recover();
+
+  const preferenceStore = new PreferenceStore(services);
+  const subscriptionStore = new SubscriptionStore({ ...services, database });
+  const shared = {
+    ...services,
+    database,
+    mediaFiles,
+    dateFormatter: new DateFormatter(services.appInfo),
+    snackbarStore: new SnackbarStore(),
+    taskStore: new TaskStore(),
+    preferenceStore,
+    subscriptionStore,
+  };
+  const stores: AppStores = {
+    ...shared,
+    profileStore: new ProfileStore(shared),
+    launchLinkStore: new LaunchLinkStore(shared),
+  };
+
+  await Promise.all([
+    stores.preferenceStore.load(),
+    stores.subscriptionStore.load(),
+    stores.profileStore.load(),
+  ]);
+  return stores;
+}
+
+/** Starts the stores' listeners and background work. */
+export function startAppStores(stores: AppStores): Unsubscribe {
+  const stopCallbacks = [
+    stores.subscriptionStore.start(),
+    stores.profileStore.start(),
+    stores.launchLinkStore.start(),
+    stores.snackbarStore.dismiss,
+  ];
+  return () => stopCallbacks.forEach((stop) => stop());
+}

@@ -1,0 +1,37 @@
+import dayjs from 'dayjs';
+import type { Check, MediaType, Side } from '../types/records';
+
+export const SIDE_NAMES: Record<Side, string> = {
+  left: 'Left',
+  right: 'Right',
+  other: 'Other',
+};
+
+export const SIDE_TITLES: Record<Side, string> = {
+  left: 'Left ear',
+  right: 'Right ear',
+  other: 'Other',
+};
+
+export const MEDIA_TYPE_NAMES: Record<MediaType, string> = {
+  photo: 'Photo',
+  video: 'Video',
+};
+
+const DAY_PERIODS = [
+  { endHour: 5, title: 'Night check' },
+  { endHour: 12, title: 'Morning check' },
+  { endHour: 17, title: 'Afternoon check' },
+  { endHour: 22, title: 'Evening check' },
+];
+
+/** Returns the title, or the time of day when the title is blank. */
+export function getCheckTitle({
+  title,
+  checkedAt,
+}: Pick<Check, 'title' | 'checkedAt'>): string {
+  const hour = dayjs(checkedAt).hour();
+  const period =
+    DAY_PERIODS.find(({ endHour }) => hour < endHour) ?? DAY_PERIODS[0];
+  return title.trim() || period.title;
+}
