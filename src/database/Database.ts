@@ -1,6 +1,4 @@
 import { v4 as createUuid } from 'uuid';
-import type { SqlDatabase } from '../services/SqlDatabase';
-import type { Unsubscribe } from '../types/tasks';
 import { DatabaseConnection } from './DatabaseConnection';
 import { migrateDatabase } from './migrations/migrateDatabase';
 import { AnnotationRepository } from './repositories/AnnotationRepository';
@@ -12,6 +10,8 @@ import { MediaRepository } from './repositories/MediaRepository';
 import { PendingRecordingRepository } from './repositories/PendingRecordingRepository';
 import { ProfileRepository } from './repositories/ProfileRepository';
 import { VoiceNoteRepository } from './repositories/VoiceNoteRepository';
+import type { SqlDatabase } from '../services/SqlDatabase';
+import type { Unsubscribe } from '../types/tasks';
 
 /** The local library. Reads return live records whose ancestors are live. */
 export class Database {

@@ -1,11 +1,5 @@
 import EventEmitter from 'eventemitter3';
 import pLimit from 'p-limit';
-import type {
-  SqlDatabase,
-  SqlRow,
-  SqlStatement,
-} from '../services/SqlDatabase';
-import type { Unsubscribe } from '../types/tasks';
 import {
   buildInsert,
   buildUpdate,
@@ -13,6 +7,12 @@ import {
   type Condition,
 } from './statements';
 import type { SyncedTable } from './tables';
+import type {
+  SqlDatabase,
+  SqlRow,
+  SqlStatement,
+} from '../services/SqlDatabase';
+import type { Unsubscribe } from '../types/tasks';
 
 /**
  * `user`: an edit on this device, which sync must push. `sync`: records or

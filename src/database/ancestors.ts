@@ -1,6 +1,6 @@
-import type { DatabaseConnection, Transaction } from './DatabaseConnection';
 import { matchId, narrowCondition, type Condition } from './statements';
 import { RecordNotFoundError, type SyncedTable } from './tables';
+import type { DatabaseConnection, Transaction } from './DatabaseConnection';
 
 /** Names a profile that comes back after its name was purged. */
 const RESTORED_PROFILE_NAME = 'Restored profile';

@@ -1,5 +1,5 @@
-import type { Timestamp } from '../types/records';
 import type { Condition } from './statements';
+import type { Timestamp } from '../types/records';
 
 /** The sort key of the last item of the previous page. */
 export interface Cursor {

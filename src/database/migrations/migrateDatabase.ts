@@ -1,5 +1,5 @@
-import type { SqlDatabase } from '../../services/SqlDatabase';
 import { CREATE_TABLES } from './001-createTables';
+import type { SqlDatabase } from '../../services/SqlDatabase';
 
 /** Migration N is at index N - 1. A released migration is never edited. */
 const MIGRATIONS: string[][] = [CREATE_TABLES];

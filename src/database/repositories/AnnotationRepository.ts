@@ -1,12 +1,12 @@
-import type { Annotation } from '../../types/records';
 import {
   annotationDraftSchema,
   type AnnotationDraft,
 } from '../../types/schemas';
 import { ensureLiveParent } from '../ancestors';
-import type { DatabaseConnection } from '../DatabaseConnection';
 import { readAnnotation } from '../rows';
 import { matchId, matchIds } from '../statements';
+import type { Annotation } from '../../types/records';
+import type { DatabaseConnection } from '../DatabaseConnection';
 
 function serializeContent({
   kind,

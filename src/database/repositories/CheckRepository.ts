@@ -1,5 +1,4 @@
 import { v4 as createUuid } from 'uuid';
-import type { SqlRow } from '../../services/SqlDatabase';
 import {
   SIDES,
   type Check,
@@ -7,9 +6,7 @@ import {
   type Timestamp,
 } from '../../types/records';
 import { checkFieldsSchema, type CheckFields } from '../../types/schemas';
-import type { CheckSummary } from '../../types/summaries';
 import { ensureLiveParent } from '../ancestors';
-import type { DatabaseConnection, Transaction } from '../DatabaseConnection';
 import {
   buildLimitClause,
   buildPage,
@@ -26,6 +23,9 @@ import {
   matchOptional,
   narrowCondition,
 } from '../statements';
+import type { SqlRow } from '../../services/SqlDatabase';
+import type { CheckSummary } from '../../types/summaries';
+import type { DatabaseConnection, Transaction } from '../DatabaseConnection';
 
 export interface NewCheck {
   profileId: string;

@@ -1,8 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { DELETED_RETENTION_DAYS } from '../../types/limits';
-import type { DeletionSummary } from '../../types/summaries';
 import { PARENT_REFERENCES, restoreRecords } from '../ancestors';
-import type { DatabaseConnection, Transaction } from '../DatabaseConnection';
 import {
   buildUpdate,
   matchIds,
@@ -12,6 +10,8 @@ import {
 } from '../statements';
 import { SYNCED_TABLES, type SyncedTable } from '../tables';
 import { IS_RESTORABLE, listDeletionSummaries } from './listDeletionSummaries';
+import type { DeletionSummary } from '../../types/summaries';
+import type { DatabaseConnection, Transaction } from '../DatabaseConnection';
 
 const RETENTION_MS = DELETED_RETENTION_DAYS * 24 * 60 * 60 * 1000;
 

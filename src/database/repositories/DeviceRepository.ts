@@ -1,6 +1,6 @@
+import { buildInserts } from '../statements';
 import type { Device } from '../../types/records';
 import type { DatabaseConnection } from '../DatabaseConnection';
-import { buildInserts } from '../statements';
 
 export class DeviceRepository {
   constructor(private readonly connection: DatabaseConnection) {}

@@ -1,6 +1,4 @@
-import type { Media, VoiceNote } from '../../types/records';
 import { ensureLiveParent } from '../ancestors';
-import type { DatabaseConnection, Transaction } from '../DatabaseConnection';
 import { MEDIA_COLUMNS, readMedia, readVoiceNote } from '../rows';
 import {
   buildDelete,
@@ -10,8 +8,10 @@ import {
   matchIds,
   type Columns,
 } from '../statements';
-import type { FileTable } from '../tables';
 import { insertCheck, type NewCheck } from './CheckRepository';
+import type { Media, VoiceNote } from '../../types/records';
+import type { DatabaseConnection, Transaction } from '../DatabaseConnection';
+import type { FileTable } from '../tables';
 
 export type MediaFields = Pick<
   Media,

@@ -1,12 +1,5 @@
-import type { SqlRow } from '../../services/SqlDatabase';
 import { SIDES, type MediaType, type Side } from '../../types/records';
-import type {
-  MediaFilter,
-  MediaSummary,
-  StorageUsage,
-} from '../../types/summaries';
 import { ensureLiveParent } from '../ancestors';
-import type { DatabaseConnection } from '../DatabaseConnection';
 import {
   buildLimitClause,
   buildPage,
@@ -22,6 +15,13 @@ import {
   narrowCondition,
   type Condition,
 } from '../statements';
+import type { SqlRow } from '../../services/SqlDatabase';
+import type {
+  MediaFilter,
+  MediaSummary,
+  StorageUsage,
+} from '../../types/summaries';
+import type { DatabaseConnection } from '../DatabaseConnection';
 
 export interface MediaDestination {
   checkId: string;

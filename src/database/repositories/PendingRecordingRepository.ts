@@ -1,9 +1,9 @@
-import type { SqlRow } from '../../services/SqlDatabase';
-import type { PendingRecording, Side } from '../../types/records';
 import { ensureLiveParent } from '../ancestors';
-import type { DatabaseConnection } from '../DatabaseConnection';
 import { buildDelete, buildInsert } from '../statements';
 import { insertCheck, type NewCheck } from './CheckRepository';
+import type { SqlRow } from '../../services/SqlDatabase';
+import type { PendingRecording, Side } from '../../types/records';
+import type { DatabaseConnection } from '../DatabaseConnection';
 
 function readPendingRecording(row: SqlRow): PendingRecording {
   return {

@@ -1,10 +1,10 @@
 import { v4 as createUuid } from 'uuid';
-import type { Profile } from '../../types/records';
 import { profileNameSchema } from '../../types/schemas';
-import type { ProfileCounts } from '../../types/summaries';
-import type { DatabaseConnection } from '../DatabaseConnection';
 import { readProfile } from '../rows';
 import { matchId, narrowCondition } from '../statements';
+import type { Profile } from '../../types/records';
+import type { ProfileCounts } from '../../types/summaries';
+import type { DatabaseConnection } from '../DatabaseConnection';
 
 export class ProfileRepository {
   constructor(private readonly connection: DatabaseConnection) {}

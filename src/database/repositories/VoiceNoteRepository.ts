@@ -1,6 +1,6 @@
+import { readVoiceNote } from '../rows';
 import type { VoiceNote } from '../../types/records';
 import type { DatabaseConnection } from '../DatabaseConnection';
-import { readVoiceNote } from '../rows';
 
 export type VoiceNoteOwner = { mediaId: string } | { checkId: string };
 

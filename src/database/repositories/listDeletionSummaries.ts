@@ -1,7 +1,7 @@
+import { readOptionalText } from '../rows';
 import type { SqlRow } from '../../services/SqlDatabase';
 import type { DeletionSummary } from '../../types/summaries';
 import type { DatabaseConnection } from '../DatabaseConnection';
-import { readOptionalText } from '../rows';
 
 export const IS_RESTORABLE = 'deleted = 1 AND isPurged = 0';
 

@@ -1,5 +1,5 @@
-import type { SkImage } from '@shopify/react-native-skia';
 import { encodeScaledJpeg, fitSize, getImageSize } from './skiaImages';
+import type { SkImage } from '@shopify/react-native-skia';
 
 const THUMBNAIL_MAX_EDGE = 400;
 const THUMBNAIL_QUALITY = 80;

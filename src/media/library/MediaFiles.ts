@@ -1,5 +1,11 @@
 import pLimit from 'p-limit';
 import { v4 as createUuid } from 'uuid';
+import { RecordNotFoundError } from '../../database/tables';
+import { MAX_VOICE_NOTE_DURATION_MS } from '../../types/limits';
+import { timestampSchema } from '../../types/schemas';
+import { createThumbnail } from '../images/createThumbnail';
+import { getImageSize, withDecodedImage } from '../images/skiaImages';
+import { getLibraryPath, LIBRARY_DIRECTORIES } from './libraryPaths';
 import type { Database } from '../../database/Database';
 import type { NewCheck } from '../../database/repositories/CheckRepository';
 import type {
@@ -8,9 +14,8 @@ import type {
   StoredFile,
 } from '../../database/repositories/FileRepository';
 import type { VoiceNoteOwner } from '../../database/repositories/VoiceNoteRepository';
-import { RecordNotFoundError } from '../../database/tables';
-import type { Services } from '../../services/Services';
-import { MAX_VOICE_NOTE_DURATION_MS } from '../../types/limits';
+import type { FileStorage } from '../../services/FileStorage';
+import type { VideoCodec } from '../../services/VideoCodec';
 import type {
   Media,
   MediaSource,
@@ -19,10 +24,6 @@ import type {
   Timestamp,
   VoiceNote,
 } from '../../types/records';
-import { timestampSchema } from '../../types/schemas';
-import { createThumbnail } from '../images/createThumbnail';
-import { getImageSize, withDecodedImage } from '../images/skiaImages';
-import { getLibraryPath, LIBRARY_DIRECTORIES } from './libraryPaths';
 
 const TEMPORARY_FILE_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
@@ -51,9 +52,11 @@ export interface NewVoiceNote {
   durationMs: number;
 }
 
-type Dependencies = Pick<Services, 'fileStorage' | 'videoCodec'> & {
+interface Dependencies {
   database: Database;
-};
+  fileStorage: FileStorage;
+  videoCodec: Pick<VideoCodec, 'extractFrame' | 'readMetadata'>;
+}
 
 function describeMedia(
   media: NewMedia,
@@ -248,15 +251,20 @@ export class MediaFiles {
     return media;
   }
 
+  /** A failed commit returns the file to its source, so a caller can retry. */
   private async storeIncoming(
     file: IncomingFile,
     thumbnail?: Uint8Array,
   ): Promise<void> {
-    await this.dependencies.fileStorage.moveFile(
-      file.sourcePath,
-      this.getPath(file.filePath),
-    );
-    await this.commitIncoming(file, thumbnail);
+    const { fileStorage } = this.dependencies;
+    const libraryPath = this.getPath(file.filePath);
+    await fileStorage.moveFile(file.sourcePath, libraryPath);
+    try {
+      await this.commitIncoming(file, thumbnail);
+    } catch (error) {
+      await fileStorage.moveFile(libraryPath, file.sourcePath);
+      throw error;
+    }
   }
 
   private async commitIncoming(
