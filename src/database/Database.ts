@@ -5,6 +5,7 @@ import { AnnotationRepository } from './repositories/AnnotationRepository';
 import { CheckRepository } from './repositories/CheckRepository';
 import { DeletionRepository } from './repositories/DeletionRepository';
 import { DeviceRepository } from './repositories/DeviceRepository';
+import { EntitlementRepository } from './repositories/EntitlementRepository';
 import { FileRepository } from './repositories/FileRepository';
 import { MediaRepository } from './repositories/MediaRepository';
 import { PendingRecordingRepository } from './repositories/PendingRecordingRepository';
@@ -24,6 +25,7 @@ export class Database {
   readonly devices: DeviceRepository;
   readonly pendingRecordings: PendingRecordingRepository;
   readonly deletions: DeletionRepository;
+  readonly entitlements: EntitlementRepository;
   readonly files: FileRepository;
 
   constructor(readonly connection: DatabaseConnection) {
@@ -36,6 +38,7 @@ export class Database {
     this.devices = new DeviceRepository(connection);
     this.pendingRecordings = new PendingRecordingRepository(connection);
     this.deletions = new DeletionRepository(connection);
+    this.entitlements = new EntitlementRepository(connection);
     this.files = new FileRepository(connection);
   }
 

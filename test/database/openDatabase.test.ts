@@ -69,3 +69,18 @@ it('returns the compatible device that was seen last', async () => {
 
   expect(await devices.getLastCompatible()).toEqual(updatedDevice);
 });
+
+it('caches only the latest entitlement', async () => {
+  const { entitlements } = await openDatabase(await createTestSqlDatabase());
+  const entitlement = {
+    productId: 'monthly',
+    active: true,
+    expiresAt: null,
+    lastVerified: '2027-01-01T00:00:00.000Z',
+  };
+
+  await entitlements.save(entitlement);
+  await entitlements.save({ ...entitlement, active: false });
+
+  expect(await entitlements.get()).toEqual({ ...entitlement, active: false });
+});

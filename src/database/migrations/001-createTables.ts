@@ -60,6 +60,11 @@ const TABLES = [
     ssid TEXT NOT NULL,
     lastSeen TEXT NOT NULL,
     compatible INTEGER NOT NULL)`,
+  `CREATE TABLE entitlement (
+    productId TEXT NOT NULL,
+    active INTEGER NOT NULL,
+    expiresAt TEXT,
+    lastVerified TEXT NOT NULL)`,
   `CREATE TABLE pending_recording (
     mediaId TEXT PRIMARY KEY NOT NULL,
     checkId TEXT NOT NULL,
