@@ -8,7 +8,7 @@
     <link rel="stylesheet" href="./app/app.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <main></main>
     <script type="module" src="./app/main.ts"></script>
   </body>
 </html>

@@ -3,6 +3,7 @@ import { defineConfig } from 'vite';
 import {
   LOOPBACK_HOST,
   PREVIEW_PORT,
+  RELAY_PORT,
   SYNC_SERVER_PORTS,
 } from './server/addresses';
 import { pdfPlugin } from './server/pdfPlugin';
@@ -29,12 +30,13 @@ const server = {
   proxy,
 };
 
-export default defineConfig(() => ({
+export default defineConfig({
   cacheDir: '../.cache/vite',
   clearScreen: false,
   plugins: [react(), workletsPlugin, pdfPlugin],
   define: {
     global: 'globalThis',
+    'import.meta.env.RELAY_URL': `'ws://${LOOPBACK_HOST}:${RELAY_PORT}'`,
     __DEV__: String(process.env.NODE_ENV !== 'production'),
   },
   resolve: {
@@ -52,4 +54,4 @@ export default defineConfig(() => ({
   },
   server,
   preview: server,
-}));
+});

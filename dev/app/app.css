@@ -2,13 +2,13 @@
 
 html,
 body,
-#root {
+main {
   height: 100%;
   margin: 0;
   overflow: hidden;
 }
 
-#root {
+main {
   display: flex;
 }
 

@@ -7,4 +7,4 @@ await Promise.all([
   ...Array.from(document.fonts, (font) => font.load()),
 ]);
 const { launchApp } = await import('./launchApp');
-await launchApp();
+await launchApp(document.getElementsByTagName('main')[0]);

@@ -8,3 +8,5 @@ export const PREVIEW_URL = `http://${LOOPBACK_HOST}:${PREVIEW_PORT}`;
 export const SYNC_SERVER_PORTS = [1, 2, 3, 4].map(
   (offset) => PREVIEW_PORT + offset,
 );
+
+export const RELAY_PORT = PREVIEW_PORT + 5;

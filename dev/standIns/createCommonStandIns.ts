@@ -54,7 +54,9 @@ export function createCommonStandIns({
     ...createSyncTransport(syncServer, fileStorage, settings),
     appInfo: {
       version: '1.0.0',
-      deviceLabel: settings.deviceLabel,
+      get deviceLabel() {
+ return settings.deviceLabel;
+},
       locale: 'en-GB',
       uses24HourClock: true,
     },
