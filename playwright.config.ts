@@ -27,7 +27,10 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'test/screenshots',
       timeout: 180_000,
-      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+      use: {
+        deviceScaleFactor: 2,
+        contextOptions: { reducedMotion: 'reduce' },
+      },
     },
     {
       name: 'benchmarks',

@@ -1,13 +1,13 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import {
-  LOOPBACK_HOST,
   PREVIEW_PORT,
   RELAY_PORT,
   SYNC_SERVER_PORTS,
 } from './server/addresses';
 import { pdfPlugin } from './server/pdfPlugin';
 import { workletsPlugin } from './server/workletsPlugin';
+import { LOOPBACK_ADDRESS } from './simulator/loopback';
 
 // The `.web.*` extensions select the libraries' own web builds.
 const EXTENSIONS = ['.mjs', '.js', '.ts', '.jsx', '.tsx', '.json'];
@@ -18,13 +18,13 @@ const proxy = Object.fromEntries(
   SYNC_SERVER_PORTS.map((port, index) => [
     `/api/${index}/`,
     {
-      target: `http://${LOOPBACK_HOST}:${port}`,
+      target: `http://${LOOPBACK_ADDRESS}:${port}`,
       rewrite: (path: string) => path.replace(`/api/${index}`, ''),
     },
   ]),
 );
 const server = {
-  host: LOOPBACK_HOST,
+  host: LOOPBACK_ADDRESS,
   port: PREVIEW_PORT,
   strictPort: true,
   proxy,
@@ -36,7 +36,7 @@ export default defineConfig({
   plugins: [react(), workletsPlugin, pdfPlugin],
   define: {
     global: 'globalThis',
-    'import.meta.env.RELAY_URL': `'ws://${LOOPBACK_HOST}:${RELAY_PORT}'`,
+    'import.meta.env.RELAY_URL': `'ws://${LOOPBACK_ADDRESS}:${RELAY_PORT}'`,
     __DEV__: String(process.env.NODE_ENV !== 'production'),
   },
   resolve: {

@@ -1,4 +1,6 @@
-export async function fetchBytes(url: string): Promise<Uint8Array> {
+export async function fetchBytes(
+  url: string,
+): Promise<Uint8Array<ArrayBuffer>> {
   const response = await fetch(url);
   return new Uint8Array(await response.arrayBuffer());
 }

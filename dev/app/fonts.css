@@ -33,4 +33,3 @@
   font-weight: 700;
   src: url('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
 }
-

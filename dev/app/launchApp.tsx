@@ -54,6 +54,8 @@ export async function launchApp(container: Element): Promise<void> {
     relayClient,
     settings,
     updateSettings: (changes) => updateSettings(settings, changes),
-    benchmarkModules: import.meta.glob<BenchmarkModule>('./*.page.ts', { base: '../../benchmarks' }),
+    benchmarkModules: import.meta.glob<BenchmarkModule>('./*.page.ts', {
+      base: '../../benchmarks',
+    }),
   };
 }

@@ -1,7 +1,7 @@
 import { pathToFileURL } from 'node:url';
-import { LOOPBACK_HOST } from './addresses';
+import { LOOPBACK_ADDRESS } from '../simulator/loopback';
 
-export const DEVELOPMENT_POSTGRESQL_URL = `postgresql://postgres@${LOOPBACK_HOST}:5432`;
+export const DEVELOPMENT_POSTGRESQL_URL = `postgresql://postgres@${LOOPBACK_ADDRESS}:5432`;
 
 interface SyncServerOptions {
   databaseUrl: string;
@@ -16,7 +16,7 @@ export function getSyncServerEnvironment(
   return {
     DATABASE_URL: options.databaseUrl,
     MEDIA_STORAGE_URL: pathToFileURL(options.mediaDirectory).href,
-    HOST: LOOPBACK_HOST,
+    HOST: LOOPBACK_ADDRESS,
     PORT: String(options.port),
     MAX_NEW_SPACES_PER_HOUR: '100000',
   };

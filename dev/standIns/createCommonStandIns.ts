@@ -11,11 +11,10 @@ import type { StandInSettings } from './standInSettings';
 import type { Services } from '../../src/services/Services';
 import type { SyncServer } from '../../src/services/SyncServer';
 
-export interface CommonStandIns
-  extends Pick<
-    Services,
-    'appInfo' | 'archive' | 'cloudIdentity' | 'fileTransfer' | 'syncServer'
-  > {
+export interface CommonStandIns extends Pick<
+  Services,
+  'appInfo' | 'archive' | 'cloudIdentity' | 'fileTransfer' | 'syncServer'
+> {
   billing: StandInBilling;
   permissions: StandInPermissions;
   sqlDatabase: SqlJsDatabase;
@@ -55,8 +54,8 @@ export function createCommonStandIns({
     appInfo: {
       version: '1.0.0',
       get deviceLabel() {
- return settings.deviceLabel;
-},
+        return settings.deviceLabel;
+      },
       locale: 'en-GB',
       uses24HourClock: true,
     },

@@ -2,10 +2,7 @@ import { observable, runInAction } from 'mobx';
 import { DEFAULT_FREE_BYTES } from './MemoryFileStorage';
 
 export type PermissionSetting =
-  | 'granted'
-  | 'grantOnRequest'
-  | 'denyOnRequest'
-  | 'blocked';
+  'granted' | 'grantOnRequest' | 'denyOnRequest' | 'blocked';
 
 /** The switches that decide how the stand-ins answer. */
 export interface StandInSettings {

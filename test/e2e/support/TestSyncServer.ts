@@ -2,7 +2,7 @@ import { execFileSync, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { expect } from '@playwright/test';
-import { LOOPBACK_HOST } from '../../../dev/server/addresses';
+import { LOOPBACK_ADDRESS } from '../../../dev/simulator/loopback';
 import {
   DEVELOPMENT_POSTGRESQL_URL,
   getSyncServerEnvironment,
@@ -27,7 +27,7 @@ export class TestSyncServer {
     private readonly port: number,
     private readonly mediaDirectory: string,
   ) {
-    this.url = `http://${LOOPBACK_HOST}:${port}`;
+    this.url = `http://${LOOPBACK_ADDRESS}:${port}`;
   }
 
   /** `environment` overrides settings such as `MAX_SPACE_SIZE`. */
