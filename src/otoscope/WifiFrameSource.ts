@@ -99,7 +99,7 @@ export class WifiFrameSource implements FrameSource {
     this.removeButtonListener = listenForButtonPresses(
       this.dependencies.wifiNetwork,
       endpoint,
-      () => this.events.emit('buttonPress'),
+      () => this.handleButtonPress(),
     );
     return session.open();
   }
@@ -120,6 +120,13 @@ export class WifiFrameSource implements FrameSource {
       this.updateState({ status: 'streaming' });
     }
     this.events.emit('frame', frame);
+  }
+
+  /** Without a picture, a changed counter may only mean a device restart. */
+  private handleButtonPress(): void {
+    if (this.state.status === 'streaming') {
+      this.events.emit('buttonPress');
+    }
   }
 
   private handlePause(): void {

@@ -75,6 +75,7 @@ async function checkSession(
 
   const { identity, isMalformed } = replies;
   if (identity) {
+    onStep?.('identity');
     onStep?.('frame');
     const frame = await waitWithTimeout(
       firstFrame,

@@ -194,7 +194,7 @@ export class ConnectionStore {
       model,
       firmware,
       ssid,
-      lastSeen: Date.now(),
+      lastSeen: new Date().toISOString(),
       compatible,
     };
     this.hasOtoscopeAnswered = true;
