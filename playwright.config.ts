@@ -42,8 +42,11 @@ export default defineConfig({
   webServer: {
     command: 'vite build ./dev --logLevel error && vite preview ./dev',
     url: `${PREVIEW_URL}/app.html`,
-    // A development build reports React's warnings, which fail a test.
-    env: { NODE_ENV: process.env.NODE_ENV ?? 'development' },
+    env: {
+      // A development build reports React's warnings, which fail a test.
+      NODE_ENV: process.env.NODE_ENV ?? 'development',
+      VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true',
+    },
     timeout: 120_000,
   },
 });

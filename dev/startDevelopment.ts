@@ -17,7 +17,11 @@ async function startDevelopment(): Promise<void> {
   const simulator = await startSimulator({});
   const relay = await startRelay(simulator, RELAY_PORT);
   const { commands, result } = concurrently([
-    { name: 'preview', command: 'vite dev ./dev --logLevel warn' },
+    {
+      name: 'preview',
+      command: 'vite dev ./dev --logLevel warn',
+      env: { VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' },
+    },
     {
       name: 'server',
       command: 'npm run --silent server',

@@ -6,8 +6,12 @@ import type { Page } from '@playwright/test';
 
 const AXE_OPTIONS: axe.RunOptions = {
   runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
-  // Concerns a keyboard in a browser, not a phone's scroll view.
-  rules: { 'scrollable-region-focusable': { enabled: false } },
+  rules: {
+    // Concerns a keyboard in a browser, not a phone's scroll view.
+    'scrollable-region-focusable': { enabled: false },
+    // Counts icon glyphs and badge letters as words that a label must repeat.
+    'label-content-name-mismatch': { enabled: false },
+  },
   resultTypes: ['violations'],
 };
 
