@@ -3,20 +3,24 @@ import {
   isOtoscopeSsid,
   isSupportedSsid,
   SUPPORTED_SSID_PREFIXES,
-} from '../otoscope/otoscopeFamilies';
-import type { Services } from '../services/Services';
-import type { WifiJoinOutcome, WifiJoinRequest } from '../services/WifiNetwork';
+} from '../../otoscope/otoscopeFamilies';
+import { logHandledError } from '../../utils/logging';
+import type { Services } from '../../services/Services';
+import type {
+  WifiJoinOutcome,
+  WifiJoinRequest,
+} from '../../services/WifiNetwork';
 
 const REMEMBERED_NAME_KEY = 'otoscope.networkName';
 /** The shortest prefix that iOS accepts. */
-const MIN_NAME_LENGTH = 3;
+export const MIN_NETWORK_NAME_LENGTH = 3;
 export const MAX_NETWORK_NAME_LENGTH = 32;
 
 export type JoinProblem = Exclude<WifiJoinOutcome, 'joined'> | 'failed';
 
 export function isValidNetworkName(name: string): boolean {
   const { length } = name.trim();
-  return length >= MIN_NAME_LENGTH && length <= MAX_NETWORK_NAME_LENGTH;
+  return length >= MIN_NETWORK_NAME_LENGTH && length <= MAX_NETWORK_NAME_LENGTH;
 }
 
 /** The request to join an otoscope's Wi-Fi network. */
@@ -109,7 +113,7 @@ export class WifiJoinStore {
       }
     });
     if (outcome === 'joined') {
-      keyValueStorage.setItem(REMEMBERED_NAME_KEY, name).catch(console.warn);
+      keyValueStorage.setItem(REMEMBERED_NAME_KEY, name).catch(logHandledError);
     }
     return outcome === 'joined';
   }

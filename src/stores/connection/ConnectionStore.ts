@@ -1,19 +1,23 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx';
-import { checkConnection } from '../otoscope/checkConnection';
-import { START_FORMS } from '../otoscope/controlMessages';
-import { isOtoscopeSsid } from '../otoscope/otoscopeFamilies';
-import { StartRequestHistory } from '../otoscope/StartRequestHistory';
-import { WifiFrameSource } from '../otoscope/WifiFrameSource';
+import { checkConnection } from '../../otoscope/checkConnection';
+import { START_FORMS } from '../../otoscope/controlMessages';
+import { isOtoscopeSsid } from '../../otoscope/otoscopeFamilies';
+import { StartRequestHistory } from '../../otoscope/StartRequestHistory';
+import { WifiFrameSource } from '../../otoscope/WifiFrameSource';
+import { logHandledError } from '../../utils/logging';
 import { WifiJoinStore } from './WifiJoinStore';
-import type { Database } from '../database/Database';
-import type { CheckStep, ConnectionResult } from '../otoscope/checkConnection';
-import type { FrameSource } from '../otoscope/FrameSource';
-import type { OtoscopeIdentity } from '../otoscope/identity';
-import type { OtoscopeDependencies } from '../otoscope/OtoscopeSession';
-import type { Services } from '../services/Services';
-import type { WifiStatus } from '../services/WifiNetwork';
-import type { Device } from '../types/records';
-import type { Unsubscribe } from '../types/tasks';
+import type { Database } from '../../database/Database';
+import type {
+  CheckStep,
+  ConnectionResult,
+} from '../../otoscope/checkConnection';
+import type { FrameSource } from '../../otoscope/FrameSource';
+import type { OtoscopeIdentity } from '../../otoscope/identity';
+import type { OtoscopeDependencies } from '../../otoscope/OtoscopeSession';
+import type { Services } from '../../services/Services';
+import type { WifiStatus } from '../../services/WifiNetwork';
+import type { Device } from '../../types/records';
+import type { Unsubscribe } from '../../types/tasks';
 
 const START_FORM_KEY = 'otoscope.startForm';
 
@@ -42,7 +46,7 @@ export class ConnectionStore {
     this.otoscopeDependencies = {
       wifiNetwork,
       startHistory: new StartRequestHistory((form) => {
-        keyValueStorage.setItem(START_FORM_KEY, form).catch(console.warn);
+        keyValueStorage.setItem(START_FORM_KEY, form).catch(logHandledError);
       }),
     };
     makeAutoObservable<
@@ -61,7 +65,6 @@ export class ConnectionStore {
       },
       { autoBind: true },
     );
-    wifiNetwork.addStatusListener(this.handleNetworkChange);
   }
 
   /** Whether Connect must precede Live View. */
@@ -96,9 +99,15 @@ export class ConnectionStore {
     });
   }
 
+  start(): Unsubscribe {
+    return this.dependencies.wifiNetwork.addStatusListener(
+      this.handleNetworkChange,
+    );
+  }
+
   /**
    * Runs the check now, after each network change, and on each return from the
-   * background (such as system Settings), until the result is called.
+   * background (such as system Settings), until it is unsubscribed.
    */
   startChecking(): Unsubscribe {
     const { wifiNetwork, systemControls } = this.dependencies;
@@ -119,7 +128,6 @@ export class ConnectionStore {
     this.cancelCheck();
     this.checkController = new AbortController();
     const { signal } = this.checkController;
-    this.result = null;
     const result = await checkConnection(this.otoscopeDependencies, {
       signal,
       onStep: this.setStep,
@@ -172,6 +180,7 @@ export class ConnectionStore {
 
   private cancelCheck(): void {
     this.checkController?.abort();
+    this.result = null;
   }
 
   private setStep(step: CheckStep): void {
@@ -203,6 +212,8 @@ export class ConnectionStore {
       this.hasLastCheckFailed = false;
     }
     // A failed write only means that Connect appears again at the next launch.
-    await this.dependencies.database.devices.save(device).catch(console.warn);
+    await this.dependencies.database.devices
+      .save(device)
+      .catch(logHandledError);
   }
 }

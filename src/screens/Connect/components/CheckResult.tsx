@@ -1,0 +1,43 @@
+import { useEffect, type JSX } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { StatusPanel } from '../../../components/StatusPanel';
+import { describeResult } from '../describeResult';
+import { CheckStepList } from './CheckStepList';
+import { DeviceCard } from './DeviceCard';
+import type { ConnectionResult } from '../../../otoscope/checkConnection';
+
+export function CheckResult({
+  result,
+}: {
+  result: ConnectionResult;
+}): JSX.Element {
+  const { icon, title, message, advice } = describeResult(result);
+  const isCompatible = result.kind === 'compatible';
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+  }, [title, message]);
+
+  return (
+    <>
+      <StatusPanel
+        icon={icon}
+        title={title}
+        message={message}
+        tone={isCompatible ? 'neutral' : 'warning'}
+      />
+      {isCompatible ? (
+        <CheckStepList />
+      ) : (
+        <ListGroup>
+          {advice.map((step, stepIndex) => (
+            <ListRow key={step.title} icon={stepIndex + 1} {...step} />
+          ))}
+        </ListGroup>
+      )}
+      {'identity' in result && <DeviceCard identity={result.identity} />}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { AppIcon } from '../../../components/AppIcon';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { usePalette } from '../../../hooks/usePalette';
+import { CHECK_STEPS, type CheckStep } from '../../../otoscope/checkConnection';
+import type { JSX } from 'react';
+
+type StepStatus = 'waiting' | 'running' | 'passed';
+
+const STEP_TITLES: Record<CheckStep, Record<StepStatus, string>> = {
+  reach: {
+    waiting: 'Reach the otoscope',
+    running: 'Reaching the otoscope…',
+    passed: 'Reached the otoscope',
+  },
+  identity: {
+    waiting: 'Read its identity',
+    running: 'Reading its identity…',
+    passed: 'Read its identity',
+  },
+  frame: {
+    waiting: 'Receive a picture',
+    running: 'Waiting for a picture…',
+    passed: 'Received a picture',
+  },
+};
+
+function getStepStatus(stepIndex: number, passedCount: number): StepStatus {
+  if (stepIndex === passedCount) {
+    return 'running';
+  }
+  return stepIndex < passedCount ? 'passed' : 'waiting';
+}
+
+function StepMark({ status }: { status: StepStatus }): JSX.Element {
+  const palette = usePalette();
+  return (
+    <View aria-hidden style={styles.mark}>
+      {status === 'running' && <ActivityIndicator color={palette.accentText} />}
+      {status === 'passed' && (
+        <AppIcon name="check-circle" size={24} color={palette.secondaryText} />
+      )}
+      {status === 'waiting' && (
+        <AppIcon name="circle-outline" size={24} color={palette.border} />
+      )}
+    </View>
+  );
+}
+
+/** Without `runningStep`, every step has passed. */
+export function CheckStepList({
+  runningStep,
+}: {
+  runningStep?: CheckStep;
+}): JSX.Element {
+  const passedCount = runningStep
+    ? CHECK_STEPS.indexOf(runningStep)
+    : CHECK_STEPS.length;
+  return (
+    <ListGroup>
+      {CHECK_STEPS.map((step, stepIndex) => {
+        const status = getStepStatus(stepIndex, passedCount);
+        return (
+          <ListRow
+            key={step}
+            title={STEP_TITLES[step][status]}
+            leading={<StepMark status={status} />}
+          />
+        );
+      })}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
