@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { observer } from 'mobx-react-lite';
 import { useReducedMotion } from 'react-native-reanimated';
 import { usePreferenceStore, useProfileStore } from '../hooks/storeHooks';
+import { ConnectScreen } from '../screens/Connect/ConnectScreen';
 import { FirstProfileScreen } from '../screens/FirstRun/FirstProfileScreen';
 import { WelcomeScreen } from '../screens/FirstRun/WelcomeScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
@@ -28,6 +29,7 @@ export const MainStack = observer(function MainStack(): JSX.Element {
       {hasAcceptedNotice && hasProfile && (
         <>
           <Stack.Screen name="Home" component={HomeScreen} />
+          <Stack.Screen name="Connect" component={ConnectScreen} />
         </>
       )}
     </Stack.Navigator>

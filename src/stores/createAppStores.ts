@@ -1,6 +1,7 @@
 import { openDatabase, type Database } from '../database/Database';
 import { MediaFiles } from '../media/library/MediaFiles';
 import { DateFormatter } from '../utils/DateFormatter';
+import { ConnectionStore } from './connection/ConnectionStore';
 import { LaunchLinkStore } from './LaunchLinkStore';
 import { PreferenceStore } from './PreferenceStore';
 import { ProfileStore } from './ProfileStore';
@@ -20,6 +21,7 @@ export interface AppStores extends Services {
   preferenceStore: PreferenceStore;
   subscriptionStore: SubscriptionStore;
   profileStore: ProfileStore;
+  connectionStore: ConnectionStore;
   launchLinkStore: LaunchLinkStore;
 }
 
@@ -44,6 +46,7 @@ export async function createAppStores(services: Services): Promise<AppStores> {
   const stores: AppStores = {
     ...shared,
     profileStore: new ProfileStore(shared),
+    connectionStore: new ConnectionStore(shared),
     launchLinkStore: new LaunchLinkStore(shared),
   };
 
@@ -51,6 +54,7 @@ export async function createAppStores(services: Services): Promise<AppStores> {
     stores.preferenceStore.load(),
     stores.subscriptionStore.load(),
     stores.profileStore.load(),
+    stores.connectionStore.load(),
   ]);
   return stores;
 }
@@ -60,6 +64,7 @@ export function startAppStores(stores: AppStores): Unsubscribe {
   const stopCallbacks = [
     stores.subscriptionStore.start(),
     stores.profileStore.start(),
+    stores.connectionStore.start(),
     stores.launchLinkStore.start(),
     stores.snackbarStore.dismiss,
   ];
