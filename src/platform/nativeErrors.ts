@@ -1,0 +1,6 @@
+/** Returns the `code` with which a native module rejected its promise. */
+export function getErrorCode(error: unknown): string | undefined {
+  return typeof error === 'object' && error !== null && 'code' in error
+    ? String(error.code)
+    : undefined;
+}
