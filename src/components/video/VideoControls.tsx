@@ -1,0 +1,117 @@
+import Slider from '@react-native-community/slider';
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../hooks/usePalette';
+import {
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radius,
+  space,
+} from '../../theme/metrics';
+import { formatDuration } from '../../utils/formatting';
+import { AppIcon } from '../AppIcon';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { PressTarget } from '../PressTarget';
+import type { PlaybackStore } from '../../stores/records/PlaybackStore';
+import type { JSX } from 'react';
+
+interface VideoControlsProps {
+  playback: PlaybackStore;
+  /** Uses one row, for a short window. */
+  isCompact?: boolean;
+}
+
+function TimeLabel({ timeMs }: { timeMs: number }): JSX.Element {
+  return (
+    <AppText
+      variant="caption"
+      tone="textMuted"
+      isTabular
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+    >
+      {formatDuration(timeMs)}
+    </AppText>
+  );
+}
+
+/** Scrubbing, play and pause, and frame stepping for a `VideoPicture`. */
+export const VideoControls = observer(function VideoControls({
+  playback,
+  isCompact = false,
+}: VideoControlsProps): JSX.Element {
+  const palette = usePalette();
+  const { isPlaying, positionMs, durationMs } = playback;
+  const diameter = isCompact ? MIN_TOUCH_SIZE : 60;
+  return (
+    <View style={isCompact && styles.compact}>
+      <View style={styles.timeline}>
+        <TimeLabel timeMs={positionMs} />
+        <Slider
+          aria-label="Video position"
+          aria-valuemin={0}
+          aria-valuemax={durationMs}
+          aria-valuenow={Math.round(positionMs)}
+          aria-valuetext={formatDuration(positionMs)}
+          value={positionMs}
+          maximumValue={durationMs}
+          tapToSeek
+          onSlidingStart={playback.pause}
+          onValueChange={(value) => !playback.isPlaying && playback.seek(value)}
+          onSlidingComplete={playback.scrub}
+          minimumTrackTintColor={palette.accent}
+          maximumTrackTintColor={palette.border}
+          thumbTintColor={palette.text}
+          style={styles.slider}
+        />
+        <TimeLabel timeMs={durationMs} />
+      </View>
+      <View style={[styles.buttons, !isCompact && styles.spacedButtons]}>
+        <IconButton
+          label="Previous frame"
+          icon="step-backward"
+          onPress={() => playback.stepFrames(-1)}
+        />
+        <PressTarget
+          label={isPlaying ? 'Pause' : 'Play'}
+          onPress={isPlaying ? playback.pause : playback.play}
+          style={[
+            styles.playButton,
+            { width: diameter, backgroundColor: palette.controlFill },
+          ]}
+        >
+          <AppIcon name={isPlaying ? 'pause' : 'play'} size={diameter / 2} />
+        </PressTarget>
+        <IconButton
+          label="Next frame"
+          icon="step-forward"
+          onPress={() => playback.stepFrames(1)}
+        />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  compact: { flexDirection: 'row-reverse', gap: space.sm },
+  timeline: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  slider: { flex: 1, height: MIN_TOUCH_SIZE },
+  buttons: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  spacedButtons: { gap: space.xl },
+  playButton: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
+});
