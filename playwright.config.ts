@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { SCREEN_SIZES } from './dev/panel/screenSizes';
-import { PREVIEW_URL } from './dev/server/addresses';
-import { getChromiumOptions } from './dev/server/chromiumOptions';
+import { PREVIEW_URL } from './dev/tooling/addresses';
+import { getChromiumOptions } from './dev/tooling/chromiumOptions';
 
 export default defineConfig({
   forbidOnly: Boolean(process.env.CI),

@@ -1,12 +1,12 @@
 import { resolve } from 'node:path';
 import { concurrently } from 'concurrently';
 import { startRelay } from './relay/startRelay';
-import { PREVIEW_URL, RELAY_PORT, SYNC_SERVER_PORTS } from './server/addresses';
+import { startSimulator } from './simulator/startSimulator';
+import { PREVIEW_URL, RELAY_PORT, SYNC_SERVER_PORTS } from './tooling/addresses';
 import {
   DEVELOPMENT_POSTGRESQL_URL,
   getSyncServerEnvironment,
-} from './server/syncServerEnvironment';
-import { startSimulator } from './simulator/startSimulator';
+} from './tooling/syncServerEnvironment';
 
 const SYNC_UNAVAILABLE_MESSAGE = `
 The sync server is not running. The app works without it, except for sync.

@@ -1,13 +1,13 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { LOOPBACK_ADDRESS } from './simulator/loopback';
 import {
   PREVIEW_PORT,
   RELAY_PORT,
   SYNC_SERVER_PORTS,
-} from './server/addresses';
-import { pdfPlugin } from './server/pdfPlugin';
-import { workletsPlugin } from './server/workletsPlugin';
-import { LOOPBACK_ADDRESS } from './simulator/loopback';
+} from './tooling/addresses';
+import { pdfPlugin } from './tooling/pdfPlugin';
+import { workletsPlugin } from './tooling/workletsPlugin';
 
 // The `.web.*` extensions select the libraries' own web builds.
 const EXTENSIONS = ['.mjs', '.js', '.ts', '.jsx', '.tsx', '.json'];

@@ -41,7 +41,7 @@ export function SelectField<Value>({
       >
         {options.map((option) => (
           <option key={String(option)} value={String(option)}>
-            {option?.toLocaleString('en') ?? 'unknown'}
+            {option?.toLocaleString() ?? 'unknown'}
           </option>
         ))}
       </select>

@@ -6,7 +6,7 @@ import { LOOPBACK_ADDRESS } from '../../../dev/simulator/loopback';
 import {
   DEVELOPMENT_POSTGRESQL_URL,
   getSyncServerEnvironment,
-} from '../../../dev/server/syncServerEnvironment';
+} from '../../../dev/tooling/syncServerEnvironment';
 import type { ChildProcess } from 'node:child_process';
 
 function getDatabaseUrl(databaseName: string) {

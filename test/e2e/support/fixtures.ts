@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { startRelay } from '../../../dev/relay/startRelay';
-import { SYNC_SERVER_PORTS } from '../../../dev/server/addresses';
 import { startSimulator } from '../../../dev/simulator/startSimulator';
+import { SYNC_SERVER_PORTS } from '../../../dev/tooling/addresses';
 import { collectPageErrors } from './collectPageErrors';
 import { PreviewApp } from './PreviewApp';
 import { TestSyncServer } from './TestSyncServer';
@@ -18,7 +18,7 @@ interface Fixtures {
   appLaunchOptions: LaunchOptions;
 }
 
-/* eslint-disable no-empty-pattern -- Playwright requires the pattern. */
+ 
 export const test = base.extend<Fixtures>({
   async simulator({}, provide) {
     const simulator = await startSimulator({});
