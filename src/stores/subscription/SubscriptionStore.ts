@@ -8,6 +8,7 @@ import {
   type Tier,
 } from './tiers';
 import type { Database } from '../../database/Database';
+import type { PurchaseResult } from '../../services/Billing';
 import type { Services } from '../../services/Services';
 import type { Entitlement } from '../../types/records';
 import type { Unsubscribe } from '../../types/tasks';
@@ -19,6 +20,10 @@ type Dependencies = Pick<Services, 'billing' | 'systemControls'> & {
 /** The user's tier, from the cached entitlement and the platform's store. */
 export class SubscriptionStore {
   entitlement: Entitlement | null = null;
+  /** The store is waiting for a payment or for a parent's approval. */
+  isPurchasePending = false;
+  private lastSequenceNumber = 0;
+  private appliedSequenceNumber = 0;
 
   constructor(private readonly dependencies: Dependencies) {
     makeAutoObservable<this, 'dependencies'>(
@@ -70,17 +75,63 @@ export class SubscriptionStore {
 
   /** A failed lookup leaves the tier unchanged. */
   async refresh(): Promise<void> {
+    const sequenceNumber = this.takeSequenceNumber();
     try {
-      await this.applyStoreAnswer(
-        await this.dependencies.billing.getEntitlement(),
-      );
+      const answer = await this.dependencies.billing.getEntitlement();
+      await this.applyStoreAnswer(answer, sequenceNumber);
     } catch (error) {
       logHandledError(error);
     }
   }
 
+  /** Rejects with `BillingError`, which leaves the tier unchanged. */
+  async buy(productId: string): Promise<PurchaseResult['outcome']> {
+    const result = await this.dependencies.billing.buy(productId);
+    if (result.outcome === 'purchased') {
+      await this.applyStoreAnswer(
+        result.entitlement,
+        this.takeSequenceNumber(),
+      );
+    }
+    runInAction(() => {
+      this.isPurchasePending =
+        result.outcome === 'pending' && this.tier !== 'paid';
+    });
+    return result.outcome;
+  }
+
+  /** Returns whether the tier is now paid. Rejects like `buy`. */
+  async restore(): Promise<boolean> {
+    const startSequenceNumber = this.takeSequenceNumber();
+    const answer = await this.dependencies.billing.restore();
+    await this.applyStoreAnswer(
+      answer,
+      answer?.active ? this.takeSequenceNumber() : startSequenceNumber,
+    );
+    return this.tier === 'paid';
+  }
+
+  openManagement(): Promise<void> {
+    return this.dependencies.billing.openSubscriptionManagement();
+  }
+
+  /**
+   * Orders the store's answers. A lookup takes its number when it starts and a
+   * purchase when it ends, so a slow lookup cannot undo a purchase.
+   */
+  private takeSequenceNumber(): number {
+    return ++this.lastSequenceNumber;
+  }
+
   /** `null` means no current subscription, which lapses a cached one. */
-  async applyStoreAnswer(answer: Entitlement | null): Promise<void> {
+  private async applyStoreAnswer(
+    answer: Entitlement | null,
+    sequenceNumber: number,
+  ): Promise<void> {
+    if (sequenceNumber < this.appliedSequenceNumber) {
+      return;
+    }
+    this.appliedSequenceNumber = sequenceNumber;
     this.entitlement =
       answer ??
       (this.entitlement && {
@@ -88,8 +139,14 @@ export class SubscriptionStore {
         active: false,
         lastVerified: new Date().toISOString(),
       });
+    if (answer?.active) {
+      this.isPurchasePending = false;
+    }
     if (this.entitlement) {
-      await this.dependencies.database.entitlements.save(this.entitlement);
+      // The purchase stands without the cache; the next lookup saves it again.
+      await this.dependencies.database.entitlements
+        .save(this.entitlement)
+        .catch(logHandledError);
     }
   }
 }

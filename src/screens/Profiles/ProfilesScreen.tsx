@@ -1,0 +1,34 @@
+import { observer } from 'mobx-react-lite';
+import { useState, type JSX } from 'react';
+import { ActionButton } from '../../components/ActionButton';
+import { HeaderBar } from '../../components/HeaderBar';
+import { ListGroup } from '../../components/ListGroup';
+import { ProfileNameSheet } from '../../components/ProfileNameSheet';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { useProfileStore } from '../../hooks/storeHooks';
+import { usePlusFeature } from '../../hooks/usePlusFeature';
+import { ProfileRow } from './components/ProfileRow';
+
+export const ProfilesScreen = observer(function ProfilesScreen(): JSX.Element {
+  const { profiles } = useProfileStore();
+  const [isAdding, setIsAdding] = useState(false);
+  const addProfile = usePlusFeature('extraProfile', () => setIsAdding(true));
+
+  return (
+    <ScreenLayout
+      header={<HeaderBar title="Profiles" />}
+      footer={<ActionButton label="Add profile" icon="plus" {...addProfile} />}
+    >
+      <ListGroup footnote="Each profile keeps one person’s Checks. Tap a profile to rename or delete it.">
+        {profiles.map((profile, profileIndex) => (
+          <ProfileRow
+            key={profile.id}
+            profile={profile}
+            profileIndex={profileIndex}
+          />
+        ))}
+      </ListGroup>
+      {isAdding && <ProfileNameSheet onClose={() => setIsAdding(false)} />}
+    </ScreenLayout>
+  );
+});

@@ -1,0 +1,18 @@
+import { HeaderBar } from '../../components/HeaderBar';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { AboutSection } from './components/AboutSection';
+import { GeneralSection } from './components/GeneralSection';
+import { PlusSection } from './components/PlusSection';
+import { StorageSection } from './components/StorageSection';
+import type { JSX } from 'react';
+
+export function SettingsScreen(): JSX.Element {
+  return (
+    <ScreenLayout header={<HeaderBar title="Settings" />}>
+      <StorageSection />
+      <GeneralSection />
+      <PlusSection />
+      <AboutSection />
+    </ScreenLayout>
+  );
+}
