@@ -6,6 +6,11 @@ import { ConnectScreen } from '../screens/Connect/ConnectScreen';
 import { FirstProfileScreen } from '../screens/FirstRun/FirstProfileScreen';
 import { WelcomeScreen } from '../screens/FirstRun/WelcomeScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
+import { LegalScreen } from '../screens/Legal/LegalScreen';
+import { ProfilesScreen } from '../screens/Profiles/ProfilesScreen';
+import { RecentlyDeletedScreen } from '../screens/RecentlyDeleted/RecentlyDeletedScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { UpgradeScreen } from '../screens/Upgrade/UpgradeScreen';
 import type { RouteParams } from './routes';
 import type { JSX } from 'react';
 
@@ -30,6 +35,11 @@ export const MainStack = observer(function MainStack(): JSX.Element {
         <>
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="Connect" component={ConnectScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Profiles" component={ProfilesScreen} />
+          <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+          <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+          <Stack.Screen name="Legal" component={LegalScreen} />
         </>
       )}
     </Stack.Navigator>

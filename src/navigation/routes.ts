@@ -22,6 +22,10 @@ export type RouteParams = {
   Narrate: { mediaId: string };
   Report: { checkId: string };
   Settings: undefined;
+  Profiles: undefined;
+  RecentlyDeleted: undefined;
+  Legal: { document: 'privacy' | 'terms' };
+  Licenses: undefined;
   Upgrade: { feature?: PlusFeature };
 };
 
