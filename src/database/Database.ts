@@ -11,6 +11,8 @@ import { MediaRepository } from './repositories/MediaRepository';
 import { PendingRecordingRepository } from './repositories/PendingRecordingRepository';
 import { ProfileRepository } from './repositories/ProfileRepository';
 import { VoiceNoteRepository } from './repositories/VoiceNoteRepository';
+import { SyncRepository } from './sync/SyncRepository';
+import { TransferRepository } from './sync/TransferRepository';
 import type { SqlDatabase } from '../services/SqlDatabase';
 import type { Unsubscribe } from '../types/tasks';
 
@@ -27,6 +29,8 @@ export class Database {
   readonly deletions: DeletionRepository;
   readonly entitlements: EntitlementRepository;
   readonly files: FileRepository;
+  readonly sync: SyncRepository;
+  readonly transfers: TransferRepository;
 
   constructor(readonly connection: DatabaseConnection) {
     this.installationId = connection.installationId;
@@ -40,6 +44,8 @@ export class Database {
     this.deletions = new DeletionRepository(connection);
     this.entitlements = new EntitlementRepository(connection);
     this.files = new FileRepository(connection);
+    this.sync = new SyncRepository(connection);
+    this.transfers = new TransferRepository(connection);
   }
 
   /** Calls `listener` after each committed write that a screen can show. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { countCharacters } from '../utils/formatting';
 import {
   MAX_ANNOTATION_TEXT_LENGTH,
   MAX_CHECK_TEXT_LENGTH,
@@ -7,10 +8,6 @@ import {
 } from './limits';
 
 const UNPAIRED_SURROGATE = /[\uD800-\uDFFF]/gu;
-
-export function countCodePoints(text: string): number {
-  return Array.from(text).length;
-}
 
 /** Replaces what SQLite and PostgreSQL cannot store in a text column. */
 function sanitizeText(text: string): string {
@@ -22,11 +19,11 @@ function createTextSchema(maxLength: number): z.ZodString {
     .string()
     .overwrite(sanitizeText)
     .refine(
-      (text) => countCodePoints(text.trim()) <= maxLength,
+      (text) => countCharacters(text.trim()) <= maxLength,
       `Use ${maxLength.toLocaleString('en-US')} characters or fewer.`,
     )
     .overwrite((text) =>
-      countCodePoints(text) > maxLength ? text.trim() : text,
+      countCharacters(text) > maxLength ? text.trim() : text,
     );
 }
 

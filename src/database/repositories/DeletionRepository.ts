@@ -8,6 +8,7 @@ import {
   type Columns,
   type Condition,
 } from '../statements';
+import { BLANK_TEXT } from '../sync/exchangedRecords';
 import { SYNCED_TABLES, type SyncedTable } from '../tables';
 import { IS_RESTORABLE, listDeletionSummaries } from './listDeletionSummaries';
 import type { DeletionSummary } from '../../types/summaries';
@@ -17,10 +18,10 @@ const RETENTION_MS = DELETED_RETENTION_DAYS * 24 * 60 * 60 * 1000;
 
 /** What a purge clears in each table. The tombstone itself stays. */
 const PURGED_COLUMNS: Record<SyncedTable, Columns> = {
-  profile: { name: '' },
-  check_record: { title: '', notes: '', details: '' },
+  profile: BLANK_TEXT.profile,
+  check_record: BLANK_TEXT.check,
   media: { filePath: null, thumbPath: null, needsUpload: false },
-  annotation: { text: null },
+  annotation: BLANK_TEXT.annotation,
   voice_note: { filePath: null, needsUpload: false },
 };
 

@@ -1,8 +1,13 @@
 import pLimit from 'p-limit';
 import { v4 as createUuid } from 'uuid';
-import { RecordNotFoundError } from '../../database/tables';
+import {
+  getFileTable,
+  RecordNotFoundError,
+  type StoredFileKind,
+} from '../../database/tables';
 import { MAX_VOICE_NOTE_DURATION_MS } from '../../types/limits';
 import { timestampSchema } from '../../types/schemas';
+import { logHandledError } from '../../utils/logging';
 import { createThumbnail } from '../images/createThumbnail';
 import { getImageSize, withDecodedImage } from '../images/skiaImages';
 import { getLibraryPath, LIBRARY_DIRECTORIES } from './libraryPaths';
@@ -183,11 +188,7 @@ export class MediaFiles {
   }
 
   /** Moves the verified file at `path` into an existing record that lacks it. */
-  attachFile(
-    kind: MediaType | 'voiceNote',
-    id: string,
-    path: string,
-  ): Promise<void> {
+  attachFile(kind: StoredFileKind, id: string, path: string): Promise<void> {
     const { fileStorage, database } = this.dependencies;
     return this.existingRecordQueue(async () => {
       const stored: StoredFile = { filePath: getLibraryPath(kind, id) };
@@ -195,11 +196,7 @@ export class MediaFiles {
       if (kind !== 'voiceNote') {
         stored.thumbPath = await this.writeThumbnail(kind, id);
       }
-      await database.files.setFile(
-        kind === 'voiceNote' ? 'voice_note' : 'media',
-        id,
-        stored,
-      );
+      await database.files.setFile(getFileTable(kind), id, stored);
     });
   }
 
@@ -229,14 +226,12 @@ export class MediaFiles {
         fileStorage.createDirectory(path),
       ),
     );
-    const logFailure = (error: unknown): void =>
-      console.warn('Library recovery step failed', error);
     for (const file of await database.files.listIncoming()) {
-      await this.resumeIncoming(file).catch(logFailure);
+      await this.resumeIncoming(file).catch(logHandledError);
     }
-    await this.purgeExpired().catch(logFailure);
-    await this.writeMissingThumbnails().catch(logFailure);
-    await this.deleteOldTemporaryFiles().catch(logFailure);
+    await this.purgeExpired().catch(logHandledError);
+    await this.writeMissingThumbnails().catch(logHandledError);
+    await this.deleteOldTemporaryFiles().catch(logHandledError);
   }
 
   private get temporaryDirectory(): string {
@@ -318,7 +313,7 @@ export class MediaFiles {
       );
       return thumbPath;
     } catch (error) {
-      console.warn(`Cannot write the thumbnail of media ${id}`, error);
+      logHandledError(error);
       return null;
     }
   }

@@ -1,6 +1,6 @@
-import type { MediaType } from '../../types/records';
+import type { StoredFileKind } from '../../database/tables';
 
-export type FileKind = MediaType | 'voiceNote' | 'thumbnail';
+type FileKind = StoredFileKind | 'thumbnail';
 
 const LOCATIONS: Record<FileKind, { directory: string; extension: string }> = {
   photo: { directory: 'photos', extension: 'jpg' },
