@@ -138,6 +138,7 @@ export class SyncEngine {
     if (!this.isStarted) {
       return;
     }
+    this.isPaused = false;
     this.currentSync = new AbortController();
     const { signal } = this.currentSync;
     const outcome = await this.sync(signal).catch((error: unknown) =>

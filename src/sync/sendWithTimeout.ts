@@ -37,9 +37,7 @@ export async function sendWithTimeout<Result>(
       send({ signal: controller.signal, onProgress }),
     ]);
   } catch (cause) {
-    throw signal?.aborted
-      ? new CancelledError()
-      : new UnreachableError('The request got no response', { cause });
+    throw signal?.aborted ? new CancelledError() : new UnreachableError(cause);
   } finally {
     clearTimeout(timeout);
     signal?.removeEventListener('abort', abort);

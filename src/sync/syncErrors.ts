@@ -4,8 +4,8 @@ export type ErrorBody = components['schemas']['ErrorResponse'];
 
 /** The server or the cloud account did not answer. */
 export class UnreachableError extends Error {
-  constructor(message: string, options?: { cause: unknown }) {
-    super(message, options);
+  constructor(cause: unknown) {
+    super(`The request got no response: ${String(cause)}`);
     this.name = 'UnreachableError';
   }
 }

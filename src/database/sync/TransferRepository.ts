@@ -25,7 +25,6 @@ export interface FailedItem {
   errorCode: SyncErrorCode;
   /** When the item was captured, created or last edited. */
   timestamp: Timestamp;
-  thumbPath: string | null;
 }
 
 const NEEDS_UPLOAD = 'needsUpload = 1 AND deleted = 0 AND syncError IS NULL';
@@ -98,7 +97,6 @@ export class TransferRepository {
               row.createdAt ??
               new Date(Number(row.updatedAtMs)).toISOString(),
           ),
-          thumbPath: readOptionalText(row.thumbPath ?? null),
         });
       }
     }
