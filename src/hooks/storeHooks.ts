@@ -16,6 +16,7 @@ export const usePreferenceStore = createStoreHook('preferenceStore');
 export const useProfileStore = createStoreHook('profileStore');
 export const useSnackbarStore = createStoreHook('snackbarStore');
 export const useSubscriptionStore = createStoreHook('subscriptionStore');
+export const useSyncStore = createStoreHook('syncStore');
 export const useTaskStore = createStoreHook('taskStore');
 
 /** Returns the URI of a library file, or `null` when it has not arrived. */

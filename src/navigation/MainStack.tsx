@@ -11,6 +11,7 @@ import { ProfilesScreen } from '../screens/Profiles/ProfilesScreen';
 import { RecentlyDeletedScreen } from '../screens/RecentlyDeleted/RecentlyDeletedScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { UpgradeScreen } from '../screens/Upgrade/UpgradeScreen';
+import { LinkDeviceScreen } from '../screens/Sync/LinkDeviceScreen';
 import type { RouteParams } from './routes';
 import type { JSX } from 'react';
 
@@ -34,6 +35,7 @@ export const MainStack = observer(function MainStack(): JSX.Element {
       {hasAcceptedNotice && hasProfile && (
         <>
           <Stack.Screen name="Home" component={HomeScreen} />
+          <Stack.Screen name="LinkDevice" component={LinkDeviceScreen} />
           <Stack.Screen name="Connect" component={ConnectScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Profiles" component={ProfilesScreen} />

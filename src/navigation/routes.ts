@@ -22,6 +22,7 @@ export type RouteParams = {
   Narrate: { mediaId: string };
   Report: { checkId: string };
   Settings: undefined;
+  LinkDevice: undefined;
   Profiles: undefined;
   RecentlyDeleted: undefined;
   Legal: { document: 'privacy' | 'terms' };

@@ -7,6 +7,7 @@ import { PreferenceStore } from './PreferenceStore';
 import { ProfileStore } from './ProfileStore';
 import { SnackbarStore } from './SnackbarStore';
 import { SubscriptionStore } from './subscription/SubscriptionStore';
+import { SyncStore } from './sync/SyncStore';
 import { TaskStore } from './TaskStore';
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../types/tasks';
@@ -23,6 +24,7 @@ export interface AppStores extends Services {
   profileStore: ProfileStore;
   connectionStore: ConnectionStore;
   launchLinkStore: LaunchLinkStore;
+  syncStore: SyncStore;
 }
 
 /** Opens the library and loads what the first screen needs. */
@@ -48,6 +50,7 @@ export async function createAppStores(services: Services): Promise<AppStores> {
     profileStore: new ProfileStore(shared),
     connectionStore: new ConnectionStore(shared),
     launchLinkStore: new LaunchLinkStore(shared),
+    syncStore: new SyncStore(shared),
   };
 
   await Promise.all([
@@ -66,6 +69,7 @@ export function startAppStores(stores: AppStores): Unsubscribe {
     stores.profileStore.start(),
     stores.connectionStore.start(),
     stores.launchLinkStore.start(),
+    stores.syncStore.start(),
     stores.snackbarStore.dismiss,
   ];
   return () => stopCallbacks.forEach((stop) => stop());
