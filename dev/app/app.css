@@ -6,6 +6,8 @@ main {
   height: 100%;
   margin: 0;
   overflow: hidden;
+  /* A pinch goes to the app instead of zooming the page. */
+  touch-action: pan-x pan-y;
 }
 
 main {

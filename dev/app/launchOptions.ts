@@ -7,6 +7,8 @@ export interface ResetOptions {
   data: 'fresh' | 'onboarded' | 'demo';
   /** Adds this many photos to Mia's library. */
   mediaCount?: number;
+  /** Stores a passed connection check, so that Live View skips Connect. */
+  isOtoscopeKnown?: boolean;
   settings?: Partial<StandInSettings>;
   wifi?: Partial<WifiSwitches>;
 }

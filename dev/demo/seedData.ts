@@ -1,6 +1,8 @@
 import { openDatabase } from '../../src/database/Database';
 import { MediaFiles } from '../../src/media/library/MediaFiles';
 import { PreferenceStore } from '../../src/stores/PreferenceStore';
+import { DEFAULT_WIFI_SWITCHES } from '../relay/wifiSwitches';
+import { FIRMWARES } from '../simulator/firmwares';
 import { addDemoData } from './addDemoData';
 import { addLargeLibrary } from './addLargeLibrary';
 import type { Database } from '../../src/database/Database';
@@ -15,7 +17,7 @@ export type SeedContext = Services & {
 /** Fills empty storage through the app's own repositories. */
 export async function seedData(
   services: Services,
-  { data, mediaCount }: ResetOptions,
+  { data, mediaCount, isOtoscopeKnown }: ResetOptions,
 ): Promise<void> {
   if (data === 'fresh') {
     return;
@@ -26,6 +28,16 @@ export async function seedData(
   await mediaFiles.recover();
   await new PreferenceStore(services).acceptDisclaimer();
   const mia = await database.profiles.create('Mia');
+  if (isOtoscopeKnown) {
+    await database.devices.save({
+      id: 'c8:47:8c:10:4f:21',
+      model: FIRMWARES.HKV41B.model,
+      firmware: 'HKV41B',
+      ssid: DEFAULT_WIFI_SWITCHES.otoscopeSsid,
+      lastSeen: new Date().toISOString(),
+      compatible: true,
+    });
+  }
   if (data === 'demo') {
     await addDemoData(context, mia.id);
   }
