@@ -1,0 +1,147 @@
+import {
+  expectResult,
+  openConnect,
+  openJoinSheet,
+  pressButton,
+} from './support/connectScreen';
+import { expect, test } from './support/fixtures';
+
+test('acceptance 2: a home network shows Wrong network within 6 s', async ({
+  app,
+  page,
+}) => {
+  await openConnect(app, { network: 'home' });
+
+  await expectResult(page, 'Wrong network', 6000);
+  await expect(
+    page.getByText(/Home Wi-Fi.*no otoscope answered/),
+  ).toBeVisible();
+});
+
+test('a compatible otoscope shows its identity and is stored', async ({
+  app,
+  page,
+}) => {
+  await openConnect(app);
+
+  await expectResult(page, 'Compatible');
+  await expect(page.getByText('BK7231U-XRH-FBPRO')).toBeVisible();
+  await expect(page.getByText('HKV41B')).toBeVisible();
+  await expect
+    .poll(() => app.query('SELECT firmware, compatible FROM device'))
+    .toEqual([{ firmware: 'HKV41B', compatible: 1 }]);
+});
+
+test('an otoscope passes after it is switched on', async ({
+  app,
+  page,
+  simulator,
+}) => {
+  simulator.otoscope.configure({ isPoweredOn: false });
+  await openConnect(app);
+  await expectResult(page, 'No response');
+
+  simulator.otoscope.configure({ isPoweredOn: true });
+  await pressButton(page, 'Check again');
+
+  await expectResult(page, 'Compatible');
+});
+
+test('an otoscope without video passes two steps, then shows No picture', async ({
+  app,
+  page,
+  simulator,
+}) => {
+  simulator.otoscope.configure({ hasPicture: false });
+  await openConnect(app);
+
+  await expect(page.getByText('Waiting for a picture…')).toBeVisible();
+  await expect(page.getByText('Reached the otoscope')).toBeVisible();
+  await expectResult(page, 'No picture');
+});
+
+test('another family is named', async ({ app, page, simulator }) => {
+  simulator.otoscope.configure({ family: 'earFairy' });
+  await openConnect(app, { isSsidKnown: false });
+
+  await expectResult(page, 'Unsupported protocol');
+  await expect(page.getByText(/uses the EarFairy protocol/)).toBeVisible();
+});
+
+test('a refused permission links to Settings and is checked again on return', async ({
+  app,
+  page,
+}) => {
+  await openConnect(app, { localNetworkAccess: 'denied' });
+  await pressButton(page, 'Open Settings');
+  expect(
+    await app.evaluate(
+      ({ services }) => services.permissions.settingsOpenCount,
+    ),
+  ).toBe(1);
+
+  await app.configure({ isForeground: false });
+  await app.configureWifi({ localNetworkAccess: 'granted' });
+  await app.configure({ isForeground: true });
+
+  await expectResult(page, 'Compatible');
+});
+
+test('Android joins a scanned network', async ({ app, page }) => {
+  await openJoinSheet(app);
+  const network = page.getByRole('button', { name: 'Soulear-4F21' });
+  await expect(network).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Home Wi-Fi' })).toBeHidden();
+
+  await network.click();
+
+  await expectResult(page, 'Compatible');
+});
+
+test('Android joins through Wi-Fi settings without the location permission', async ({
+  app,
+  page,
+}) => {
+  await openJoinSheet(app, {
+    scanOutcome: 'permissionDenied',
+    isSsidKnown: false,
+  });
+  await expect(page.getByRole('alert')).toContainText('location permission');
+
+  await pressButton(page, 'Open Wi-Fi settings');
+  await app.configureWifi({ network: 'otoscope' });
+
+  await expectResult(page, 'Compatible');
+});
+
+test('iOS joins a typed name and offers it next time', async ({
+  app,
+  page,
+}) => {
+  await openJoinSheet(app, { platform: 'ios', otoscopeSsid: 'EarCam-77' });
+  await pressButton(page, 'Soulear-');
+  await expect(page.getByRole('alert')).toContainText('wasn’t found');
+
+  await pressButton(page, 'Another name');
+  await page.getByRole('textbox', { name: 'Network name' }).fill(' EarCam ');
+  await pressButton(page, /^Join$/);
+  await expectResult(page, 'Compatible');
+
+  await app.configureWifi({ network: 'none' });
+  await pressButton(page, 'Join otoscope Wi-Fi');
+  await expect(
+    page.getByRole('button', { name: 'EarCam, Last used' }),
+  ).toBeVisible();
+});
+
+test('leaving Connect closes its sockets', async ({ app, page, simulator }) => {
+  const getSocketCount = () =>
+    app.evaluate(({ services }) => services.wifiNetwork.openSocketCount);
+  simulator.otoscope.configure({ hasPicture: false });
+  await openConnect(app);
+  await expect.poll(getSocketCount).toBe(1);
+
+  await pressButton(page, 'Back');
+
+  await expect.poll(getSocketCount, { timeout: 2000 }).toBe(0);
+});
