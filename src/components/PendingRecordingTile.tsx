@@ -86,6 +86,7 @@ export const PendingRecordingTile = observer(function PendingRecordingTile({
           title="Delete this recording?"
           message="It hasn’t been saved as a video, so it can’t be restored."
           confirmLabel="Delete"
+          isDanger
           onConfirm={deleteRecording}
           onCancel={() => setIsConfirmingDelete(false)}
         />

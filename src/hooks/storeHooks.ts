@@ -14,6 +14,7 @@ export const useDateFormatter = createStoreHook('dateFormatter');
 export const useLaunchLinkStore = createStoreHook('launchLinkStore');
 export const usePreferenceStore = createStoreHook('preferenceStore');
 export const useProfileStore = createStoreHook('profileStore');
+export const useRecordingQueueStore = createStoreHook('recordingQueueStore');
 export const useSnackbarStore = createStoreHook('snackbarStore');
 export const useSubscriptionStore = createStoreHook('subscriptionStore');
 export const useSyncStore = createStoreHook('syncStore');

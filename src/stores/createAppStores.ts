@@ -3,8 +3,10 @@ import { MediaFiles } from '../media/library/MediaFiles';
 import { DateFormatter } from '../utils/DateFormatter';
 import { ConnectionStore } from './connection/ConnectionStore';
 import { LaunchLinkStore } from './LaunchLinkStore';
+import { LiveActivityStore } from './liveView/LiveActivityStore';
 import { PreferenceStore } from './PreferenceStore';
 import { ProfileStore } from './ProfileStore';
+import { RecordingQueueStore } from './recording/RecordingQueueStore';
 import { SnackbarStore } from './SnackbarStore';
 import { SubscriptionStore } from './subscription/SubscriptionStore';
 import { SyncStore } from './sync/SyncStore';
@@ -24,6 +26,8 @@ export interface AppStores extends Services {
   profileStore: ProfileStore;
   connectionStore: ConnectionStore;
   launchLinkStore: LaunchLinkStore;
+  liveActivityStore: LiveActivityStore;
+  recordingQueueStore: RecordingQueueStore;
   syncStore: SyncStore;
 }
 
@@ -42,6 +46,7 @@ export async function createAppStores(services: Services): Promise<AppStores> {
     dateFormatter: new DateFormatter(services.appInfo),
     snackbarStore: new SnackbarStore(),
     taskStore: new TaskStore(),
+    liveActivityStore: new LiveActivityStore(),
     preferenceStore,
     subscriptionStore,
   };
@@ -50,6 +55,7 @@ export async function createAppStores(services: Services): Promise<AppStores> {
     profileStore: new ProfileStore(shared),
     connectionStore: new ConnectionStore(shared),
     launchLinkStore: new LaunchLinkStore(shared),
+    recordingQueueStore: new RecordingQueueStore(shared),
     syncStore: new SyncStore(shared),
   };
 
@@ -69,6 +75,7 @@ export function startAppStores(stores: AppStores): Unsubscribe {
     stores.profileStore.start(),
     stores.connectionStore.start(),
     stores.launchLinkStore.start(),
+    stores.recordingQueueStore.start(),
     stores.syncStore.start(),
     stores.snackbarStore.dismiss,
   ];

@@ -9,6 +9,17 @@ export const preferencesSchema = z.object({
   defaultSide: z.enum(SIDES).catch('left'),
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
   selectedProfileId: z.string().nullable().catch(null),
+  rotationDegrees: z.literal([0, 90, 180, 270]).catch(0),
+  isMirrored: z.boolean().catch(false),
+  /** `null` follows the default of the otoscope's model. */
+  isUprightEnabled: z.boolean().nullable().catch(null),
+  /** By profile id: the Check that Live View last created by itself. */
+  automaticChecks: z
+    .record(
+      z.string(),
+      z.object({ checkId: z.string(), lastCapturedAtMs: z.number() }),
+    )
+    .catch({}),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;
