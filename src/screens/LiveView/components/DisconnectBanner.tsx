@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useEffect, type JSX } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../../components/ActionButton';
+import { AppIcon } from '../../../components/AppIcon';
+import { AppText } from '../../../components/AppText';
+import { TextButton } from '../../../components/TextButton';
+import { usePalette } from '../../../hooks/usePalette';
+import { describeVideo } from '../../../stores/liveView/recordingEndings';
+import { MAX_CONTROL_FONT_SCALE, radius, space } from '../../../theme/metrics';
+import type { LiveViewStore } from '../../../stores/liveView/LiveViewStore';
+
+const TITLE = 'Otoscope disconnected';
+
+export const DisconnectBanner = observer(function DisconnectBanner({
+  store: { feed, deferredEnding },
+}: {
+  store: LiveViewStore;
+}): JSX.Element {
+  const navigation = useNavigation();
+  const palette = usePalette();
+  const detail = deferredEnding
+    ? describeVideo(deferredEnding)
+    : 'Check that it’s switched on and that your phone is on its Wi-Fi.';
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(TITLE), []);
+
+  return (
+    <ScrollView
+      role="alert"
+      alwaysBounceVertical={false}
+      style={[
+        styles.banner,
+        { backgroundColor: palette.surface, borderColor: palette.border },
+      ]}
+      contentContainerStyle={styles.content}
+    >
+      <View style={styles.message}>
+        <AppIcon name="wifi-off" size={26} color={palette.accentText} />
+        <View style={styles.texts}>
+          <AppText
+            variant="cardTitle"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
+            {TITLE}
+          </AppText>
+          <AppText
+            variant="caption"
+            tone="textMuted"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
+            {detail} Trying to reconnect…
+          </AppText>
+        </View>
+      </View>
+      <ActionButton label="Retry" icon="refresh" onPress={feed.retry} />
+      <TextButton
+        label="Check the connection"
+        onPress={() => navigation.navigate('Connect', {})}
+      />
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  banner: {
+    width: '100%',
+    maxWidth: 344,
+    flexGrow: 0,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
+  content: { padding: space.lg, paddingBottom: space.xs },
+  message: { flexDirection: 'row', gap: space.md, marginBottom: space.md },
+  texts: { flex: 1, gap: space.xs },
+});

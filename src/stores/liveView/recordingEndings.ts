@@ -1,0 +1,40 @@
+import { formatDuration, isolateText } from '../../utils/formatting';
+
+export type EndReason =
+  | 'stop'
+  | 'targetChange'
+  | 'disconnect'
+  | 'background'
+  | 'leave'
+  | 'lowStorage'
+  | 'writeFailure';
+
+export interface RecordingEnding {
+  reason: EndReason;
+  /** `null` when no frame was stored. */
+  video: { durationMs: number; checkTitle: string } | null;
+}
+
+const CAUSES: Record<EndReason, string> = {
+  stop: '',
+  targetChange: 'A new video has started.',
+  disconnect: 'Recording stopped when the otoscope disconnected.',
+  background: 'Recording stopped when you left Otolog.',
+  leave: 'Recording stopped when you left Live View.',
+  lowStorage: 'Your phone has less than 200 MB free, so recording stopped.',
+  writeFailure: 'Your phone couldn’t store more, so recording stopped.',
+};
+
+export function isFailure({ reason }: RecordingEnding): boolean {
+  return reason === 'lowStorage' || reason === 'writeFailure';
+}
+
+export function describeVideo({ video }: RecordingEnding): string {
+  return video
+    ? `Your ${formatDuration(video.durationMs)} video was saved to ${isolateText(video.checkTitle)}.`
+    : 'No video was saved.';
+}
+
+export function describeEnding(ending: RecordingEnding): string {
+  return `${CAUSES[ending.reason]} ${describeVideo(ending)}`.trim();
+}
