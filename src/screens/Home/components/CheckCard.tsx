@@ -14,6 +14,8 @@ import { getCheckTitle, SIDE_TITLES } from '../../../utils/labels';
 import type { CheckSummary } from '../../../types/summaries';
 import type { JSX } from 'react';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function CheckCard({ check }: { check: CheckSummary }): JSX.Element {
   const navigation = useNavigation();
   const palette = usePalette();
@@ -22,7 +24,10 @@ export function CheckCard({ check }: { check: CheckSummary }): JSX.Element {
   const date = dateFormatter.formatRelativeDate(check.checkedAt, 'short');
   const time = dateFormatter.formatTime(check.checkedAt);
   const isEmpty = check.mediaCount === 0;
-  const summary = `${date}, ${time} · ${isEmpty ? 'No items' : formatCount(check.mediaCount, 'item')}`;
+  const itemCount = isEmpty
+    ? 'No items'
+    : formatCount(check.mediaCount, 'item');
+  const summary = `${date}, ${time} · ${itemCount.replace(' ', NO_BREAK_SPACE)}`;
 
   return (
     <PressTarget

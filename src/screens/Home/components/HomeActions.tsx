@@ -54,5 +54,5 @@ export function HomeActions({ profileId }: { profileId: string }): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  liveView: { width: '50%', minHeight: 56, borderRadius: radius.full },
+  liveView: { width: '48%', minHeight: 56, borderRadius: radius.full },
 });

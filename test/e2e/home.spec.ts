@@ -1,0 +1,36 @@
+import { crashHome } from './support/crashHome';
+import { expect, test } from './support/fixtures';
+
+test('switching the profile shows only that person’s Checks', async ({
+  app,
+  page,
+}) => {
+  await app.open({ data: 'demo' });
+
+  await page.getByRole('radio', { name: 'Leo' }).click();
+
+  await expect(page.getByText('Runny nose')).toBeVisible();
+  await expect(page.getByText('After swimming')).toBeHidden();
+});
+
+test('an added profile is selected', async ({ app, page }) => {
+  await app.open({ tier: 'paid' });
+
+  await page.getByRole('button', { name: 'Add profile' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Zoë 🦄');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Zoë 🦄' })).toBeChecked();
+});
+
+test('Restart leaves the crash screen with the records intact', async ({
+  app,
+  page,
+}) => {
+  await app.open({ data: 'demo' });
+  await crashHome(app);
+
+  await page.getByRole('button', { name: 'Restart' }).click();
+
+  await expect(page.getByText('Runny nose')).toBeVisible();
+});

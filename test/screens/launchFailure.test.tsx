@@ -1,0 +1,28 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createTestServices } from '../fakes/createTestServices';
+import { renderApp } from '../support/renderApp';
+
+async function renderFailedLaunch() {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const services = await createTestServices();
+  jest
+    .spyOn(services.sqlDatabase, 'query')
+    .mockRejectedValueOnce(new Error('database is locked'));
+  await renderApp(services);
+}
+
+it('explains a launch that cannot open the library', async () => {
+  await renderFailedLaunch();
+
+  expect(screen.getByText('Otolog couldn’t start')).toBeOnTheScreen();
+});
+
+it('starts normally when a retry succeeds', async () => {
+  await renderFailedLaunch();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(
+    await screen.findByRole('button', { name: 'I understand' }),
+  ).toBeOnTheScreen();
+});
