@@ -7,11 +7,13 @@ import { FirstProfileScreen } from '../screens/FirstRun/FirstProfileScreen';
 import { WelcomeScreen } from '../screens/FirstRun/WelcomeScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { LegalScreen } from '../screens/Legal/LegalScreen';
+import { LiveViewScreen } from '../screens/LiveView/LiveViewScreen';
 import { ProfilesScreen } from '../screens/Profiles/ProfilesScreen';
 import { RecentlyDeletedScreen } from '../screens/RecentlyDeleted/RecentlyDeletedScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { UpgradeScreen } from '../screens/Upgrade/UpgradeScreen';
 import { LinkDeviceScreen } from '../screens/Sync/LinkDeviceScreen';
+import { ImmersiveLayout } from './ImmersiveLayout';
 import type { RouteParams } from './routes';
 import type { JSX } from 'react';
 
@@ -39,9 +41,19 @@ export const MainStack = observer(function MainStack(): JSX.Element {
           <Stack.Screen name="Connect" component={ConnectScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Profiles" component={ProfilesScreen} />
-          <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+          <Stack.Screen
+            name="RecentlyDeleted"
+            component={RecentlyDeletedScreen}
+          />
           <Stack.Screen name="Upgrade" component={UpgradeScreen} />
           <Stack.Screen name="Legal" component={LegalScreen} />
+          <Stack.Group screenLayout={ImmersiveLayout}>
+            <Stack.Screen
+              name="LiveView"
+              component={LiveViewScreen}
+              options={{ gestureEnabled: false }}
+            />
+          </Stack.Group>
         </>
       )}
     </Stack.Navigator>
