@@ -107,21 +107,38 @@ export class FileRepository {
     });
   }
 
-  /** Attaches a file to an existing record, without stamping an edit. */
+  /**
+   * Attaches a file to an existing record, without stamping an edit. The file
+   * becomes obsolete instead when the record was purged in the meantime.
+   */
   async setFile(
     table: FileTable,
     id: string,
     stored: StoredFile,
   ): Promise<void> {
-    const paths = [stored.filePath, stored.thumbPath ?? ''];
-    await this.connection.write(
-      (transaction) =>
+    const paths = [stored.filePath, stored.thumbPath].flatMap(
+      (path) => path ?? [],
+    );
+    await this.connection.write(async (transaction) => {
+      const [row] = await this.connection.query(
+        `SELECT isPurged FROM ${table} WHERE id = ?`,
+        [id],
+      );
+      if (row?.isPurged) {
+        transaction.add(
+          ...buildInserts(
+            'obsolete_file',
+            paths.map((path) => ({ path })),
+            'INSERT OR IGNORE',
+          ),
+        );
+      } else {
         transaction.add(
           buildUpdate(table, { ...stored }, matchId(id)),
           buildDelete('obsolete_file', matchIds(paths, 'path')[0]),
-        ),
-      'sync',
-    );
+        );
+      }
+    }, 'sync');
   }
 
   /** Unlike `media.get`, also returns a deleted or hidden record. */

@@ -188,9 +188,13 @@ export class MediaFiles {
   }
 
   /** Moves the verified file at `path` into an existing record that lacks it. */
-  attachFile(kind: StoredFileKind, id: string, path: string): Promise<void> {
+  async attachFile(
+    kind: StoredFileKind,
+    id: string,
+    path: string,
+  ): Promise<void> {
     const { fileStorage, database } = this.dependencies;
-    return this.existingRecordQueue(async () => {
+    await this.existingRecordQueue(async () => {
       const stored: StoredFile = { filePath: getLibraryPath(kind, id) };
       await fileStorage.moveFile(path, this.getPath(stored.filePath));
       if (kind !== 'voiceNote') {
@@ -198,6 +202,7 @@ export class MediaFiles {
       }
       await database.files.setFile(getFileTable(kind), id, stored);
     });
+    await this.deleteObsoleteFiles();
   }
 
   /** Permanently removes the files and text of these deletions. */

@@ -1,0 +1,239 @@
+import { FeatureLockedError } from '../../../src/stores/subscription/tiers';
+import {
+  CHANGE_DEBOUNCE_MS,
+  MAX_RETRY_DELAY_MS,
+  POLL_INTERVAL_MS,
+} from '../../../src/sync/SyncEngine';
+import { FakeSyncServer } from '../../fakes/FakeSyncServer';
+import { createTestStores } from '../../support/createTestStores';
+import { installFakeClock } from '../../sync/support/fakeClock';
+import { advanceTime, createSyncStores } from './createSyncStores';
+import type { TestStores } from '../../support/createTestStores';
+
+const HOUR_MS = 60 * 60 * 1000;
+let syncServer: FakeSyncServer;
+
+beforeEach(() => {
+  installFakeClock();
+  syncServer = new FakeSyncServer();
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+function returnToForeground({ configure }: TestStores) {
+  configure({ isForeground: false });
+  configure({ isForeground: true });
+  return advanceTime();
+}
+
+/** Returns the calls that follow an edit, a foreground and an hour. */
+async function listLaterCalls(stores: TestStores) {
+  syncServer.calls.length = 0;
+  await stores.database.checks.create({ profileId: stores.profile.id });
+  await returnToForeground(stores);
+  await advanceTime(HOUR_MS);
+  return syncServer.calls;
+}
+
+describe('makes no call', () => {
+  it('before sync is on', async () => {
+    const stores = await createTestStores({ tier: 'paid', syncServer });
+
+    expect(syncServer.calls).toEqual([]);
+    expect(await listLaterCalls(stores)).toEqual([]);
+  });
+
+  it('for a free user, who cannot turn it on', async () => {
+    const stores = await createTestStores({ syncServer });
+
+    await expect(stores.syncStore.enable()).rejects.toThrow(FeatureLockedError);
+
+    expect(await listLaterCalls(stores)).toEqual([]);
+  });
+
+  it('after sync is turned off', async () => {
+    const stores = await createSyncStores({ syncServer });
+
+    await stores.syncStore.disable();
+
+    expect(await listLaterCalls(stores)).toEqual([]);
+  });
+
+  it('after a lapse', async () => {
+    const stores = await createSyncStores({ syncServer });
+
+    stores.configure({ subscription: 'expired' });
+    await stores.subscriptionStore.refresh();
+
+    expect(stores.syncStore.status.kind).toBe('lapsed');
+    expect(await listLaterCalls(stores)).toEqual([]);
+  });
+
+  it('without a cloud account', async () => {
+    const stores = await createSyncStores({
+      syncServer,
+      settings: { cloudAccount: 'signedOut' },
+    });
+
+    expect(stores.syncStore.status.kind).toBe('signedOut');
+    expect(await listLaterCalls(stores)).toEqual([]);
+  });
+
+  it('after a 401, until Retry', async () => {
+    syncServer.failure = 401;
+    const stores = await createSyncStores({ syncServer });
+    expect(await listLaterCalls(stores)).toEqual([]);
+    expect(stores.syncStore.status.kind).toBe('signedOut');
+    syncServer.failure = null;
+
+    await stores.syncStore.retry();
+    await advanceTime();
+
+    expect(stores.syncStore.status.kind).toBe('upToDate');
+  });
+
+  it('while suspended, and catches up afterwards', async () => {
+    const stores = await createSyncStores({ syncServer });
+    const resume = stores.syncStore.suspend();
+    expect(await listLaterCalls(stores)).toEqual([]);
+
+    resume();
+    await advanceTime();
+
+    expect(syncServer.calls).toEqual(['POST /sync/pull', 'POST /sync/push']);
+  });
+});
+
+it('syncs a burst of edits once', async () => {
+  const { database, profile } = await createSyncStores({ syncServer });
+  syncServer.calls.length = 0;
+
+  for (const name of ['M', 'Ma', 'Max']) {
+    await database.profiles.rename(profile.id, name);
+    await advanceTime(CHANGE_DEBOUNCE_MS - 1);
+  }
+  await advanceTime(1);
+
+  expect(syncServer.calls).toEqual(['POST /sync/pull', 'POST /sync/push']);
+});
+
+it('shows the changes of another device while the app stays open', async () => {
+  const { profileStore } = await createSyncStores({ syncServer });
+  const other = await createSyncStores({ syncServer });
+  await other.profileStore.createProfile('Leo');
+
+  await advanceTime(POLL_INTERVAL_MS);
+
+  expect(profileStore.profiles.map(({ name }) => name)).toEqual(['Mia', 'Leo']);
+});
+
+it('resumes on foreground once the user has signed in', async () => {
+  const stores = await createSyncStores({
+    syncServer,
+    settings: { cloudAccount: 'signedOut' },
+  });
+  stores.configure({ cloudAccount: 'first' });
+
+  await returnToForeground(stores);
+
+  expect(stores.syncStore.status.kind).toBe('upToDate');
+});
+
+it('reports offline when the server takes 15 s', async () => {
+  syncServer.delayMs = 20_000;
+  const { syncStore } = await createSyncStores({ syncServer });
+  await advanceTime(14_999);
+  expect(syncStore.status.kind).toBe('syncing');
+
+  await advanceTime(1);
+
+  expect(syncStore.status.kind).toBe('offline');
+});
+
+it('retries with doubling, jittered delays up to a limit', async () => {
+  jest.spyOn(Math, 'random').mockReturnValue(0.5);
+  const callTimesMs: number[] = [];
+  jest.spyOn(syncServer, 'fetch').mockImplementation(async () => {
+    callTimesMs.push(Date.now());
+    throw new TypeError('Network request failed');
+  });
+  await createSyncStores({ syncServer });
+
+  await advanceTime(HOUR_MS);
+
+  const delaysMs = callTimesMs
+    .slice(1)
+    .map((timeMs, index) => timeMs - callTimesMs[index]);
+  expect(delaysMs.slice(0, 4)).toEqual([3000, 6000, 12_000, 24_000]);
+  expect(delaysMs.at(-1)).toBe(MAX_RETRY_DELAY_MS * 0.75);
+});
+
+it('recovers by itself when the server is available again', async () => {
+  syncServer.failure = 503;
+  const { syncStore } = await createSyncStores({ syncServer });
+  expect(syncStore.status.kind).toBe('serverUnavailable');
+  syncServer.failure = null;
+
+  await advanceTime(POLL_INTERVAL_MS);
+
+  expect(syncStore.status.kind).toBe('upToDate');
+});
+
+it('counts a failed item until Retry succeeds', async () => {
+  syncServer.isRecordValid = () => false;
+  const { syncStore } = await createSyncStores({ syncServer });
+  expect(syncStore.summary.value?.failedItems).toHaveLength(1);
+  syncServer.isRecordValid = () => true;
+
+  await syncStore.retry();
+  await advanceTime();
+
+  expect(syncStore.summary.value?.failedItems).toEqual([]);
+  expect(syncServer.spaces[0].records).toHaveLength(1);
+});
+
+it('uploads nothing to another account until the user agrees', async () => {
+  const stores = await createSyncStores({ syncServer });
+  stores.configure({ cloudAccount: 'second' });
+  expect(await listLaterCalls(stores)).toEqual(['POST /sync/pull']);
+  expect(stores.syncStore.status.kind).toBe('spaceChanged');
+
+  await stores.syncStore.adoptCurrentSpace();
+  await advanceTime();
+
+  expect(syncServer.spaces[1].records).toHaveLength(2);
+});
+
+describe('Delete synced data', () => {
+  it('empties the server, turns sync off and keeps the library', async () => {
+    const { syncStore, database, profile } = await createSyncStores({
+      syncServer,
+    });
+
+    await syncStore.deleteSyncedData();
+    await advanceTime(HOUR_MS);
+
+    expect(syncServer.spaces).toEqual([]);
+    expect(syncStore.status.kind).toBe('off');
+    expect(await database.profiles.listLive()).toEqual([profile]);
+  });
+
+  it('leaves sync on when the server is unreachable', async () => {
+    const { syncStore } = await createSyncStores({ syncServer });
+    syncServer.failure = 'unreachable';
+
+    await expect(syncStore.deleteSyncedData()).rejects.toThrow('no response');
+
+    expect(syncStore.isEnabled).toBe(true);
+  });
+
+  it('is followed by a full upload when sync is turned on again', async () => {
+    const { syncStore, profile } = await createSyncStores({ syncServer });
+    await syncStore.deleteSyncedData();
+
+    await syncStore.enable();
+    await advanceTime();
+
+    expect(syncServer.spaces[0].records).toMatchObject([{ id: profile.id }]);
+  });
+});

@@ -1,0 +1,17 @@
+import { autorun } from 'mobx';
+import { createTestStores } from '../../support/createTestStores';
+import type { TestServiceOptions } from '../../fakes/createTestServices';
+
+/** Advances the fake clock and lets the requests that it starts finish. */
+export async function advanceTime(durationMs = 0) {
+  await jest.advanceTimersByTimeAsync(durationMs);
+}
+
+/** Returns the stores of a paid user after the first sync. */
+export async function createSyncStores(options: TestServiceOptions) {
+  const stores = await createTestStores({ tier: 'paid', ...options });
+  autorun(() => stores.syncStore.summary.value);
+  await stores.syncStore.enable();
+  await advanceTime();
+  return stores;
+}

@@ -1,0 +1,289 @@
+import { buildAnnotation } from '../builders/buildRecords';
+import { insertMediaRows } from '../builders/insertMediaRows';
+import { FakeSyncServer } from '../fakes/FakeSyncServer';
+import {
+  createSyncedDevice,
+  createSyncedPair,
+  syncInOrder,
+} from './support/createSyncedDevice';
+import { advanceClockByDays, installFakeClock } from './support/fakeClock';
+
+beforeEach(installFakeClock);
+
+it('delivers every field of every record type', async () => {
+  const { deviceA, deviceB, check, photo } = await createSyncedPair();
+  await deviceA.database.checks.update(check.id, {
+    notes: '👂 "Zoë"',
+    details: 'מיה',
+  });
+  const video = await deviceA.addVideo({
+    checkId: check.id,
+    side: 'left',
+    isMirrored: true,
+  });
+  const voiceNote = await deviceA.addVoiceNote({ mediaId: photo.id });
+  await deviceA.database.annotations.replaceForMedia(photo.id, [
+    buildAnnotation({ text: 'Red' }),
+  ]);
+
+  await syncInOrder(deviceA, deviceB);
+
+  const [contentA, contentB] = await Promise.all(
+    [deviceA, deviceB].map(({ database }) =>
+      Promise.all([
+        database.profiles.listLive(),
+        database.checks.get(check.id),
+        database.media.getByIds([photo.id, video.id]),
+        database.annotations.listByMedia(photo.id),
+        database.voiceNotes.get(voiceNote.id),
+      ]),
+    ),
+  );
+  expect(contentB).toEqual(contentA);
+  expect(contentB[2]).toMatchObject([
+    { syncState: 'synced' },
+    { syncState: 'synced' },
+  ]);
+});
+
+it('sends no field that stays on the device', async () => {
+  const { space } = await createSyncedPair();
+
+  expect(JSON.stringify(space.records)).not.toMatch(
+    /filePath|thumbPath|syncState|deletedAt/,
+  );
+});
+
+it('delivers a Check that was created offline before the receiver last synced', async () => {
+  const { deviceA, deviceB, check } = await createSyncedPair();
+  const offlineCheck = await deviceA.addCheck();
+  advanceClockByDays(1);
+  await deviceB.database.checks.update(check.id, { notes: 'Later' });
+  await syncInOrder(deviceB, deviceB);
+  advanceClockByDays(1);
+
+  await syncInOrder(deviceA, deviceB);
+
+  expect(await deviceB.database.checks.get(offlineCheck.id)).toEqual(
+    offlineCheck,
+  );
+});
+
+it('receives a record that another device committed between its pull and its push', async () => {
+  const { server, deviceA, deviceB } = await createSyncedPair();
+  await deviceA.addCheck();
+  const checkOfB = await deviceB.addCheck();
+  server.interceptNext('POST /sync/push', async (respond) => {
+    await deviceB.sync();
+    return respond();
+  });
+
+  await syncInOrder(deviceA, deviceA);
+
+  expect(await deviceA.database.checks.get(checkOfB.id)).toEqual(checkOfB);
+});
+
+it('pushes an edit that was made during a push', async () => {
+  const { server, deviceA, deviceB, check } = await createSyncedPair();
+  await deviceA.database.checks.update(check.id, { notes: 'First' });
+  server.interceptNext('POST /sync/push', async (respond) => {
+    await deviceA.database.checks.update(check.id, { notes: 'Second' });
+    return respond();
+  });
+
+  await syncInOrder(deviceA, deviceB);
+
+  expect(await deviceB.database.checks.get(check.id)).toMatchObject({
+    notes: 'Second',
+  });
+});
+
+it('repeats a push whose response was lost, without a second commit', async () => {
+  const { server, space, deviceA, check } = await createSyncedPair();
+  const photo = await deviceA.addPhoto({ checkId: check.id });
+  server.loseNextResponse('POST /sync/push');
+  await expect(deviceA.sync()).rejects.toThrow('no response');
+  expect(await deviceA.database.media.get(photo.id)).toMatchObject({
+    syncState: 'pending',
+  });
+  const { latestCommit } = space;
+
+  await deviceA.sync();
+
+  expect(space.latestCommit).toBe(latestCommit);
+  expect(space.files.has(photo.id)).toBe(true);
+});
+
+it('keeps a fresh edit when a pulled page holds an older version', async () => {
+  const { server, deviceA, deviceB, check } = await createSyncedPair();
+  advanceClockByDays(1);
+  await deviceB.database.checks.update(check.id, { notes: 'Older' });
+  await deviceB.sync();
+  server.interceptNext('POST /sync/pull', async (respond) => {
+    advanceClockByDays(1);
+    await deviceA.database.checks.update(check.id, { notes: 'Fresh' });
+    return respond();
+  });
+
+  await syncInOrder(deviceA, deviceB);
+
+  expect(await deviceB.database.checks.get(check.id)).toMatchObject({
+    notes: 'Fresh',
+  });
+});
+
+it('pulls a page again when it could not be stored', async () => {
+  const { deviceA, deviceB } = await createSyncedPair();
+  const check = await deviceA.addCheck();
+  await deviceA.sync();
+  deviceB.sqlDatabase.isFailingWrites = true;
+  await expect(deviceB.sync()).rejects.toThrow('disk is full');
+  deviceB.sqlDatabase.isFailingWrites = false;
+
+  await deviceB.sync();
+
+  expect(await deviceB.database.checks.get(check.id)).toEqual(check);
+});
+
+it('lets a later edit win over one from a clock that is a year ahead', async () => {
+  const { deviceA, deviceB, check } = await createSyncedPair();
+  advanceClockByDays(365);
+  await deviceA.database.checks.update(check.id, { notes: 'From the future' });
+  advanceClockByDays(-365);
+  await syncInOrder(deviceA, deviceB);
+
+  await deviceB.database.checks.update(check.id, { notes: 'Corrected' });
+  await syncInOrder(deviceB, deviceA);
+
+  expect(await deviceA.database.checks.get(check.id)).toMatchObject({
+    notes: 'Corrected',
+  });
+});
+
+it('breaks a tie of updatedAt by the greater installation id', async () => {
+  const { deviceA, deviceB, check } = await createSyncedPair();
+  const devices = [deviceA, deviceB];
+  for (const { database } of devices) {
+    await database.checks.update(check.id, { notes: database.installationId });
+  }
+
+  await syncInOrder(deviceA, deviceB, deviceA);
+
+  const [, notes] = devices
+    .map(({ database }) => database.installationId)
+    .sort();
+  for (const { database } of devices) {
+    expect(await database.checks.get(check.id)).toMatchObject({ notes });
+  }
+});
+
+it('hides a child until its parents arrive', async () => {
+  const { server, space, check, photo } = await createSyncedPair();
+  const [profileRecord, checkRecord] = [check.profileId, check.id].map(
+    (id) => space.entries.get(id)!.record,
+  );
+  space.entries.delete(check.profileId);
+  space.entries.delete(check.id);
+  const deviceC = await createSyncedDevice(server);
+  await deviceC.sync();
+  space.push([checkRecord]);
+  await deviceC.sync();
+  expect(await deviceC.database.media.listIds({})).toEqual([]);
+  expect(await deviceC.database.checks.get(check.id)).toBeNull();
+
+  space.push([profileRecord]);
+  await deviceC.sync();
+
+  expect(await deviceC.database.media.listIds({})).toEqual([photo.id]);
+});
+
+it('marks an invalid record as failed and pushes the rest', async () => {
+  const { server, space, deviceA } = await createSyncedPair();
+  const invalidCheck = await deviceA.addCheck();
+  const validCheck = await deviceA.addCheck();
+  server.isRecordValid = ({ id }) => id !== invalidCheck.id;
+
+  await deviceA.sync();
+
+  expect(space.entries.has(validCheck.id)).toBe(true);
+  expect(await deviceA.database.checks.get(invalidCheck.id)).toEqual(
+    invalidCheck,
+  );
+  expect(await deviceA.database.transfers.listFailedItems()).toMatchObject([
+    { id: invalidCheck.id, kind: 'check', errorCode: 'invalidRecord' },
+  ]);
+});
+
+it('exchanges more records than fit one push or one page', async () => {
+  const server = new FakeSyncServer();
+  const [deviceA, deviceB] = [
+    await createSyncedDevice(server),
+    await createSyncedDevice(server),
+  ];
+  await insertMediaRows(deviceA.database, 1100);
+
+  await syncInOrder(deviceA, deviceB);
+
+  expect(await deviceB.database.media.count({})).toBe(1100);
+});
+
+describe('the first profile of a second device', () => {
+  it('is replaced by the synced profile of that name, with no tombstone', async () => {
+    const { server, space, check } = await createSyncedPair();
+    const deviceC = await createSyncedDevice(server);
+    const ownProfile = await deviceC.database.profiles.create('mia');
+
+    await deviceC.sync();
+
+    expect(await deviceC.database.profiles.listLive()).toMatchObject([
+      { id: check.profileId },
+    ]);
+    expect(space.entries.has(ownProfile.id)).toBe(false);
+  });
+
+  it('stays when it has a Check', async () => {
+    const deviceC = await createSyncedDevice((await createSyncedPair()).server);
+    await deviceC.addCheck();
+
+    await deviceC.sync();
+
+    expect(await deviceC.database.profiles.listLive()).toHaveLength(2);
+  });
+
+  it('stays when it has another name', async () => {
+    const deviceC = await createSyncedDevice((await createSyncedPair()).server);
+    await deviceC.database.profiles.create('Leo');
+
+    await deviceC.sync();
+
+    expect(await deviceC.database.profiles.listLive()).toHaveLength(2);
+  });
+});
+
+describe('a server that lost data', () => {
+  it('is refilled after a restore from backup', async () => {
+    const { space, deviceA, deviceB, check } = await createSyncedPair();
+    const restoreBackup = space.createBackup();
+    const photo = await deviceA.addPhoto({ checkId: check.id });
+    await deviceA.sync();
+    restoreBackup();
+    advanceClockByDays(1);
+
+    await syncInOrder(deviceA, deviceB);
+
+    expect(await deviceB.readMediaFile(photo.id)).toHaveLength(photo.fileSize);
+  });
+
+  it('receives nothing when it is empty', async () => {
+    const { server, deviceA, photo } = await createSyncedPair();
+    await deviceA.addCheck();
+    server.erase();
+
+    await expect(deviceA.sync()).rejects.toMatchObject({
+      code: 'spaceChanged',
+    });
+
+    expect(server.spaces[0].records).toEqual([]);
+    expect(await deviceA.readMediaFile(photo.id)).toHaveLength(photo.fileSize);
+  });
+});
