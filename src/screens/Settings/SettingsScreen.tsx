@@ -1,5 +1,6 @@
 import { HeaderBar } from '../../components/HeaderBar';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { SyncSection } from '../Sync/SyncSection';
 import { AboutSection } from './components/AboutSection';
 import { GeneralSection } from './components/GeneralSection';
 import { PlusSection } from './components/PlusSection';
@@ -9,6 +10,7 @@ import type { JSX } from 'react';
 export function SettingsScreen(): JSX.Element {
   return (
     <ScreenLayout header={<HeaderBar title="Settings" />}>
+      <SyncSection />
       <StorageSection />
       <GeneralSection />
       <PlusSection />
