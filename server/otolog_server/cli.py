@@ -1,6 +1,7 @@
 """The `otolog-server` command."""
 
 import asyncio
+import gc
 import json
 import sys
 from collections.abc import Iterator
@@ -18,16 +19,15 @@ from otolog_server.database import (
     SERVER_DIRECTORY,
     create_database_if_missing,
     migrate_database,
-    open_database,
 )
 from otolog_server.logs import configure_logging
 from otolog_server.services import purge
-from otolog_server.services.context import ServiceContext
 from otolog_server.settings import Settings
 from otolog_server.storage import StorageError, create_media_storage
 from otolog_server.timestamps import get_current_time
 
 OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
+GC_ALLOCATION_THRESHOLD = 20_000
 SHUTDOWN_TIMEOUT_SECONDS = 20
 # Longer than the idle timeout of common proxies, which then close first.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
@@ -49,9 +49,14 @@ def serve() -> None:
     with _exit_if_unavailable():
         create_database_if_missing(settings)
         migrate_database(settings)
-        storage = create_media_storage(settings.media_storage_url)
+        storage = create_media_storage(settings)
+    api = create_app(settings, storage)
+    # A push allocates thousands of short-lived objects. With the defaults, the
+    # garbage collector would rescan every imported module during most pushes.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     uvicorn.run(
-        create_app(settings, storage),
+        api,
         host=settings.host,
         port=settings.port,
         forwarded_allow_ips=settings.forwarded_allow_ips,
@@ -76,15 +81,8 @@ def purge_deleted_records() -> None:
     configure_logging()
     settings = _load_settings()
     with _exit_if_unavailable():
-        purged_count = asyncio.run(_run_purge(settings))
+        purged_count = asyncio.run(purge.run_purge(settings, get_current_time()))
     logger.info("purge_completed", purged_count=purged_count)
-
-
-async def _run_purge(settings: Settings) -> int:
-    storage = create_media_storage(settings.media_storage_url)
-    async with open_database(settings) as session_factory, session_factory() as session:
-        context = ServiceContext(session, storage, settings)
-        return await purge.purge_deleted_records(context, get_current_time())
 
 
 def _load_settings() -> Settings:

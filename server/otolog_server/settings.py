@@ -2,7 +2,14 @@
 
 from typing import Annotated
 
-from pydantic import AnyUrl, ByteSize, Field, PositiveInt, UrlConstraints
+from pydantic import (
+    AnyUrl,
+    ByteSize,
+    Field,
+    PositiveInt,
+    UrlConstraints,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 DatabaseUrl = Annotated[
@@ -20,6 +27,7 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings):
     media_storage_url: StorageUrl
+    aws_allow_http: bool = False
     host: str = "127.0.0.1"
     port: int = Field(default=8000, ge=1, le=65535)
     forwarded_allow_ips: str = "127.0.0.1"
@@ -30,3 +38,11 @@ class Settings(DatabaseSettings):
     max_new_spaces_per_hour: PositiveInt = 20
     max_pairing_failures_per_hour: PositiveInt = 10
     upload_idle_timeout_seconds: float = Field(default=60, gt=0)
+
+    @field_validator("media_storage_url")
+    @classmethod
+    def validate_absolute_path(cls, url: AnyUrl) -> AnyUrl:
+        """In `file://data/media`, `data` is a host, and the path would be `/media`."""
+        if url.scheme == "file" and url.host:
+            raise ValueError("a file URL must have the form file:///absolute/path")
+        return url

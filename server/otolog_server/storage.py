@@ -13,13 +13,17 @@ from uuid import UUID
 
 from obstore.exceptions import BaseError
 from obstore.store import LocalStore, S3Store
-from pydantic import AnyUrl
+
+from otolog_server.settings import Settings
 
 UPLOAD_PART_SIZE = 5 * 2**20  # The minimum that S3 accepts.
 UPLOAD_PART_CONCURRENCY = 2
 DOWNLOAD_CHUNK_SIZE = 2**20
 # Less than the client's request timeout, so that it receives the 503.
 S3_RETRY_TIMEOUT = timedelta(seconds=10)
+S3_READ_TIMEOUT = timedelta(seconds=60)
+# A download lasts as long as the phone takes to receive it; the default is 30 s.
+S3_REQUEST_TIMEOUT = timedelta(hours=6)
 
 
 class StorageError(Exception):
@@ -48,12 +52,15 @@ class MediaStorage:
     def __init__(self, store: LocalStore | S3Store) -> None:
         self._store = store
 
-    async def write_file(self, key: FileKey, chunks: AsyncIterator[bytes]) -> None:
+    async def write_file(
+        self, key: FileKey, size: int, chunks: AsyncIterator[bytes]
+    ) -> None:
         """Store a file durably. If `chunks` raises, nothing is stored."""
         with translate_storage_errors():
             await self._store.put_async(
                 key.path,
                 chunks,
+                use_multipart=size > UPLOAD_PART_SIZE,
                 chunk_size=UPLOAD_PART_SIZE,
                 max_concurrency=UPLOAD_PART_CONCURRENCY,
             )
@@ -67,13 +74,15 @@ class MediaStorage:
                 return None
         return (memoryview(chunk) async for chunk in result.stream(DOWNLOAD_CHUNK_SIZE))
 
-    async def has_file(self, key: FileKey) -> bool:
+    async def get_file_size(self, key: FileKey) -> int | None:
         with translate_storage_errors():
             try:
-                await self._store.head_async(key.path)
+                return (await self._store.head_async(key.path))["size"]
             except FileNotFoundError:
-                return False
-        return True
+                return None
+
+    async def has_file(self, key: FileKey) -> bool:
+        return await self.get_file_size(key) is not None
 
     async def delete_record_files(self, space_id: UUID, record_id: UUID) -> None:
         with translate_storage_errors():
@@ -96,10 +105,24 @@ class DirectoryMediaStorage(MediaStorage):
         super().__init__(LocalStore(directory))
         self._directory = directory
 
-    async def write_file(self, key: FileKey, chunks: AsyncIterator[bytes]) -> None:
-        await super().write_file(key, chunks)
+    async def write_file(
+        self, key: FileKey, size: int, chunks: AsyncIterator[bytes]
+    ) -> None:
+        await super().write_file(key, size, chunks)
         with translate_storage_errors():
             await asyncio.to_thread(self._fsync_with_parents, Path(key.path))
+
+    async def open_file(self, key: FileKey) -> AsyncIterator[memoryview] | None:
+        size = await self.get_file_size(key)
+        return None if size is None else self._read_ranges(key, size)
+
+    async def _read_ranges(self, key: FileKey, size: int) -> AsyncIterator[memoryview]:
+        """Several times faster than `LocalStore`'s stream, which has small reads."""
+        for start in range(0, size, DOWNLOAD_CHUNK_SIZE):
+            end = min(start + DOWNLOAD_CHUNK_SIZE, size)
+            yield memoryview(
+                await self._store.get_range_async(key.path, start=start, end=end)
+            )
 
     def _fsync_with_parents(self, relative_path: Path) -> None:
         for path in (relative_path, *relative_path.parents):
@@ -114,16 +137,20 @@ class DirectoryMediaStorage(MediaStorage):
             await asyncio.to_thread(shutil.rmtree, self._directory / prefix)
 
 
-def create_media_storage(url: AnyUrl) -> MediaStorage:
+def create_media_storage(settings: Settings) -> MediaStorage:
     """S3 credentials and the endpoint come from the `AWS_*` environment variables."""
+    url = settings.media_storage_url
     with translate_storage_errors():
         if url.scheme == "file":
             return DirectoryMediaStorage(Path(unquote(url.path or "")))
         return MediaStorage(
             S3Store.from_url(
                 str(url),
-                # The default total timeout of 30 s would abort slow downloads.
-                client_options={"timeout": timedelta(hours=6)},
+                client_options={
+                    "allow_http": settings.aws_allow_http,
+                    "read_timeout": S3_READ_TIMEOUT,
+                    "timeout": S3_REQUEST_TIMEOUT,
+                },
                 retry_config={"retry_timeout": S3_RETRY_TIMEOUT},
             )
         )

@@ -42,9 +42,9 @@ class SyncRecord(SQLModel, table=True):
         ),
     )
 
-    space_id: UUID = Field(
-        primary_key=True, foreign_key="sync_space.id", ondelete="CASCADE"
-    )
+    # No foreign key: its check per row is a quarter of an upsert's cost, and every
+    # writer holds the lock on the space's row.
+    space_id: UUID = Field(primary_key=True)
     id: UUID = Field(primary_key=True)
     updated_at: datetime
     updated_by: UUID

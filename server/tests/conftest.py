@@ -1,6 +1,7 @@
 from contextlib import ExitStack
 
 import pytest
+import structlog
 from hypothesis import settings as hypothesis_settings
 
 from otolog_server.settings import Settings
@@ -12,6 +13,12 @@ hypothesis_settings.register_profile(
     "seeded", derandomize=True, deadline=None, database=None, max_examples=30
 )
 hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session", autouse=True)
+def route_logs_to_pytest():
+    """Server threads log between tests too, when stdout is not captured."""
+    structlog.configure(logger_factory=structlog.stdlib.LoggerFactory())
 
 
 @pytest.fixture(scope="session")

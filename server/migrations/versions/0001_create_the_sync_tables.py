@@ -70,7 +70,6 @@ def upgrade() -> None:
         sa.Column("is_purged", sa.Boolean(), nullable=False),
         sa.Column("file_sha256", sa.Text(), nullable=True),
         sa.Column("payload", sa.Text(), nullable=False),
-        sa.ForeignKeyConstraint(["space_id"], ["sync_space.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("space_id", "id"),
     )
     op.create_index(

@@ -9,15 +9,23 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from otolog_server.storage import FileKey
 from otolog_server.tables import StoredFile, SyncSpace
 
+# LIMIT keeps each subquery a primary key lookup. As a join, the planner scans the
+# whole space while its statistics lag behind a first sync.
 SELECT_LIVE_FILES = text("""
-    SELECT record.id, record.file_sha256, stored_file.size IS NOT NULL
-    FROM sync_record AS record
-    LEFT JOIN stored_file ON (stored_file.space_id, record_id, sha256)
-        = (record.space_id, record.id, record.file_sha256)
-    WHERE record.space_id = :space_id
-        AND record.id = ANY(:record_ids)
-        AND record.file_sha256 IS NOT NULL
-        AND NOT record.deleted
+    SELECT pushed.id, record.file_sha256, stored.size IS NOT NULL
+    FROM unnest(CAST(:record_ids AS uuid[])) AS pushed (id)
+    CROSS JOIN LATERAL (
+        SELECT file_sha256, deleted FROM sync_record
+        WHERE space_id = :space_id AND id = pushed.id
+        LIMIT 1
+    ) AS record
+    LEFT JOIN LATERAL (
+        SELECT size FROM stored_file
+        WHERE space_id = :space_id AND record_id = pushed.id
+            AND sha256 = record.file_sha256
+        LIMIT 1
+    ) AS stored ON true
+    WHERE record.file_sha256 IS NOT NULL AND NOT record.deleted
 """)
 
 
@@ -27,9 +35,11 @@ class FileStatus(NamedTuple):
 
 
 async def list_live_files(
-    session: AsyncSession, space_id: UUID, record_ids: list[UUID]
+    session: AsyncSession, space_id: UUID, record_ids: list[str]
 ) -> list[FileStatus]:
     """Return the file status of each of `record_ids` that is not a tombstone."""
+    if not record_ids:
+        return []
     connection = await session.connection()
     result = await connection.execute(
         SELECT_LIVE_FILES, {"space_id": space_id, "record_ids": record_ids}

@@ -7,32 +7,40 @@ from sqlalchemy import text
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from otolog_server.schemas.records import Record, record_adapter, record_list_adapter
+from otolog_server.schemas.records import FileRecord, Record, record_adapter
 from otolog_server.tables import SyncRecord
 
-# One JSON parameter is several times faster to bind than a parameter per value.
-UPSERT_RECORDS = text("""
-    INSERT INTO sync_record AS stored (
-        space_id, id, updated_at, updated_by, committed_at,
-        deleted, is_purged, file_sha256, payload
-    )
-    SELECT :space_id, pushed.id, pushed."updatedAt", pushed."updatedBy", :committed_at,
-        pushed.deleted, false, pushed."fileSha256", payload
-    FROM json_array_elements(CAST(:records_json AS json)) AS payload,
-        json_to_record(payload) AS pushed (
-            id uuid, "updatedAt" timestamptz, "updatedBy" uuid,
-            deleted boolean, "fileSha256" text
+# Each column is one newline-separated string, which is several times faster to bind
+# than a list. JSON escapes newlines. `xmax` is 0 in a row that was inserted.
+UPSERT_RECORDS = text(r"""
+    WITH changed AS (
+        INSERT INTO sync_record AS stored (
+            space_id, committed_at, is_purged,
+            id, updated_at, updated_by, deleted, file_sha256, payload
         )
-    ON CONFLICT (space_id, id) DO UPDATE SET
-        updated_at = excluded.updated_at,
-        updated_by = excluded.updated_by,
-        committed_at = excluded.committed_at,
-        deleted = excluded.deleted,
-        is_purged = false,
-        file_sha256 = excluded.file_sha256,
-        payload = excluded.payload
-    WHERE (excluded.updated_at, excluded.updated_by)
-        > (stored.updated_at, stored.updated_by)
+        SELECT :space_id, :committed_at, false, pushed.*
+        FROM unnest(
+            CAST(string_to_array(:ids, E'\n') AS uuid[]),
+            CAST(string_to_array(:updated_at, E'\n') AS timestamptz[]),
+            CAST(string_to_array(:updated_by, E'\n') AS uuid[]),
+            CAST(string_to_array(:deleted, E'\n') AS boolean[]),
+            string_to_array(:file_sha256, E'\n', ''),
+            string_to_array(:payloads, E'\n')
+        ) AS pushed
+        ON CONFLICT (space_id, id) DO UPDATE SET
+            committed_at = excluded.committed_at,
+            is_purged = false,
+            updated_at = excluded.updated_at,
+            updated_by = excluded.updated_by,
+            deleted = excluded.deleted,
+            file_sha256 = excluded.file_sha256,
+            payload = excluded.payload
+        WHERE (excluded.updated_at, excluded.updated_by)
+            > (stored.updated_at, stored.updated_by)
+        RETURNING id, xmax = 0 AS is_inserted
+    )
+    SELECT count(*), string_agg(CAST(id AS text), ' ') FILTER (WHERE is_inserted)
+    FROM changed
 """)
 
 # The page extends to the end of the commit that holds its last record.
@@ -51,6 +59,11 @@ SELECT_PAGE = text("""
 IS_UNPURGED_TOMBSTONE = col(SyncRecord.deleted) & ~col(SyncRecord.is_purged)
 
 
+class UpsertResult(NamedTuple):
+    changed_count: int
+    inserted_ids: set[str]
+
+
 class RecordPage(NamedTuple):
     records_json: str
     record_count: int
@@ -59,22 +72,27 @@ class RecordPage(NamedTuple):
 
 async def upsert_records(
     session: AsyncSession, space_id: UUID, records: list[Record], committed_at: datetime
-) -> int:
-    """Store each record that is newer than its stored version; return their count.
-
-    The ids in `records` must be unique.
-    """
-    records_json = record_list_adapter.dump_json(records, exclude_none=True).decode()
+) -> UpsertResult:
+    """Store each record that is newer than its stored version. Ids must be unique."""
+    columns = {
+        "ids": [record.id for record in records],
+        "updated_at": [record.updated_at for record in records],
+        "updated_by": [record.updated_by for record in records],
+        "deleted": [str(record.deleted) for record in records],
+        "file_sha256": [
+            record.file_sha256 if isinstance(record, FileRecord) else ""
+            for record in records
+        ],
+        "payloads": [record.model_dump_json(exclude_none=True) for record in records],
+    }
+    parameters = {name: "\n".join(values) for name, values in columns.items()}
     connection = await session.connection()
     result = await connection.execute(
         UPSERT_RECORDS,
-        {
-            "space_id": space_id,
-            "committed_at": committed_at,
-            "records_json": records_json,
-        },
+        {"space_id": space_id, "committed_at": committed_at, **parameters},
     )
-    return result.rowcount
+    changed_count, inserted_ids = result.one()
+    return UpsertResult(changed_count, set((inserted_ids or "").split()))
 
 
 async def read_page(

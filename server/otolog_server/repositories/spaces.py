@@ -2,17 +2,25 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import text
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from otolog_server.tables import DeletedSpace, SyncCommit, SyncSpace
+from otolog_server.tables import DeletedSpace, SyncCommit, SyncRecord, SyncSpace
+
+INSERT_COMMIT = text("""
+    WITH updated_space AS (
+        UPDATE sync_space SET last_committed_at = :committed_at WHERE id = :space_id
+    )
+    INSERT INTO sync_commit (space_id, committed_at) VALUES (:space_id, :committed_at)
+""")
 
 
 async def create_space(session: AsyncSession, created_at: datetime) -> SyncSpace:
     space = SyncSpace(last_committed_at=created_at)
     session.add(space)
     await session.flush()
-    add_commit(session, space, created_at)
+    await add_commit(session, space.id, created_at)
     return space
 
 
@@ -27,9 +35,13 @@ async def lock_space(session: AsyncSession, space_id: UUID) -> SyncSpace | None:
     )
 
 
-def add_commit(session: AsyncSession, space: SyncSpace, committed_at: datetime) -> None:
-    space.last_committed_at = committed_at
-    session.add(SyncCommit(space_id=space.id, committed_at=committed_at))
+async def add_commit(
+    session: AsyncSession, space_id: UUID, committed_at: datetime
+) -> None:
+    connection = await session.connection()
+    await connection.execute(
+        INSERT_COMMIT, {"space_id": space_id, "committed_at": committed_at}
+    )
 
 
 async def has_commit(
@@ -39,7 +51,8 @@ async def has_commit(
 
 
 async def delete_space(session: AsyncSession, space_id: UUID) -> None:
-    """Delete the space with all its rows, and queue the deletion of its files."""
+    """Delete a locked space with all its rows, and queue the deletion of its files."""
+    await session.exec(delete(SyncRecord).where(col(SyncRecord.space_id) == space_id))
     await session.exec(delete(SyncSpace).where(col(SyncSpace.id) == space_id))
     session.add(DeletedSpace(id=space_id))
 

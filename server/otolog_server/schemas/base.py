@@ -9,12 +9,14 @@ from pydantic import (
     ConfigDict,
     Field,
     PlainSerializer,
+    StringConstraints,
     WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
 
 from otolog_server.timestamps import format_timestamp
 
+UUID_PATTERN = r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$"
 RFC_3339_PATTERN = r"^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)$"
 CANONICAL_TIMESTAMP_LENGTH = len("2027-01-10T09:00:00.000Z")
 DATE_TIME_SCHEMA = WithJsonSchema({"type": "string", "format": "date-time"})
@@ -40,8 +42,13 @@ def normalize_timestamp(text: str) -> str:
         raise ValueError("UTC year must be between 1 and 9999") from None
 
 
-# Timestamps from clients stay strings: the canonical format sorts chronologically,
-# and a push does not pay for formatting each one again.
+# The ids and timestamps of records stay strings. Their canonical formats sort like
+# their values, and a push does not pay for converting thousands of them twice.
+UuidText = Annotated[
+    str,
+    StringConstraints(pattern=UUID_PATTERN, to_lower=True),
+    WithJsonSchema({"type": "string", "format": "uuid"}),
+]
 TimestampText = Annotated[
     str,
     Field(pattern=RFC_3339_PATTERN),

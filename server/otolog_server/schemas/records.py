@@ -1,11 +1,10 @@
 """The record types that devices synchronize. Lengths count Unicode code points."""
 
 from typing import Annotated, ClassVar, Literal, Self
-from uuid import UUID
 
 from pydantic import Field, StrictBool, TypeAdapter, field_validator, model_validator
 
-from otolog_server.schemas.base import ApiModel, Text, TimestampText
+from otolog_server.schemas.base import ApiModel, Text, TimestampText, UuidText
 
 MAX_SAFE_INTEGER = 2**53 - 1
 MAX_VOICE_NOTE_DURATION_MS = 300_000
@@ -19,13 +18,17 @@ class BaseRecord(ApiModel):
     # The field values that replace the user's text when a tombstone is purged.
     PURGED_VALUES: ClassVar[FieldValues] = {}
 
-    id: UUID
+    id: UuidText
     updated_at: TimestampText
-    updated_by: UUID
+    updated_by: UuidText
     """The installation that wrote this version."""
     deleted: StrictBool
-    deletion_id: UUID | None = None
+    deletion_id: UuidText | None = None
     """Shared by all tombstones that one action created."""
+
+    def get_version(self) -> tuple[str, str]:
+        """Of two records with one id, the one with the greater version wins."""
+        return self.updated_at, self.updated_by
 
 
 class FileRecord(BaseRecord):
@@ -53,7 +56,7 @@ class CheckRecord(BaseRecord):
     PURGED_VALUES: ClassVar[FieldValues] = {"title": "", "notes": "", "details": ""}
 
     record_type: Literal["check"]
-    profile_id: UUID
+    profile_id: UuidText
     title: Text = Field(max_length=60)
     checked_at: TimestampText
     notes: Text = Field(max_length=2000)
@@ -62,7 +65,7 @@ class CheckRecord(BaseRecord):
 
 class MediaRecord(FileRecord):
     record_type: Literal["media"]
-    check_id: UUID
+    check_id: UuidText
     side: Literal["left", "right", "other"]
     type: Literal["photo", "video"]
     width: UnsignedInteger
@@ -77,7 +80,7 @@ class AnnotationRecord(BaseRecord):
     PURGED_VALUES: ClassVar[FieldValues] = {"text": None}
 
     record_type: Literal["annotation"]
-    media_id: UUID
+    media_id: UuidText
     kind: Literal["arrow", "rect", "ellipse", "label", "note"]
     points: list[Coordinate] = Field(min_length=2, max_length=4)
     """`[x, y]` or `[x1, y1, x2, y2]`, as fractions of the image size."""
@@ -97,8 +100,8 @@ class VoiceNoteRecord(FileRecord):
     """Has exactly one of `mediaId` and `checkId`."""
 
     record_type: Literal["voiceNote"]
-    media_id: UUID | None = None
-    check_id: UUID | None = None
+    media_id: UuidText | None = None
+    check_id: UuidText | None = None
     duration_ms: int = Field(strict=True, ge=0, le=MAX_VOICE_NOTE_DURATION_MS)
     created_at: TimestampText
 
@@ -115,4 +118,3 @@ Record = Annotated[
 ]
 
 record_adapter: TypeAdapter[Record] = TypeAdapter(Record)
-record_list_adapter: TypeAdapter[list[Record]] = TypeAdapter(list[Record])

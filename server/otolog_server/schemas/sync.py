@@ -2,7 +2,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from otolog_server.schemas.base import ApiModel, Timestamp, TimestampText
+from otolog_server.schemas.base import ApiModel, Timestamp, TimestampText, UuidText
 from otolog_server.schemas.records import Record
 
 MAX_PUSH_RECORD_COUNT = 500
@@ -28,7 +28,7 @@ class PushResponse(ApiModel):
     space_id: UUID
     committed_at: Timestamp
     """This push's commit, or the space's latest commit if nothing changed."""
-    missing_file_ids: list[UUID]
+    missing_file_ids: list[UuidText]
     """The pushed records that are live on the server and have no stored file."""
 
 

@@ -47,7 +47,7 @@ async def upload_file(
             pass
         return
 
-    await storage.write_file(key, verified_chunks)
+    await storage.write_file(key, record.file_size, verified_chunks)
     await _register_file(context, key, record.file_size)
 
 

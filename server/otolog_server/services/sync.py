@@ -48,20 +48,30 @@ async def push_records(
     committed_at = max(
         get_current_time(), space.last_committed_at + MIN_COMMIT_INTERVAL
     )
-    changed_count = await record_repository.upsert_records(
-        session, space_id, _select_latest_versions(records), committed_at
+    records = _select_latest_versions(records)
+    result = await record_repository.upsert_records(
+        session, space_id, records, committed_at
     )
-    if changed_count > 0:
-        spaces.add_commit(session, space, committed_at)
+    if result.changed_count > 0:
+        await spaces.add_commit(session, space_id, committed_at)
+    else:
+        committed_at = space.last_committed_at
 
-    file_record_ids = [item.id for item in records if isinstance(item, FileRecord)]
-    file_statuses = await files.list_live_files(session, space_id, file_record_ids)
+    # A record that this push inserted cannot have a file yet, and needs no lookup.
+    missing_file_ids, existing_ids = [], []
+    for record in records:
+        if record.id not in result.inserted_ids:
+            existing_ids.append(record.id)
+        elif isinstance(record, FileRecord) and not record.deleted:
+            missing_file_ids.append(record.id)
+    file_statuses = await files.list_live_files(session, space_id, existing_ids)
     await session.commit()
 
+    missing_file_ids += await _find_missing_file_ids(context.storage, file_statuses)
     return PushResponse(
         space_id=space_id,
-        committed_at=space.last_committed_at,
-        missing_file_ids=await _find_missing_file_ids(context.storage, file_statuses),
+        committed_at=committed_at,
+        missing_file_ids=missing_file_ids,
     )
 
 
@@ -106,30 +116,27 @@ async def _validate_space(
 
 
 def _select_latest_versions(records: list[Record]) -> list[Record]:
-    latest_by_id: dict[UUID, Record] = {}
+    latest_by_id: dict[str, Record] = {}
     for record in records:
-        latest = latest_by_id.setdefault(record.id, record)
-        if (record.updated_at, record.updated_by) > (
-            latest.updated_at,
-            latest.updated_by,
-        ):
+        latest = latest_by_id.get(record.id)
+        if latest is None or record.get_version() > latest.get_version():
             latest_by_id[record.id] = record
     return list(latest_by_id.values())
 
 
 async def _find_missing_file_ids(
     storage: MediaStorage, file_statuses: list[FileStatus]
-) -> list[UUID]:
+) -> list[str]:
     """Also asks `storage`, which can lack a file after a restore from backup."""
     semaphore = asyncio.Semaphore(FILE_CHECK_CONCURRENCY)
-    missing_ids = [item.key.record_id for item in file_statuses if not item.is_stored]
 
-    async def check_file(status: FileStatus) -> None:
+    async def is_available(status: FileStatus) -> bool:
         async with semaphore:
-            if not await storage.has_file(status.key):
-                missing_ids.append(status.key.record_id)
+            return status.is_stored and await storage.has_file(status.key)
 
-    await asyncio.gather(
-        *(check_file(status) for status in file_statuses if status.is_stored)
-    )
-    return missing_ids
+    results = await asyncio.gather(*map(is_available, file_statuses))
+    return [
+        str(status.key.record_id)
+        for status, is_file_available in zip(file_statuses, results, strict=True)
+        if not is_file_available
+    ]

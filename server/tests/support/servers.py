@@ -43,7 +43,7 @@ def run_server_thread(settings):
     """Yield the base URL of a server in this process."""
     create_database_if_missing(settings)
     migrate_database(settings)
-    app = create_app(settings, create_media_storage(settings.media_storage_url))
+    app = create_app(settings, create_media_storage(settings))
     server = uvicorn.Server(
         uvicorn.Config(app, HOST, port=0, log_config=None, access_log=False, ws="none")
     )
