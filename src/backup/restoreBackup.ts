@@ -1,0 +1,104 @@
+import { isFileRecord, type BackupRecord } from '../types/backupRecords';
+import { throwIfCancelled } from '../utils/cancellation';
+import { logHandledError } from '../utils/logging';
+import {
+  getEntryName,
+  getFileKind,
+  pageSchema,
+  readJson,
+} from './backupFormat';
+import { extractBackup, type ExtractedBackup } from './extractBackup';
+import {
+  countRecord,
+  createRecordCounts,
+  type RecordCounts,
+} from './recordCounts';
+import { scaleProgress } from './scaleProgress';
+import type { BackupDependencies } from './BackupDependencies';
+import type { TaskOptions } from '../types/tasks';
+
+export interface RestoreSummary {
+  restoredCounts: RecordCounts;
+  /** Records that were live in the library and stayed as they were. */
+  keptCount: number;
+  /** False when a cancellation or a failure stopped the merge part way. */
+  isComplete: boolean;
+}
+
+/** Stores the files before their rows, and returns the records that changed. */
+async function mergePage(
+  { database, mediaFiles }: BackupDependencies,
+  directory: string,
+  page: BackupRecord[],
+): Promise<BackupRecord[]> {
+  const states = await database.backups.listLocalStates(page);
+  const records = page.filter((_, index) => states[index] !== 'live');
+  const files = records.filter(isFileRecord).map((record) => ({
+    kind: getFileKind(record),
+    id: record.id,
+    path: `${directory}${getEntryName(record)}`,
+  }));
+  await mediaFiles.restoreFiles(files, (storedFilesById) =>
+    database.backups.mergeRecords(records, storedFilesById),
+  );
+  return records;
+}
+
+/** Rejects only while nothing has changed; later it resolves as incomplete. */
+async function mergeBackup(
+  dependencies: BackupDependencies,
+  { directory, manifest: { pages } }: ExtractedBackup,
+  { signal, onProgress }: TaskOptions,
+): Promise<RestoreSummary> {
+  const { fileStorage } = dependencies;
+  const restoredCounts = createRecordCounts();
+  let keptCount = 0;
+  try {
+    for (const [pageIndex, { fileName }] of pages.entries()) {
+      throwIfCancelled(signal);
+      const path = `${directory}${fileName}`;
+      const page = await readJson(fileStorage, path, pageSchema);
+      const restored = await mergePage(dependencies, directory, page);
+      restored.forEach((record) => countRecord(restoredCounts, record));
+      keptCount += page.length - restored.length;
+      onProgress?.((pageIndex + 1) / pages.length);
+    }
+  } catch (error) {
+    if (Object.values(restoredCounts).every((count) => count === 0)) {
+      throw error;
+    }
+    logHandledError(error);
+    return { restoredCounts, keptCount, isComplete: false };
+  }
+  return { restoredCounts, keptCount, isComplete: true };
+}
+
+/**
+ * Validates the whole archive, then merges it page by page. A rejection means
+ * that no record changed. Repeating an incomplete restore finishes it.
+ */
+export async function restoreBackup(
+  dependencies: BackupDependencies,
+  archivePath: string,
+  options: TaskOptions = {},
+): Promise<RestoreSummary> {
+  const outputDirectory =
+    dependencies.mediaFiles.createTemporaryPath('restore');
+  try {
+    const backup = await extractBackup(
+      dependencies,
+      archivePath,
+      outputDirectory,
+      scaleProgress(options, 0, 0.5),
+    );
+    return await mergeBackup(
+      dependencies,
+      backup,
+      scaleProgress(options, 0.5, 1),
+    );
+  } finally {
+    await dependencies.fileStorage
+      .deletePath(outputDirectory)
+      .catch(logHandledError);
+  }
+}
