@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import { DatabaseConnection } from './DatabaseConnection';
 import { migrateDatabase } from './migrations/migrateDatabase';
 import { AnnotationRepository } from './repositories/AnnotationRepository';
+import { BackupRepository } from './repositories/BackupRepository';
 import { CheckRepository } from './repositories/CheckRepository';
 import { DeletionRepository } from './repositories/DeletionRepository';
 import { DeviceRepository } from './repositories/DeviceRepository';
@@ -29,6 +30,7 @@ export class Database {
   readonly deletions: DeletionRepository;
   readonly entitlements: EntitlementRepository;
   readonly files: FileRepository;
+  readonly backups: BackupRepository;
   readonly sync: SyncRepository;
   readonly transfers: TransferRepository;
 
@@ -44,6 +46,7 @@ export class Database {
     this.deletions = new DeletionRepository(connection);
     this.entitlements = new EntitlementRepository(connection);
     this.files = new FileRepository(connection);
+    this.backups = new BackupRepository(connection);
     this.sync = new SyncRepository(connection);
     this.transfers = new TransferRepository(connection);
   }

@@ -9,6 +9,7 @@ function createStoreHook<Key extends keyof AppStores>(
   };
 }
 
+export const useBackupStore = createStoreHook('backupStore');
 export const useConnectionStore = createStoreHook('connectionStore');
 export const useDateFormatter = createStoreHook('dateFormatter');
 export const useLaunchLinkStore = createStoreHook('launchLinkStore');

@@ -7,6 +7,7 @@ import { FirstProfileScreen } from '../screens/FirstRun/FirstProfileScreen';
 import { WelcomeScreen } from '../screens/FirstRun/WelcomeScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { LegalScreen } from '../screens/Legal/LegalScreen';
+import { LicensesScreen } from '../screens/Legal/LicensesScreen';
 import { LiveViewScreen } from '../screens/LiveView/LiveViewScreen';
 import { ProfilesScreen } from '../screens/Profiles/ProfilesScreen';
 import { RecentlyDeletedScreen } from '../screens/RecentlyDeleted/RecentlyDeletedScreen';
@@ -54,6 +55,7 @@ export const MainStack = observer(function MainStack(): JSX.Element {
               options={{ gestureEnabled: false }}
             />
           </Stack.Group>
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -5,6 +5,7 @@ import { useColorScheme } from 'react-native';
 import { Snackbar } from '../components/Snackbar';
 import { TaskDialog } from '../components/TaskDialog';
 import { usePreferenceStore } from '../hooks/storeHooks';
+import { BackupReportDialog } from '../screens/Settings/components/BackupReportDialog';
 import { PaletteProvider } from '../theme/PaletteProvider';
 import { getPalette } from '../theme/palettes';
 import { MainStack } from './MainStack';
@@ -35,6 +36,7 @@ export const NavigationRoot = observer(function NavigationRoot(): JSX.Element {
       </NavigationContainer>
       <Snackbar />
       <TaskDialog />
+      <BackupReportDialog />
     </PaletteProvider>
   );
 });

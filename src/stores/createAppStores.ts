@@ -7,6 +7,7 @@ import { LiveActivityStore } from './liveView/LiveActivityStore';
 import { PreferenceStore } from './PreferenceStore';
 import { ProfileStore } from './ProfileStore';
 import { RecordingQueueStore } from './recording/RecordingQueueStore';
+import { BackupStore } from './settings/BackupStore';
 import { SnackbarStore } from './SnackbarStore';
 import { SubscriptionStore } from './subscription/SubscriptionStore';
 import { SyncStore } from './sync/SyncStore';
@@ -26,6 +27,7 @@ export interface AppStores extends Services {
   profileStore: ProfileStore;
   connectionStore: ConnectionStore;
   launchLinkStore: LaunchLinkStore;
+  backupStore: BackupStore;
   liveActivityStore: LiveActivityStore;
   recordingQueueStore: RecordingQueueStore;
   syncStore: SyncStore;
@@ -54,6 +56,7 @@ export async function createAppStores(services: Services): Promise<AppStores> {
     ...shared,
     profileStore: new ProfileStore(shared),
     connectionStore: new ConnectionStore(shared),
+    backupStore: new BackupStore(shared),
     launchLinkStore: new LaunchLinkStore(shared),
     recordingQueueStore: new RecordingQueueStore(shared),
     syncStore: new SyncStore(shared),

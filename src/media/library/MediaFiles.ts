@@ -243,6 +243,18 @@ export class MediaFiles {
     return `${this.dependencies.fileStorage.cacheDirectory}/temporary`;
   }
 
+  private async moveIntoLibrary(
+    kind: StoredFileKind,
+    id: string,
+    path: string,
+  ): Promise<StoredFile> {
+    const filePath = getLibraryPath(kind, id);
+    await this.dependencies.fileStorage.moveFile(path, this.getPath(filePath));
+    return kind === 'voiceNote'
+      ? { filePath }
+      : { filePath, thumbPath: await this.writeThumbnail(kind, id) };
+  }
+
   private async getStoredMedia(id: string): Promise<Media> {
     const media = await this.dependencies.database.files.getMedia(id);
     if (!media) {

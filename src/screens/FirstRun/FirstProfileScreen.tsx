@@ -1,13 +1,15 @@
 import { ActionButton } from '../../components/ActionButton';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { TextButton } from '../../components/TextButton';
 import { TextField } from '../../components/TextField';
-import { useProfileStore } from '../../hooks/storeHooks';
+import { useBackupStore, useProfileStore } from '../../hooks/storeHooks';
 import { useProfileNameForm } from '../../hooks/useProfileNameForm';
 import { FirstRunIntroduction } from './FirstRunIntroduction';
 import type { JSX } from 'react';
 
 export function FirstProfileScreen(): JSX.Element {
   const form = useProfileNameForm('', useProfileStore().createProfile);
+  const { pickAndRestoreBackup } = useBackupStore();
   return (
     <ScreenLayout>
       <FirstRunIntroduction
@@ -20,6 +22,7 @@ export function FirstProfileScreen(): JSX.Element {
         isBusy={form.isSaving}
         onPress={form.submit}
       />
+      <TextButton label="Restore a backup" onPress={pickAndRestoreBackup} />
     </ScreenLayout>
   );
 }

@@ -2,6 +2,7 @@ import { HeaderBar } from '../../components/HeaderBar';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SyncSection } from '../Sync/SyncSection';
 import { AboutSection } from './components/AboutSection';
+import { BackupSection } from './components/BackupSection';
 import { GeneralSection } from './components/GeneralSection';
 import { PlusSection } from './components/PlusSection';
 import { StorageSection } from './components/StorageSection';
@@ -13,6 +14,7 @@ export function SettingsScreen(): JSX.Element {
       <SyncSection />
       <StorageSection />
       <GeneralSection />
+      <BackupSection />
       <PlusSection />
       <AboutSection />
     </ScreenLayout>
