@@ -1,7 +1,7 @@
 import type { StartForm } from './controlMessages';
 
-/** An earlier start request restarts the device's encoder. */
-const MIN_START_INTERVAL_MS = 800;
+/** Requests that arrive within 800 ms restart the encoder; 50 ms covers jitter. */
+const MIN_START_INTERVAL_MS = 850;
 
 /** What outlives a session: the form that worked and the last start time. */
 export class StartRequestHistory {

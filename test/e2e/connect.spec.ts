@@ -145,3 +145,33 @@ test('leaving Connect closes its sockets', async ({ app, page, simulator }) => {
 
   await expect.poll(getSocketCount, { timeout: 2000 }).toBe(0);
 });
+
+test('Live View opens directly once an otoscope has passed', async ({
+  app,
+  page,
+}) => {
+  await openConnect(app);
+  await pressButton(page, 'Open Live View');
+  await expect(page.getByLabel('Live picture')).toBeVisible();
+  await app.restart();
+
+  await pressButton(page, /^Live View/);
+
+  await expect(page.getByLabel('Live picture')).toBeVisible();
+});
+
+test('Upgrade offers to leave the otoscope network only while on it', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await pressButton(page, 'Add profile');
+  const link = page.getByRole('button', { name: 'Leave otoscope Wi-Fi' });
+
+  await link.click();
+
+  await expect(link).toBeHidden();
+  expect(
+    await app.evaluate(({ services }) => services.wifiNetwork.switches.network),
+  ).toBe('home');
+});

@@ -39,7 +39,7 @@ const RESULTS = [
   },
   {
     name: 'vpn',
-    title: 'A VPN is blocking the otoscope',
+    title: 'Blocked by a VPN',
     wifi: { isVpnBlocking: true },
   },
 ];

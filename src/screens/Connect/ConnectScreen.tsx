@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useState, type JSX } from 'react';
+import { useEffect, useState, type JSX } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   ActionButton,
   type ActionButtonProps,
@@ -9,6 +10,7 @@ import { HeaderBar } from '../../components/HeaderBar';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { StatusPanel } from '../../components/StatusPanel';
 import { useConnectionStore } from '../../hooks/storeHooks';
+import { space } from '../../theme/metrics';
 import { CheckResult } from './components/CheckResult';
 import { CheckStepList } from './components/CheckStepList';
 import { JoinSheet } from './components/JoinSheet';
@@ -16,22 +18,37 @@ import { describeResult, type ConnectAction } from './describeResult';
 import { useSettingsLinks } from './useSettingsLinks';
 import type { ScreenProps } from '../../navigation/routes';
 
+const SETTINGS_BUTTON = {
+  label: 'Open Settings',
+  icon: 'cog-outline',
+} as const;
+
 export const ConnectScreen = observer(function ConnectScreen({
   navigation,
   route,
 }: ScreenProps<'Connect'>): JSX.Element {
   const { result, step, runCheck, startChecking } = useConnectionStore();
-  const { openAppSettings } = useSettingsLinks();
+  const { openAppSettings, openWifiSettings } = useSettingsLinks();
   const [isJoinSheetOpen, setIsJoinSheetOpen] = useState(false);
 
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+
   useFocusEffect(startChecking);
+  useEffect(() => {
+    if (result?.kind === 'compatible') {
+      setIsJoinSheetOpen(false);
+    }
+  }, [result]);
 
   const buttons: Record<ConnectAction, ActionButtonProps> = {
     openLiveView: {
       label: 'Open Live View',
       icon: 'camera-iris',
       onPress: () =>
-        navigation.replace('LiveView', route.params.liveView ?? {}),
+        navigation.popTo('LiveView', route.params.liveView ?? {}, {
+          merge: true,
+        }),
     },
     join: {
       label: 'Join otoscope Wi-Fi',
@@ -39,11 +56,8 @@ export const ConnectScreen = observer(function ConnectScreen({
       onPress: () => setIsJoinSheetOpen(true),
     },
     checkAgain: { label: 'Check again', onPress: runCheck },
-    openSettings: {
-      label: 'Open Settings',
-      icon: 'cog-outline',
-      onPress: openAppSettings,
-    },
+    openAppSettings: { ...SETTINGS_BUTTON, onPress: openAppSettings },
+    openNetworkSettings: { ...SETTINGS_BUTTON, onPress: openWifiSettings },
   };
   const actions: ConnectAction[] = result
     ? describeResult(result).actions
@@ -52,13 +66,18 @@ export const ConnectScreen = observer(function ConnectScreen({
   return (
     <ScreenLayout
       header={<HeaderBar title="Connect" />}
-      footer={actions.map((action, actionIndex) => (
-        <ActionButton
-          key={action}
-          variant={result && actionIndex === 0 ? 'primary' : 'secondary'}
-          {...buttons[action]}
-        />
-      ))}
+      footer={
+        <View style={[styles.buttons, isLandscape && styles.buttonRow]}>
+          {actions.map((action, actionIndex) => (
+            <ActionButton
+              key={action}
+              variant={result && actionIndex === 0 ? 'primary' : 'secondary'}
+              style={isLandscape && styles.rowButton}
+              {...buttons[action]}
+            />
+          ))}
+        </View>
+      }
     >
       {result ? (
         <CheckResult result={result} />
@@ -77,4 +96,10 @@ export const ConnectScreen = observer(function ConnectScreen({
       )}
     </ScreenLayout>
   );
+});
+
+const styles = StyleSheet.create({
+  buttons: { gap: space.sm },
+  buttonRow: { flexDirection: 'row-reverse' },
+  rowButton: { flex: 1 },
 });

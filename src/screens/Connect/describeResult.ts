@@ -1,9 +1,14 @@
+import { Platform } from 'react-native';
 import { isolateText } from '../../utils/formatting';
 import type { IconName } from '../../components/AppIcon';
 import type { ConnectionResult } from '../../otoscope/checkConnection';
 
 export type ConnectAction =
-  'openLiveView' | 'join' | 'checkAgain' | 'openSettings';
+  | 'openLiveView'
+  | 'join'
+  | 'checkAgain'
+  | 'openAppSettings'
+  | 'openNetworkSettings';
 
 interface Advice {
   title: string;
@@ -44,7 +49,7 @@ export function describeResult(result: ConnectionResult): ResultDescription {
   switch (result.kind) {
     case 'compatible':
       return {
-        icon: 'check',
+        icon: 'check-bold',
         title: 'Compatible',
         message: 'Your otoscope works with Otolog.',
         advice: [],
@@ -69,7 +74,7 @@ export function describeResult(result: ConnectionResult): ResultDescription {
       return {
         icon: 'access-point-off',
         title: 'No response',
-        message: 'No otoscope answered on this Wi-Fi network.',
+        message: 'No otoscope answered on this network.',
         advice: [
           {
             title: 'Unplug its charging cable',
@@ -111,7 +116,7 @@ export function describeResult(result: ConnectionResult): ResultDescription {
           {
             title: 'Or try another otoscope',
             subtitle:
-              'Otolog supports the protocol of those sold with the Suear, Soulear, AiSee or LMECHN app.',
+              'Look for one that comes with the Suear, Soulear, AiSee or LMECHN app.',
           },
         ],
         actions: ['join', 'checkAgain'],
@@ -125,17 +130,19 @@ export function describeResult(result: ConnectionResult): ResultDescription {
         advice: [
           { title: 'Open Settings' },
           {
-            title: 'Switch on Local Network',
-            subtitle: 'On Android it is called Nearby devices.',
+            title:
+              Platform.OS === 'android'
+                ? 'Allow Nearby devices, under Permissions'
+                : 'Switch on Local Network',
           },
           RETURN_ADVICE,
         ],
-        actions: ['openSettings', 'checkAgain'],
+        actions: ['openAppSettings', 'checkAgain'],
       };
     case 'vpnBlocked':
       return {
         icon: 'shield-alert-outline',
-        title: 'A VPN is blocking the otoscope',
+        title: 'Blocked by a VPN',
         message:
           'The VPN on this phone keeps Otolog from reaching devices on Wi-Fi.',
         advice: [
@@ -145,7 +152,7 @@ export function describeResult(result: ConnectionResult): ResultDescription {
           },
           RETURN_ADVICE,
         ],
-        actions: ['openSettings', 'checkAgain'],
+        actions: ['openNetworkSettings', 'checkAgain'],
       };
   }
 }

@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { makeAutoObservable, observableRef, runInAction, when } from 'mobx';
 import { checkConnection } from '../../otoscope/checkConnection';
 import { START_FORMS } from '../../otoscope/controlMessages';
 import { isOtoscopeSsid } from '../../otoscope/otoscopeFamilies';
@@ -20,6 +20,7 @@ import type { Device } from '../../types/records';
 import type { Unsubscribe } from '../../types/tasks';
 
 const START_FORM_KEY = 'otoscope.startForm';
+const LEAVE_TIMEOUT_MS = 1500;
 
 type Dependencies = Pick<
   Services,
@@ -166,12 +167,12 @@ export class ConnectionStore {
 
   /** A network joined in system Settings can only be left there. */
   async leaveOtoscopeNetwork(): Promise<void> {
-    const { hasJoined } = this.wifiJoin;
-    await this.wifiJoin.leaveNetwork();
+    const { wifiNetwork } = this.dependencies;
+    await wifiNetwork.leaveNetwork();
     await this.refreshWifiStatus();
-    if (!hasJoined && this.isOnOtoscopeNetwork) {
-      await this.wifiJoin.openWifiSettings();
-    }
+    await when(() => !this.isOnOtoscopeNetwork, {
+      timeout: LEAVE_TIMEOUT_MS,
+    }).catch(() => wifiNetwork.openWifiSettings());
   }
 
   openAppSettings(): Promise<void> {

@@ -30,8 +30,6 @@ export class WifiJoinStore {
   pendingName: string | null = null;
   problem: JoinProblem | null = null;
   rememberedName: string | null = null;
-  /** Whether the app, rather than system Settings, joined the network. */
-  hasJoined = false;
   private scannedSsids: string[] = [];
 
   constructor(
@@ -106,7 +104,6 @@ export class WifiJoinStore {
     runInAction(() => {
       this.pendingName = null;
       if (outcome === 'joined') {
-        this.hasJoined = true;
         this.rememberedName = name;
       } else {
         this.problem = outcome;
@@ -116,11 +113,6 @@ export class WifiJoinStore {
       keyValueStorage.setItem(REMEMBERED_NAME_KEY, name).catch(logHandledError);
     }
     return outcome === 'joined';
-  }
-
-  async leaveNetwork(): Promise<void> {
-    this.hasJoined = false;
-    await this.dependencies.wifiNetwork.leaveNetwork();
   }
 
   openWifiSettings(): Promise<void> {

@@ -164,7 +164,8 @@ describe('the otoscope network', () => {
   it('opens Wi-Fi settings when the app cannot leave it', async () => {
     jest.spyOn(stores.wifiNetwork, 'leaveNetwork').mockResolvedValue(undefined);
 
-    await store.leaveOtoscopeNetwork();
+    void store.leaveOtoscopeNetwork();
+    await advanceTime(2000);
 
     expect(stores.wifiNetwork.wifiSettingsOpenCount).toBe(1);
   });

@@ -72,12 +72,20 @@ export const JoinSheet = observer(function JoinSheet({
             icon="cog-outline"
             onPress={() => closeAndOpen(openWifiSettings)}
           />
+          {!wifiJoin.canScan && (
+            <AppText
+              variant="caption"
+              tone="textMuted"
+              isCentered
+              maxFontSizeMultiplier={1.5}
+            >
+              Wi-Fi is on the first page of Settings.
+            </AppText>
+          )}
         </>
       }
     >
-      <AppText tone="textMuted">
-        Unplug the otoscope’s charging cable and switch it on.
-      </AppText>
+      <AppText tone="textMuted">Unplug the otoscope and switch it on.</AppText>
       {isTypingName ? (
         <NetworkNameForm
           isJoining={wifiJoin.pendingName !== null}
