@@ -16,12 +16,6 @@ import { PressTarget } from '../PressTarget';
 import type { PlaybackStore } from '../../stores/records/PlaybackStore';
 import type { JSX } from 'react';
 
-interface VideoControlsProps {
-  playback: PlaybackStore;
-  /** Uses one row, for a short window. */
-  isCompact?: boolean;
-}
-
 function TimeLabel({ timeMs }: { timeMs: number }): JSX.Element {
   return (
     <AppText
@@ -38,13 +32,13 @@ function TimeLabel({ timeMs }: { timeMs: number }): JSX.Element {
 /** Scrubbing, play and pause, and frame stepping for a `VideoPicture`. */
 export const VideoControls = observer(function VideoControls({
   playback,
-  isCompact = false,
-}: VideoControlsProps): JSX.Element {
+}: {
+  playback: PlaybackStore;
+}): JSX.Element {
   const palette = usePalette();
   const { isPlaying, positionMs, durationMs } = playback;
-  const diameter = isCompact ? MIN_TOUCH_SIZE : 60;
   return (
-    <View style={isCompact && styles.compact}>
+    <View>
       <View style={styles.timeline}>
         <TimeLabel timeMs={positionMs} />
         <Slider
@@ -66,7 +60,7 @@ export const VideoControls = observer(function VideoControls({
         />
         <TimeLabel timeMs={durationMs} />
       </View>
-      <View style={[styles.buttons, !isCompact && styles.spacedButtons]}>
+      <View style={styles.buttons}>
         <IconButton
           label="Previous frame"
           icon="step-backward"
@@ -75,12 +69,9 @@ export const VideoControls = observer(function VideoControls({
         <PressTarget
           label={isPlaying ? 'Pause' : 'Play'}
           onPress={isPlaying ? playback.pause : playback.play}
-          style={[
-            styles.playButton,
-            { width: diameter, backgroundColor: palette.controlFill },
-          ]}
+          style={[styles.playButton, { backgroundColor: palette.controlFill }]}
         >
-          <AppIcon name={isPlaying ? 'pause' : 'play'} size={diameter / 2} />
+          <AppIcon name={isPlaying ? 'pause' : 'play'} size={30} />
         </PressTarget>
         <IconButton
           label="Next frame"
@@ -93,10 +84,7 @@ export const VideoControls = observer(function VideoControls({
 });
 
 const styles = StyleSheet.create({
-  compact: { flexDirection: 'row-reverse', gap: space.sm },
   timeline: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
@@ -106,10 +94,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: space.xl,
   },
-  spacedButtons: { gap: space.xl },
   playButton: {
-    aspectRatio: 1,
+    width: 60,
+    height: 60,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.full,

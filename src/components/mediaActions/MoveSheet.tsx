@@ -1,0 +1,104 @@
+import { observer } from 'mobx-react-lite';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useProfileStore } from '../../hooks/storeHooks';
+import { useScreenStore } from '../../hooks/useScreenStore';
+import { MoveStore } from '../../stores/records/MoveStore';
+import { space } from '../../theme/metrics';
+import { SIDES } from '../../types/records';
+import { formatCount } from '../../utils/formatting';
+import { SIDE_NAMES } from '../../utils/labels';
+import { ActionButton } from '../ActionButton';
+import { BottomSheet } from '../BottomSheet';
+import { FilterChip } from '../FilterChip';
+import { GroupLabel } from '../GroupLabel';
+import { ProfileAvatar } from '../ProfileAvatar';
+import { SegmentedControl } from '../SegmentedControl';
+import { MoveCheckList } from './MoveCheckList';
+import type { MediaSummary } from '../../types/summaries';
+import type { JSX } from 'react';
+
+const SAME_SIDE = { value: 'same', label: 'Keep' } as const;
+const SIDE_SEGMENTS = SIDES.map((value) => ({
+  value,
+  label: SIDE_NAMES[value],
+}));
+
+interface MoveSheetProps {
+  items: MediaSummary[];
+  onMoved: () => void;
+  onClose: () => void;
+}
+
+export const MoveSheet = observer(function MoveSheet({
+  items,
+  onMoved,
+  onClose,
+}: MoveSheetProps): JSX.Element {
+  const store = useScreenStore((stores) => new MoveStore(stores, items));
+  const { profiles } = useProfileStore();
+
+  async function moveItems(): Promise<void> {
+    onClose();
+    if (await store.move()) {
+      onMoved();
+    }
+  }
+
+  return (
+    <BottomSheet
+      title={`Move ${formatCount(items.length, 'item')}`}
+      onClose={onClose}
+      footer={
+        <ActionButton
+          label="Move here"
+          isDisabled={!store.canMove}
+          onPress={moveItems}
+        />
+      }
+    >
+      <GroupLabel text="Side" />
+      <SegmentedControl
+        label="Side"
+        segments={[
+          ...(store.hasMixedSides ? [SAME_SIDE] : []),
+          ...SIDE_SEGMENTS,
+        ]}
+        selectedValue={store.side ?? SAME_SIDE.value}
+        onSelect={(value) =>
+          store.selectSide(value === SAME_SIDE.value ? undefined : value)
+        }
+      />
+      {profiles.length > 1 && (
+        <>
+          <GroupLabel text="Profile" />
+          <ScrollView
+            horizontal
+            role="radiogroup"
+            aria-label="Profile"
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.profiles}
+          >
+            {profiles.map(({ id, name }, profileIndex) => (
+              <FilterChip
+                key={id}
+                role="radio"
+                aria-checked={id === store.profileId}
+                text={name}
+                isSelected={id === store.profileId}
+                leading={
+                  <ProfileAvatar name={name} profileIndex={profileIndex} />
+                }
+                onPress={() => store.selectProfile(id)}
+              />
+            ))}
+          </ScrollView>
+        </>
+      )}
+      <MoveCheckList store={store} />
+    </BottomSheet>
+  );
+});
+
+const styles = StyleSheet.create({
+  profiles: { gap: space.sm },
+});

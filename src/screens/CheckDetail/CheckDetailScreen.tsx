@@ -1,0 +1,82 @@
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState, type JSX } from 'react';
+import { HeaderBar } from '../../components/HeaderBar';
+import { SelectionActions } from '../../components/mediaActions/SelectionActions';
+import { SelectionHeader } from '../../components/mediaActions/SelectionHeader';
+import { QueryFallback } from '../../components/QueryFallback';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { useScreenStore } from '../../hooks/useScreenStore';
+import { CheckDetailStore } from '../../stores/records/CheckDetailStore';
+import { CheckContent } from './components/CheckContent';
+import { CheckFooter } from './components/CheckFooter';
+import { CheckMenu } from './components/CheckMenu';
+import { DeletedCheckPanel } from './components/DeletedCheckPanel';
+import { UnsavedTextGuard } from './components/UnsavedTextGuard';
+import type { ScreenProps } from '../../navigation/routes';
+
+export const CheckDetailScreen = observer(function CheckDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'CheckDetail'>): JSX.Element {
+  const store = useScreenStore(
+    (stores) => new CheckDetailStore(stores, route.params),
+  );
+  const [isDeleting, setIsDeleting] = useState(false);
+  useEffect(() => store.start(), [store]);
+  const { selection } = store;
+  const check = store.check.value;
+
+  async function deleteCheck(): Promise<void> {
+    setIsDeleting(true);
+    if (await store.deleteCheck()) {
+      navigation.popToTop();
+    } else {
+      setIsDeleting(false);
+    }
+  }
+
+  function renderLayout(): JSX.Element {
+    if (!check) {
+      return (
+        <ScreenLayout header={<HeaderBar />}>
+          {check === undefined ? (
+            <QueryFallback query={store.check} subject="this Check" />
+          ) : (
+            !isDeleting && <DeletedCheckPanel store={store} />
+          )}
+        </ScreenLayout>
+      );
+    }
+    const menu = (
+      <CheckMenu store={store} check={check} onDelete={deleteCheck} />
+    );
+    return (
+      <ScreenLayout
+        header={
+          selection.isActive ? (
+            <SelectionHeader selection={selection} />
+          ) : (
+            <HeaderBar trailing={menu} />
+          )
+        }
+        footer={
+          selection.isActive ? (
+            <SelectionActions selection={selection} />
+          ) : (
+            <CheckFooter store={store} check={check} />
+          )
+        }
+        footerVariant="bar"
+      >
+        <CheckContent store={store} check={check} />
+      </ScreenLayout>
+    );
+  }
+
+  return (
+    <>
+      {renderLayout()}
+      <UnsavedTextGuard texts={store.texts} />
+    </>
+  );
+});

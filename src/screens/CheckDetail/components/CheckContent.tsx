@@ -1,0 +1,59 @@
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import { QueryFallback } from '../../../components/QueryFallback';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { space } from '../../../theme/metrics';
+import { SIDES, type Check } from '../../../types/records';
+import { SIDE_NAMES } from '../../../utils/labels';
+import { CheckHeading } from './CheckHeading';
+import { CheckMediaGrid } from './CheckMediaGrid';
+import { CheckTextField } from './CheckTextField';
+import { SaveFailureNotice } from './SaveFailureNotice';
+import type { CheckDetailStore } from '../../../stores/records/CheckDetailStore';
+import type { JSX } from 'react';
+
+export const CheckContent = observer(function CheckContent({
+  store,
+  check,
+}: {
+  store: CheckDetailStore;
+  check: Check;
+}): JSX.Element {
+  const { side, mediaCounts, texts } = store;
+  if (side === undefined) {
+    return <QueryFallback query={mediaCounts} subject="this Check" />;
+  }
+  return (
+    <View style={styles.content}>
+      <CheckHeading store={store} check={check} />
+      <SegmentedControl
+        label="Side"
+        segments={SIDES.map((value) => ({
+          value,
+          label: SIDE_NAMES[value],
+          count: mediaCounts.value?.[value],
+        }))}
+        selectedValue={side}
+        onSelect={store.selectSide}
+      />
+      <CheckMediaGrid store={store} side={side} />
+      <SaveFailureNotice texts={texts} />
+      <CheckTextField
+        texts={texts}
+        field="details"
+        label="Details"
+        placeholder="How does it feel, and since when?"
+      />
+      <CheckTextField
+        texts={texts}
+        field="notes"
+        label="Notes"
+        placeholder="Add a note"
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { gap: space.md },
+});

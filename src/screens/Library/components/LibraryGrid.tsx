@@ -1,0 +1,74 @@
+import { FlashList } from '@shopify/flash-list';
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GroupLabel } from '../../../components/GroupLabel';
+import { SelectableMediaTile } from '../../../components/mediaActions/SelectableMediaTile';
+import { QueryFallback } from '../../../components/QueryFallback';
+import { getColumnCount, TILE_GAP } from '../../../components/TileGrid';
+import { useDateFormatter } from '../../../hooks/storeHooks';
+import { SCREEN_MARGIN, space } from '../../../theme/metrics';
+import { insertHeadings, isHeading } from '../../../utils/insertHeadings';
+import { EmptyLibrary } from './EmptyLibrary';
+import type { LibraryStore } from '../../../stores/records/LibraryStore';
+import type { JSX } from 'react';
+
+export const LibraryGrid = observer(function LibraryGrid({
+  store,
+}: {
+  store: LibraryStore;
+}): JSX.Element {
+  const dateFormatter = useDateFormatter();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const columnCount = getColumnCount(width - insets.left - insets.right);
+  const { media, filter, selection } = store;
+
+  if (!media.items) {
+    return <QueryFallback query={media} subject="your library" />;
+  }
+  if (media.items.length === 0) {
+    return <EmptyLibrary store={store} />;
+  }
+  return (
+    <FlashList
+      data={insertHeadings(media.items, ({ capturedAt }) =>
+        dateFormatter.formatRelativeDate(capturedAt, 'weekday'),
+      )}
+      renderItem={({ item: row }) =>
+        isHeading(row) ? (
+          <View style={styles.heading}>
+            <GroupLabel text={row.heading} />
+          </View>
+        ) : (
+          <View style={styles.cell}>
+            <SelectableMediaTile
+              media={row}
+              filter={filter}
+              selection={selection}
+              showsSide
+            />
+          </View>
+        )
+      }
+      keyExtractor={(row) => row.id}
+      getItemType={(row) => (isHeading(row) ? 'heading' : 'media')}
+      numColumns={columnCount}
+      overrideItemLayout={(layout, row) => {
+        layout.span = isHeading(row) ? columnCount : 1;
+      }}
+      onEndReached={media.loadNextPage}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        paddingHorizontal: SCREEN_MARGIN - TILE_GAP / 2,
+        paddingBottom: insets.bottom + space.md,
+      }}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { padding: TILE_GAP / 2 },
+  heading: { padding: TILE_GAP / 2, paddingTop: space.md },
+});

@@ -1,0 +1,83 @@
+import { useIsFocused } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useEffect, type JSX } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { HeaderBar } from '../../components/HeaderBar';
+import { MediaActionSheet } from '../../components/mediaActions/MediaActionSheet';
+import { QueryFallback } from '../../components/QueryFallback';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { VideoControls } from '../../components/video/VideoControls';
+import { useScreenStore } from '../../hooks/useScreenStore';
+import { MediaActionStore } from '../../stores/records/MediaActionStore';
+import { MediaViewerStore } from '../../stores/records/MediaViewerStore';
+import { SCREEN_MARGIN, space } from '../../theme/metrics';
+import { MediaPager } from './components/MediaPager';
+import { ViewerHeader } from './components/ViewerHeader';
+import { ViewerTools } from './components/ViewerTools';
+import type { ScreenProps } from '../../navigation/routes';
+
+/** In a shorter window the controls move beside the picture. */
+const MIN_STACKED_HEIGHT = 500;
+
+export const MediaViewerScreen = observer(function MediaViewerScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'MediaViewer'>): JSX.Element {
+  const store = useScreenStore(
+    (stores) => new MediaViewerStore(stores, params.mediaId, params.filter),
+  );
+  const actions = useScreenStore((stores) => new MediaActionStore(stores));
+  const isSideBySide = useWindowDimensions().height < MIN_STACKED_HEIGHT;
+  const isFocused = useIsFocused();
+  const { current: media, playback } = store;
+  const isListEmpty = store.window.value?.items.length === 0;
+
+  useEffect(() => {
+    if (isListEmpty && isFocused) {
+      navigation.goBack();
+    }
+  }, [isListEmpty, isFocused, navigation]);
+
+  if (!media) {
+    return (
+      <ScreenLayout header={<HeaderBar />}>
+        <QueryFallback query={store.window} subject="this item" />
+      </ScreenLayout>
+    );
+  }
+  const header = <ViewerHeader store={store} media={media} actions={actions} />;
+  const controls = (
+    <>
+      {playback && !playback.hasFailed && <VideoControls playback={playback} />}
+      <ViewerTools store={store} media={media} actions={actions} />
+    </>
+  );
+  return (
+    <ScreenLayout
+      header={!isSideBySide && header}
+      footer={!isSideBySide && controls}
+      isScrollable={false}
+    >
+      <View style={styles.body}>
+        {isSideBySide && (
+          <View style={styles.sidePanel}>
+            {header}
+            <View style={styles.sideControls}>{controls}</View>
+          </View>
+        )}
+        <MediaPager store={store} />
+      </View>
+      <MediaActionSheet actions={actions} />
+    </ScreenLayout>
+  );
+});
+
+const styles = StyleSheet.create({
+  body: { flex: 1, flexDirection: 'row' },
+  sidePanel: { width: 340, maxWidth: '55%', justifyContent: 'space-between' },
+  sideControls: {
+    gap: space.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: space.xxl,
+  },
+});

@@ -1,0 +1,77 @@
+import { observer } from 'mobx-react-lite';
+import { useState, type JSX } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { MirroredLabel } from '../../../components/MirroredLabel';
+import { VideoPicture } from '../../../components/video/VideoPicture';
+import {
+  ZoomContainer,
+  type ScreenReaderAction,
+} from '../../../components/zoom/ZoomContainer';
+import { useMediaUri } from '../../../hooks/storeHooks';
+import { space } from '../../../theme/metrics';
+import { MEDIA_TYPE_NAMES, SIDE_TITLES } from '../../../utils/labels';
+import { UnavailableMedia } from './UnavailableMedia';
+import type { Zoom } from '../../../components/zoom/zoomGeometry';
+import type { PlaybackStore } from '../../../stores/records/PlaybackStore';
+import type { MediaSummary } from '../../../types/summaries';
+import type { SharedValue } from 'react-native-reanimated';
+
+interface MediaPageProps {
+  media: MediaSummary;
+  zoom?: SharedValue<Zoom>;
+  /** Without it a video shows its thumbnail. */
+  playback?: PlaybackStore;
+  extraActions: ScreenReaderAction[];
+}
+
+export const MediaPage = observer(function MediaPage({
+  media,
+  playback,
+  ...zoomProps
+}: MediaPageProps): JSX.Element {
+  const isPhoto = media.type === 'photo';
+  const stillUri = useMediaUri(isPhoto ? media.filePath : media.thumbPath);
+  const [hasStillFailed, setHasStillFailed] = useState(false);
+
+  if (media.filePath === null) {
+    return <UnavailableMedia type={media.type} reason="downloading" />;
+  }
+  if (isPhoto ? hasStillFailed : playback?.hasFailed) {
+    return <UnavailableMedia type={media.type} reason="unreadable" />;
+  }
+  return (
+    <>
+      <ZoomContainer
+        label={`${MEDIA_TYPE_NAMES[media.type]}, ${SIDE_TITLES[media.side]}`}
+        aspectRatio={media.width / media.height}
+        {...zoomProps}
+      >
+        {(size) => (
+          <>
+            {stillUri !== null && (
+              <Image
+                aria-hidden
+                source={{ uri: stillUri }}
+                // Android would otherwise decode at the size of 1×.
+                resizeMethod="scale"
+                fadeDuration={0}
+                onError={() => setHasStillFailed(true)}
+                style={size}
+              />
+            )}
+            {playback && <VideoPicture playback={playback} />}
+          </>
+        )}
+      </ZoomContainer>
+      {media.isMirrored && (
+        <View style={styles.label}>
+          <MirroredLabel />
+        </View>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  label: { position: 'absolute', top: space.sm, alignSelf: 'center' },
+});

@@ -1,0 +1,107 @@
+import { makeAutoObservable } from 'mobx';
+import { formatCount } from '../../utils/formatting';
+import { CheckListStore } from '../CheckListStore';
+import { showUndoMessage } from './showUndoMessage';
+import type { Side } from '../../types/records';
+import type { CheckSummary, MediaSummary } from '../../types/summaries';
+import type { AppStores } from '../createAppStores';
+import type { PagedQuery } from '../queries/PagedQuery';
+
+export const NEW_CHECK = 'new';
+
+type Dependencies = Pick<AppStores, 'database' | 'snackbarStore' | 'taskStore'>;
+
+/** Returns the value that all of `values` share, if there is one. */
+function findCommonValue<Value>(values: Value[]): Value | undefined {
+  return values.every((value) => value === values[0]) ? values[0] : undefined;
+}
+
+/** The destination of a move. It starts at the location of the items. */
+export class MoveStore {
+  profileId: string;
+  /** A Check's id or `NEW_CHECK`; `undefined` until the user chooses. */
+  checkId: string | undefined;
+  /** `undefined` keeps the side of each item. */
+  side: Side | undefined;
+  readonly sourceCheckId: string | undefined;
+  readonly hasMixedSides: boolean;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly items: MediaSummary[],
+  ) {
+    this.profileId = items[0].profileId;
+    this.sourceCheckId = findCommonValue(items.map((item) => item.checkId));
+    this.checkId = this.sourceCheckId;
+    this.side = findCommonValue(items.map((item) => item.side));
+    this.hasMixedSides = this.side === undefined;
+    makeAutoObservable<this, 'dependencies' | 'items'>(
+      this,
+      { dependencies: false, items: false },
+      { autoBind: true },
+    );
+  }
+
+  get checks(): PagedQuery<CheckSummary> {
+    return new CheckListStore(this.dependencies, this.profileId).checks;
+  }
+
+  /** Whether a destination is chosen and differs for at least one item. */
+  get canMove(): boolean {
+    return (
+      this.checkId !== undefined &&
+      this.items.some(
+        ({ checkId, side }) =>
+          checkId !== this.checkId || side !== (this.side ?? side),
+      )
+    );
+  }
+
+  selectProfile(profileId: string): void {
+    this.profileId = profileId;
+    const isSource = profileId === this.items[0].profileId;
+    this.checkId = isSource ? this.sourceCheckId : undefined;
+  }
+
+  selectCheck(checkId: string): void {
+    this.checkId = checkId;
+  }
+
+  selectSide(side: Side | undefined): void {
+    this.side = side;
+  }
+
+  /** Resolves to whether the items were moved. */
+  move(): Promise<boolean> {
+    const { database, snackbarStore, taskStore } = this.dependencies;
+    const itemCount = formatCount(this.items.length, 'item');
+    return snackbarStore.runOrReport(
+      'Couldn’t move. Nothing was changed.',
+      async () => {
+        const newCheckId = await taskStore.run(
+          `Moving ${itemCount}`,
+          this.writeMove,
+        );
+        showUndoMessage(snackbarStore, `Moved ${itemCount}`, async () => {
+          await database.filing.restoreLocations(this.items);
+          if (newCheckId !== undefined) {
+            await database.filing.discardEmptyCheck(newCheckId);
+          }
+        });
+      },
+    );
+  }
+
+  /** Returns the id of the Check that it created, if any. */
+  private async writeMove(): Promise<string | undefined> {
+    const { database } = this.dependencies;
+    const { profileId, checkId = NEW_CHECK, side } = this;
+    const ids = this.items.map((item) => item.id);
+    if (checkId !== NEW_CHECK) {
+      await database.media.move(ids, { checkId, side });
+      return undefined;
+    }
+    const [checkedAt] = this.items.map((item) => item.capturedAt).sort();
+    return database.filing.moveToNewCheck(ids, { profileId, checkedAt }, side);
+  }
+}

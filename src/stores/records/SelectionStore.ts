@@ -1,0 +1,78 @@
+import { makeAutoObservable } from 'mobx';
+import { LiveQuery } from '../queries/LiveQuery';
+import type { MediaFilter } from '../../types/summaries';
+import type { AppStores } from '../createAppStores';
+
+export type SelectionDependencies = Pick<
+  AppStores,
+  'database' | 'systemControls'
+>;
+
+/** Multi-selection in a media grid. */
+export class SelectionStore {
+  isActive = false;
+  private markedIds = new Set<string>();
+
+  constructor(
+    private readonly dependencies: SelectionDependencies,
+    private readonly getFilter: () => MediaFilter,
+  ) {
+    makeAutoObservable<this, 'dependencies' | 'getFilter'>(
+      this,
+      { dependencies: false, getFilter: false },
+      { autoBind: true },
+    );
+  }
+
+  /** Newest first. Items that were deleted or filtered out are excluded. */
+  get selectedIds(): string[] {
+    return this.selectableIds.filter((id) => this.isSelected(id));
+  }
+
+  get isAllSelected(): boolean {
+    const { length } = this.selectedIds;
+    return length > 0 && length === this.selectableIds.length;
+  }
+
+  isSelected(id: string): boolean {
+    return this.markedIds.has(id);
+  }
+
+  start(firstId?: string): void {
+    this.isActive = true;
+    if (firstId !== undefined) {
+      this.markedIds.add(firstId);
+      this.dependencies.systemControls.triggerHaptic('selection');
+    }
+  }
+
+  stop(): void {
+    this.isActive = false;
+    this.clear();
+  }
+
+  clear(): void {
+    this.markedIds.clear();
+  }
+
+  toggle(id: string): void {
+    if (!this.markedIds.delete(id)) {
+      this.markedIds.add(id);
+    }
+  }
+
+  /** Includes the items that the grid has not loaded yet. */
+  selectAll(): void {
+    this.markedIds = new Set(this.selectableIds);
+  }
+
+  private get selectableIds(): string[] {
+    return this.isActive ? (this.idQuery.value ?? [...this.markedIds]) : [];
+  }
+
+  private get idQuery(): LiveQuery<string[]> {
+    const { database } = this.dependencies;
+    const filter = this.getFilter();
+    return new LiveQuery(database, () => database.media.listIds(filter));
+  }
+}
