@@ -14,7 +14,7 @@ import { DeletedCheckPanel } from './components/DeletedCheckPanel';
 import { UnsavedTextGuard } from './components/UnsavedTextGuard';
 import type { ScreenProps } from '../../navigation/routes';
 
-export const CheckDetailScreen = observer(function CheckDetailScreen({
+const CheckDetail = observer(function CheckDetail({
   navigation,
   route,
 }: ScreenProps<'CheckDetail'>): JSX.Element {
@@ -23,6 +23,11 @@ export const CheckDetailScreen = observer(function CheckDetailScreen({
   );
   const [isDeleting, setIsDeleting] = useState(false);
   useEffect(() => store.start(), [store]);
+  useEffect(() => {
+    if (route.params.side) {
+      store.selectSide(route.params.side);
+    }
+  }, [store, route.params]);
   const { selection } = store;
   const check = store.check.value;
 
@@ -80,3 +85,10 @@ export const CheckDetailScreen = observer(function CheckDetailScreen({
     </>
   );
 });
+
+/** Navigating back to this screen can replace its `checkId`. */
+export function CheckDetailScreen(
+  props: ScreenProps<'CheckDetail'>,
+): JSX.Element {
+  return <CheckDetail key={props.route.params.checkId} {...props} />;
+}

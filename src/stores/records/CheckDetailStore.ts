@@ -31,6 +31,7 @@ type Dependencies = CheckTextDependencies &
 export class CheckDetailStore {
   readonly checkId: string;
   readonly check: LiveQuery<Check | null>;
+  /** Includes recordings that are still being encoded. */
   readonly mediaCounts: LiveQuery<Record<Side, number>>;
   readonly texts: CheckTextStore;
   readonly selection: SelectionStore;
@@ -47,9 +48,7 @@ export class CheckDetailStore {
     this.side = side;
     this.isDiscardable = isNew;
     this.check = new LiveQuery(database, () => database.checks.get(checkId));
-    this.mediaCounts = new LiveQuery(database, () =>
-      database.media.countBySide(checkId),
-    );
+    this.mediaCounts = new LiveQuery(database, () => this.readMediaCounts());
     this.texts = new CheckTextStore(dependencies, checkId, this.check);
     this.selection = new SelectionStore(dependencies, () => this.filter);
     makeAutoObservable<this, 'dependencies'>(
@@ -135,6 +134,15 @@ export class CheckDetailStore {
       () => database.filing.restoreCheck(this.checkId),
     );
     await this.texts.save();
+  }
+
+  private async readMediaCounts(): Promise<Record<Side, number>> {
+    const { media, pendingRecordings } = this.dependencies.database;
+    const counts = await media.countBySide(this.checkId);
+    for (const { side } of await pendingRecordings.listByCheck(this.checkId)) {
+      counts[side] += 1;
+    }
+    return counts;
   }
 
   /** Opens on a side that has media, and leaves an empty one for new media. */

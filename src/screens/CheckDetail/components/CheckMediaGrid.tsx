@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { SelectableMediaTile } from '../../../components/mediaActions/SelectableMediaTile';
+import { PendingRecordingTile } from '../../../components/PendingRecordingTile';
 import { QueryFallback } from '../../../components/QueryFallback';
 import { TextButton } from '../../../components/TextButton';
 import { TileGrid } from '../../../components/TileGrid';
@@ -20,6 +21,9 @@ export const CheckMediaGrid = observer(function CheckMediaGrid({
   side: Side;
 }): JSX.Element {
   const importStore = useScreenStore((stores) => new ImportStore(stores));
+  const recordings = useScreenStore(({ recordingQueueStore }) =>
+    recordingQueueStore.createCheckQuery(checkId),
+  );
   const openLiveView = useOpenLiveView();
 
   if (!media.items && media.hasFailed) {
@@ -28,6 +32,14 @@ export const CheckMediaGrid = observer(function CheckMediaGrid({
   return (
     <>
       <TileGrid>
+        {recordings.value
+          ?.filter((recording) => recording.side === side)
+          .map((recording) => (
+            <PendingRecordingTile
+              key={recording.mediaId}
+              recording={recording}
+            />
+          ))}
         {media.items?.map((item) => (
           <SelectableMediaTile
             key={item.id}
