@@ -8,6 +8,7 @@ import { DeletionRepository } from './repositories/DeletionRepository';
 import { DeviceRepository } from './repositories/DeviceRepository';
 import { EntitlementRepository } from './repositories/EntitlementRepository';
 import { FileRepository } from './repositories/FileRepository';
+import { FilingRepository } from './repositories/FilingRepository';
 import { MediaRepository } from './repositories/MediaRepository';
 import { PendingRecordingRepository } from './repositories/PendingRecordingRepository';
 import { ProfileRepository } from './repositories/ProfileRepository';
@@ -29,6 +30,7 @@ export class Database {
   readonly pendingRecordings: PendingRecordingRepository;
   readonly deletions: DeletionRepository;
   readonly entitlements: EntitlementRepository;
+  readonly filing: FilingRepository;
   readonly files: FileRepository;
   readonly backups: BackupRepository;
   readonly sync: SyncRepository;
@@ -45,6 +47,7 @@ export class Database {
     this.pendingRecordings = new PendingRecordingRepository(connection);
     this.deletions = new DeletionRepository(connection);
     this.entitlements = new EntitlementRepository(connection);
+    this.filing = new FilingRepository(connection);
     this.files = new FileRepository(connection);
     this.backups = new BackupRepository(connection);
     this.sync = new SyncRepository(connection);

@@ -2,13 +2,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { observer } from 'mobx-react-lite';
 import { useReducedMotion } from 'react-native-reanimated';
 import { usePreferenceStore, useProfileStore } from '../hooks/storeHooks';
+import { CheckDetailScreen } from '../screens/CheckDetail/CheckDetailScreen';
 import { ConnectScreen } from '../screens/Connect/ConnectScreen';
 import { FirstProfileScreen } from '../screens/FirstRun/FirstProfileScreen';
 import { WelcomeScreen } from '../screens/FirstRun/WelcomeScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { LegalScreen } from '../screens/Legal/LegalScreen';
 import { LicensesScreen } from '../screens/Legal/LicensesScreen';
+import { LibraryScreen } from '../screens/Library/LibraryScreen';
 import { LiveViewScreen } from '../screens/LiveView/LiveViewScreen';
+import { MediaViewerScreen } from '../screens/MediaViewer/MediaViewerScreen';
 import { ProfilesScreen } from '../screens/Profiles/ProfilesScreen';
 import { RecentlyDeletedScreen } from '../screens/RecentlyDeleted/RecentlyDeletedScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
@@ -38,6 +41,8 @@ export const MainStack = observer(function MainStack(): JSX.Element {
       {hasAcceptedNotice && hasProfile && (
         <>
           <Stack.Screen name="Home" component={HomeScreen} />
+          <Stack.Screen name="CheckDetail" component={CheckDetailScreen} />
+          <Stack.Screen name="Library" component={LibraryScreen} />
           <Stack.Screen name="LinkDevice" component={LinkDeviceScreen} />
           <Stack.Screen name="Connect" component={ConnectScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
@@ -49,6 +54,11 @@ export const MainStack = observer(function MainStack(): JSX.Element {
           <Stack.Screen name="Upgrade" component={UpgradeScreen} />
           <Stack.Screen name="Legal" component={LegalScreen} />
           <Stack.Group screenLayout={ImmersiveLayout}>
+            <Stack.Screen
+              name="MediaViewer"
+              component={MediaViewerScreen}
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen
               name="LiveView"
               component={LiveViewScreen}

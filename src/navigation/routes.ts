@@ -1,5 +1,6 @@
 import type { PlusFeature } from '../stores/subscription/tiers';
 import type { Side } from '../types/records';
+import type { MediaFilter } from '../types/summaries';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 /** The capture target. Without a Check, the first capture creates one. */
@@ -15,7 +16,10 @@ export type RouteParams = {
   /** `liveView` is passed on to Live View after a successful check. */
   Connect: { liveView?: LiveViewParams };
   LiveView: LiveViewParams;
-  CheckDetail: { checkId: string; side?: Side };
+  /** An `isNew` Check is discarded when it is left untouched. */
+  CheckDetail: { checkId: string; side?: Side; isNew?: boolean };
+  /** Swipes through the media that match `filter`. */
+  MediaViewer: { mediaId: string; filter: MediaFilter };
   Library: undefined;
   Annotate: { mediaId: string };
   Compare: { profileId: string; side?: Side; checkId?: string };

@@ -24,7 +24,7 @@ export function HomeActions({ profileId }: { profileId: string }): JSX.Element {
       'Couldn’t create the Check. Free some storage and try again.',
       async () => {
         const check = await checkListStore.createCheck();
-        navigation.navigate('CheckDetail', { checkId: check.id });
+        navigation.navigate('CheckDetail', { checkId: check.id, isNew: true });
       },
     );
     setIsCreatingCheck(false);
