@@ -7,11 +7,13 @@ import type { Services } from '../../services/Services';
 import type { SyncStatus } from '../../sync/SyncStatus';
 import type { Timestamp } from '../../types/records';
 import type { Unsubscribe } from '../../types/tasks';
+import type { LiveActivityStore } from '../liveView/LiveActivityStore';
 import type { PreferenceStore } from '../PreferenceStore';
 import type { SnackbarStore } from '../SnackbarStore';
 import type { SubscriptionStore } from '../subscription/SubscriptionStore';
 
 interface Dependencies extends SyncDependencies, Pick<Services, 'appInfo'> {
+  liveActivityStore: LiveActivityStore;
   preferenceStore: PreferenceStore;
   snackbarStore: SnackbarStore;
   subscriptionStore: SubscriptionStore;
@@ -33,7 +35,6 @@ export class SyncStore {
   readonly summary: LiveQuery<SyncSummary>;
   private readonly engine: SyncEngine;
   private engineStatus: SyncStatus = { kind: 'syncing' };
-  private suspensionCount = 0;
   private hasAnnouncedSpaceChange = false;
 
   constructor(private readonly dependencies: Dependencies) {
@@ -73,10 +74,10 @@ export class SyncStore {
     return { kind: this.isEnabled ? 'lapsed' : 'off' };
   }
 
-  /** Runs the engine whenever sync is active and not suspended. */
+  /** Runs the engine whenever sync is active, except during Live View. */
   start(): Unsubscribe {
     const disposeReaction = reaction(
-      () => this.isActive && this.suspensionCount === 0,
+      () => this.isActive && !this.dependencies.liveActivityStore.isFeedActive,
       (shouldRun) => (shouldRun ? this.engine.start() : this.engine.stop()),
       { fireImmediately: true },
     );
@@ -84,12 +85,6 @@ export class SyncStore {
       disposeReaction();
       this.engine.stop();
     };
-  }
-
-  /** Stops all sync work, as Live View needs, until the result is called. */
-  suspend(): Unsubscribe {
-    this.suspensionCount++;
-    return this.resume;
   }
 
   /** Call only after the user has consented. */
@@ -140,10 +135,6 @@ export class SyncStore {
       await this.disable();
       await database.sync.reset(null);
     });
-  }
-
-  private resume(): void {
-    this.suspensionCount--;
   }
 
   private setEngineStatus(status: SyncStatus): void {

@@ -92,12 +92,12 @@ describe('makes no call', () => {
     expect(stores.syncStore.status.kind).toBe('upToDate');
   });
 
-  it('while suspended, and catches up afterwards', async () => {
+  it('during Live View, and catches up afterwards', async () => {
     const stores = await createSyncStores({ syncServer });
-    const resume = stores.syncStore.suspend();
+    stores.liveActivityStore.setFeedActive(true);
     expect(await listLaterCalls(stores)).toEqual([]);
 
-    resume();
+    stores.liveActivityStore.setFeedActive(false);
     await advanceTime();
 
     expect(syncServer.calls).toEqual(['POST /sync/pull', 'POST /sync/push']);
