@@ -13,7 +13,7 @@ import type {
   ExtractArchiveOptions,
 } from '../../src/services/Archive';
 import type { FileStorage } from '../../src/services/FileStorage';
-import type { FileEntry } from '@zip.js/zip.js';
+import type { FileEntry, ZipReaderGetEntriesOptions } from '@zip.js/zip.js';
 
 const ZIP_OPTIONS = { useWebWorkers: false };
 
@@ -33,7 +33,10 @@ export class ZipArchive implements Archive {
   }
 
   async listEntries(archivePath: string): Promise<ArchiveEntry[]> {
-    const entries = await this.readEntries(archivePath);
+    // Lists unsafe paths as they are stored; extraction still refuses them.
+    const entries = await this.readEntries(archivePath, {
+      filenameValidation: 'tolerant',
+    });
     return entries.map((entry) => ({
       path: entry.filename,
       size: entry.uncompressedSize,
@@ -55,9 +58,14 @@ export class ZipArchive implements Archive {
     }
   }
 
-  private async readEntries(archivePath: string): Promise<FileEntry[]> {
+  private async readEntries(
+    archivePath: string,
+    options?: ZipReaderGetEntriesOptions,
+  ): Promise<FileEntry[]> {
     const bytes = await this.fileStorage.readFile(archivePath);
     const reader = new ZipReader(new Uint8ArrayReader(bytes), ZIP_OPTIONS);
-    return (await reader.getEntries()).filter((entry) => !entry.directory);
+    return (await reader.getEntries(options)).filter(
+      (entry) => !entry.directory,
+    );
   }
 }
