@@ -28,7 +28,10 @@ function addForegroundListener(
 }
 
 export function createNativeSystemControls(
-  application: NativeApplication,
+  application: Pick<
+    NativeApplication,
+    'consumePendingUrl' | 'setKeepAwake' | 'setPendingUrlListener'
+  >,
 ): SystemControls {
   const addPendingUrlListener = shareNativeListener((listener) =>
     application.setPendingUrlListener(listener),

@@ -1,14 +1,14 @@
 package com.margelo.nitro.otolog
 
 import java.nio.ByteBuffer
-import kotlin.test.assertEquals
-import kotlin.test.assertFailsWith
 
 private const val BLACK = 0x000000
 private const val WHITE = 0xFFFFFF
 private const val RED = 0xFF0000
 private const val GREEN = 0x00FF00
 private const val BLUE = 0x0000FF
+
+private fun assertEquals(expected: Any?, actual: Any?) = check(expected == actual) { "Expected $expected, got $actual" }
 
 private fun createRgba(vararg colors: Int) = colors.flatMap { listOf(it shr 16, it shr 8, it, 0xFF) }.map(Int::toByte).toByteArray()
 
@@ -59,11 +59,11 @@ private val tests = mapOf<String, () -> Unit>(
         assertEquals(listOf(102, 240, 240, 118), readSamples(chroma))
     },
     "refuses pixels that do not match the size" to {
-        assertFailsWith<IllegalArgumentException> { convertBlock(RED, RED) }
+        assertEquals("rgba has 8 bytes for 2x2 pixels", runCatching { convertBlock(RED, RED) }.exceptionOrNull()?.message)
     },
 )
 
-/** Runs on plain kotlinc, which has assertions but no test runner. */
+/** Runs on plain kotlinc, without Gradle or a test framework. */
 fun main() {
     for ((title, test) in tests) {
         println(title)

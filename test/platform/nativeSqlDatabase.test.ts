@@ -1,0 +1,56 @@
+import { NativeModules } from 'react-native';
+import { createNativeSqlDatabase } from '../../src/platform/nativeSqlDatabase';
+import { createSqlitePlugin } from './support/sqlitePlugin';
+
+// The library's JavaScript is real, and keeps one connection per process.
+const plugin = createSqlitePlugin();
+NativeModules.SQLite = plugin;
+const database = createNativeSqlDatabase();
+
+beforeAll(() => {
+  jest.spyOn(console, 'log').mockImplementation(() => {});
+});
+
+it('reports a failed open and retries it on the next call', async () => {
+  plugin.open.mockImplementationOnce(async (_options, _onSuccess, onError) => {
+    await Promise.resolve();
+    onError('disk I/O error');
+  });
+
+  await expect(database.query({ sql: 'SELECT 1' })).rejects.toThrow(
+    'Could not open database',
+  );
+  expect(await database.query({ sql: 'SELECT 1 AS one' })).toEqual([
+    { one: 1 },
+  ]);
+});
+
+it('commits a batch with its parameters', async () => {
+  await database.executeBatch([
+    { sql: 'CREATE TABLE committed (name TEXT, size INTEGER, note TEXT)' },
+    {
+      sql: 'INSERT INTO committed VALUES (?, ?, ?)',
+      parameters: ['Mia', 3, null],
+    },
+  ]);
+
+  expect(await database.query({ sql: 'SELECT * FROM committed' })).toEqual([
+    { name: 'Mia', size: 3, note: null },
+  ]);
+});
+
+it('rolls back a batch in which one statement fails', async () => {
+  await database.executeBatch([{ sql: 'CREATE TABLE reverted (id UNIQUE)' }]);
+  const insert = { sql: 'INSERT INTO reverted VALUES (1)' };
+
+  await expect(database.executeBatch([insert, insert])).rejects.toThrow(
+    'UNIQUE',
+  );
+  expect(await database.query({ sql: 'SELECT * FROM reverted' })).toEqual([]);
+});
+
+it('rejects an invalid query with the reason', async () => {
+  await expect(
+    database.query({ sql: 'SELECT * FROM missing' }),
+  ).rejects.toThrow('no such table');
+});
