@@ -35,33 +35,30 @@ jest.mock('react-native-permissions', () =>
 );
 jest.mock('react-native-share', () => ({}));
 
-it('starts from index.js and stores the first profile', async () => {
-  NativeModules.SQLite = createSqlitePlugin();
-  for (const name of [
-    'BinaryFileSystem',
-    'CloudSecret',
-    'MovieCodec',
-    'Sound',
-  ]) {
-    hybridObjects.set(name, {});
-  }
-  hybridObjects.set('NativeApplication', {
-    serverUrl: '',
-    consumePendingUrl: () => undefined,
-    setAudioInterruptionListener: () => {},
-    setPendingUrlListener: () => {},
-  });
-  hybridObjects.set('SubscriptionStore', {
-    getSubscriptions: async () => [],
-    setPurchaseListener: () => {},
-  });
-  hybridObjects.set('WifiInterface', {
-    getConnection: async () => undefined,
-    setConnectionListener: () => {},
-  });
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+NativeModules.SQLite = createSqlitePlugin();
+for (const name of ['BinaryFileSystem', 'CloudSecret', 'MovieCodec', 'Sound']) {
+  hybridObjects.set(name, {});
+}
+hybridObjects.set('NativeApplication', {
+  serverUrl: '',
+  consumePendingUrl: () => undefined,
+  setAudioInterruptionListener: () => {},
+  setPendingUrlListener: () => {},
+});
+hybridObjects.set('SubscriptionStore', {
+  getSubscriptions: async () => [],
+  setPurchaseListener: () => {},
+});
+hybridObjects.set('WifiInterface', {
+  getConnection: async () => undefined,
+  setConnectionListener: () => {},
+});
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 
-  require('../../index');
+// Loaded last, because it creates the adapters at once.
+require('../../index');
+
+it('starts from index.js and stores the first profile', async () => {
   const [name, getComponent] = registerComponent.mock.lastCall!;
   const NativeApp = getComponent();
   render(<NativeApp />);
