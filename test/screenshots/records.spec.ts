@@ -1,0 +1,164 @@
+import { captureState } from '../e2e/support/captureState';
+import { expect, test } from '../e2e/support/fixtures';
+import {
+  chooseFilter,
+  chooseMenuItem,
+  getButton,
+  getTiles,
+  openCheck,
+} from '../e2e/support/recordScreens';
+import type { PreviewApp } from '../e2e/support/PreviewApp';
+
+async function updateAllMedia(app: PreviewApp, assignments: string) {
+  await app.evaluate(
+    ({ services }, sql) => services.sqlDatabase.executeBatch([{ sql }]),
+    `UPDATE media SET ${assignments}`,
+  );
+}
+
+test('Check detail', async ({ app, page }) => {
+  await app.open({ data: 'demo' });
+  await openCheck(page, 'Evening check', 'Right');
+  await captureState(app, 'check', { hasLayoutVariants: true });
+
+  await getButton(page, 'More actions').click();
+  await captureState(app, 'check-menu');
+  await getButton(page, 'Delete Check').click();
+  await captureState(app, 'check-delete');
+  await getButton(page, 'Cancel').click();
+  await chooseMenuItem(page, 'Select items');
+  await getTiles(page, 'checkbox').first().click();
+  await captureState(app, 'check-selecting');
+});
+
+test('Check date', async ({ app, page }) => {
+  await app.open({ data: 'demo' });
+  await openCheck(page, 'Evening check');
+  await getButton(page, 'Change date').click();
+  await captureState(app, 'check-date', { hasLayoutVariants: true });
+});
+
+test('a new Check and its errors', async ({ app, page }) => {
+  await app.open();
+  await getButton(page, 'New Check').click();
+  await expect(getButton(page, 'Import')).toBeVisible();
+  await captureState(app, 'check-new', { hasLayoutVariants: true });
+
+  await app.pickFiles(
+    () => getButton(page, 'Import').click(),
+    [
+      { name: 'IMG_1.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('x') },
+      { name: 'IMG_2.mp4', mimeType: 'video/mp4', buffer: Buffer.alloc(0) },
+    ],
+  );
+  await expect(page.getByText('IMG_2.mp4')).toBeVisible();
+  await captureState(app, 'check-import-failed');
+  await getButton(page, 'OK').click();
+
+  await app.configure({ isFailingDatabaseWrites: true });
+  await page
+    .getByLabel('Title')
+    .fill('The evening after the swimming lesson when she said that it hurt');
+  await page.getByLabel('Notes').fill('Still tugging at it.');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureState(app, 'check-unsaved');
+  await getButton(page, 'Back').click();
+  await captureState(app, 'check-leave-unsaved');
+});
+
+test('a Check deleted while open', async ({ app, page }) => {
+  await app.open({ data: 'demo' });
+  await openCheck(page, 'Evening check');
+  await app.evaluate(({ services }) =>
+    services.sqlDatabase.executeBatch([
+      { sql: "UPDATE check_record SET deleted = 1 WHERE title != 'First look'" },
+    ]),
+  );
+  await chooseMenuItem(page, 'Swap left and right');
+  await expect(getButton(page, 'Restore Check')).toBeVisible();
+  await captureState(app, 'check-deleted');
+});
+
+test('the viewer with a video', async ({ app, page }) => {
+  await app.open({ data: 'demo' });
+  await openCheck(page, 'Evening check', 'Right');
+  await getButton(page, /^Video, /).click();
+  await captureState(app, 'viewer-video', { hasLayoutVariants: true });
+
+  await getButton(page, 'More actions').click();
+  await captureState(app, 'viewer-menu');
+  await getButton(page, 'Move').click();
+  await captureState(app, 'viewer-move', { hasLayoutVariants: true });
+});
+
+test('the viewer with a mirrored photo', async ({ app, page }) => {
+  await app.open({ data: 'demo', tier: 'lapsed' });
+  await updateAllMedia(app, 'isMirrored = 1');
+  await openCheck(page, 'After swimming');
+  await getTiles(page).first().click();
+  await expect(page.getByText('Mirrored').first()).toBeVisible();
+  await captureState(app, 'viewer-photo');
+
+  await getButton(page, 'Share').click();
+  await expect(getButton(page, 'Leave otoscope Wi-Fi')).toBeVisible();
+  await captureState(app, 'viewer-share');
+});
+
+test('the viewer before the file has arrived', async ({ app, page }) => {
+  await app.open({ data: 'demo' });
+  await updateAllMedia(app, 'filePath = NULL, thumbPath = NULL');
+  await openCheck(page, 'After swimming');
+  await getTiles(page).first().click();
+  await captureState(app, 'viewer-downloading', { hasLayoutVariants: true });
+});
+
+test('the viewer with an unreadable file', async ({ app, page }) => {
+  await app.open({ data: 'demo' });
+  await app.evaluate(({ services: { fileStorage } }) =>
+    fileStorage.writeFile(
+      `${fileStorage.mediaDirectory}/damaged.jpg`,
+      new Uint8Array(8),
+    ),
+  );
+  await updateAllMedia(app, "filePath = 'damaged.jpg'");
+  await openCheck(page, 'After swimming');
+  await getTiles(page).first().click();
+  await expect(page.getByText('Can’t open this photo').first()).toBeVisible();
+  await captureState(app, 'viewer-unreadable');
+});
+
+test('Library', async ({ app, page }) => {
+  await app.open({ data: 'demo' });
+  await getButton(page, 'Library').click();
+  await expect(getTiles(page).first()).toBeVisible();
+  await captureState(app, 'library', { hasLayoutVariants: true });
+
+  await chooseFilter(page, 'Profile', 'Mia');
+  await getButton(page, 'Select').click();
+  for (const index of [0, 1, 3]) {
+    await getTiles(page, 'checkbox').nth(index).click();
+  }
+  await captureState(app, 'library-selecting');
+  await getButton(page, 'Export').click();
+  await captureState(app, 'library-export');
+});
+
+test('Library filters', async ({ app, page }) => {
+  await app.open({ data: 'demo' });
+  await getButton(page, 'Library').click();
+  await getButton(page, 'Date:').click();
+  await getButton(page, 'Last 7 days').click();
+  await getButton(page, 'Date:').click();
+  await captureState(app, 'library-dates');
+  await getButton(page, 'Close').click();
+
+  await chooseFilter(page, 'Side', 'Other');
+  await chooseFilter(page, 'Type', 'Videos');
+  await captureState(app, 'library-no-match');
+});
+
+test('an empty Library', async ({ app, page }) => {
+  await app.open();
+  await getButton(page, 'Library').click();
+  await captureState(app, 'library-empty');
+});
