@@ -33,3 +33,10 @@
   font-weight: 700;
   src: url('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
 }
+
+/* The family that the SystemFonts stand-in names, for annotation labels. */
+@font-face {
+  font-family: 'Inter';
+  font-weight: 700;
+  src: url('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
+}

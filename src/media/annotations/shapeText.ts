@@ -1,0 +1,64 @@
+import {
+  FontWeight,
+  Skia,
+  TextAlign,
+  TextDirection,
+  type SkParagraph,
+} from '@shopify/react-native-skia';
+import {
+  SHAPE_FONT,
+  type ShapeText,
+  type TextMeasurer,
+} from './annotationGeometry';
+import type { SystemFonts } from '../../services/SystemFonts';
+
+/** The first letter is Hebrew, Arabic or of another right-to-left script. */
+const RIGHT_TO_LEFT_START = /^\P{L}*[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
+
+/** Lays out centered text in `SHAPE_FONT`. The caller disposes the result. */
+export function layOutText(
+  systemFonts: SystemFonts,
+  text: ShapeText,
+): SkParagraph {
+  const paragraph = systemFonts
+    .createParagraphBuilder({
+      textAlign: TextAlign.Center,
+      textDirection: RIGHT_TO_LEFT_START.test(text.content)
+        ? TextDirection.RTL
+        : TextDirection.LTR,
+      maxLines: SHAPE_FONT.maxLineCount,
+      ellipsis: '…',
+    })
+    .pushStyle({
+      color: Skia.Color(text.color),
+      fontFamilies: systemFonts.fontFamilies,
+      fontSize: SHAPE_FONT.size,
+      fontStyle: { weight: FontWeight.Bold },
+      heightMultiplier: SHAPE_FONT.lineHeight / SHAPE_FONT.size,
+      halfLeading: true,
+    })
+    .addText(text.content)
+    .build();
+  paragraph.layout(text.width);
+  return paragraph;
+}
+
+/** The measurer caches its results, because a drag rebuilds every shape. */
+export function createTextMeasurer(systemFonts: SystemFonts): TextMeasurer {
+  const sizesByKey = new Map<string, ReturnType<TextMeasurer>>();
+  return (content, maxWidth) => {
+    const key = `${maxWidth} ${content}`;
+    let size = sizesByKey.get(key);
+    if (!size) {
+      const text = { content, color: 'black', width: maxWidth };
+      const paragraph = layOutText(systemFonts, text);
+      size = {
+        width: Math.max(0, paragraph.getLongestLine()),
+        height: paragraph.getHeight(),
+      };
+      paragraph.dispose();
+      sizesByKey.set(key, size);
+    }
+    return size;
+  };
+}
