@@ -193,16 +193,35 @@ export class MediaFiles {
     id: string,
     path: string,
   ): Promise<void> {
-    const { fileStorage, database } = this.dependencies;
+    const { database } = this.dependencies;
     await this.existingRecordQueue(async () => {
-      const stored: StoredFile = { filePath: getLibraryPath(kind, id) };
-      await fileStorage.moveFile(path, this.getPath(stored.filePath));
-      if (kind !== 'voiceNote') {
-        stored.thumbPath = await this.writeThumbnail(kind, id);
-      }
+      const stored = await this.moveIntoLibrary(kind, id, path);
       await database.files.setFile(getFileTable(kind), id, stored);
     });
     await this.deleteObsoleteFiles();
+  }
+
+  /**
+   * Moves verified files in, then calls `commit` to write their rows. If that
+   * never succeeds, `recover` deletes the files.
+   */
+  restoreFiles(
+    files: { kind: StoredFileKind; id: string; path: string }[],
+    commit: (storedFilesById: Map<string, StoredFile>) => Promise<void>,
+  ): Promise<void> {
+    const reservations = files.flatMap(({ kind, id }) =>
+      [getLibraryPath(kind, id), getLibraryPath('thumbnail', id)].map(
+        (path) => ({ table: getFileTable(kind), id, path }),
+      ),
+    );
+    return this.existingRecordQueue(async () => {
+      await this.dependencies.database.backups.reservePaths(reservations);
+      const storedFilesById = new Map<string, StoredFile>();
+      for (const { kind, id, path } of files) {
+        storedFilesById.set(id, await this.moveIntoLibrary(kind, id, path));
+      }
+      await commit(storedFilesById);
+    });
   }
 
   /** Permanently removes the files and text of these deletions. */
