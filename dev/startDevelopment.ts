@@ -2,7 +2,11 @@ import { resolve } from 'node:path';
 import { concurrently } from 'concurrently';
 import { startRelay } from './relay/startRelay';
 import { startSimulator } from './simulator/startSimulator';
-import { PREVIEW_URL, RELAY_PORT, SYNC_SERVER_PORTS } from './tooling/addresses';
+import {
+  PREVIEW_URL,
+  RELAY_PORT,
+  SYNC_SERVER_PORTS,
+} from './tooling/addresses';
 import {
   DEVELOPMENT_POSTGRESQL_URL,
   getSyncServerEnvironment,

@@ -18,7 +18,6 @@ interface Fixtures {
   appLaunchOptions: LaunchOptions;
 }
 
- 
 export const test = base.extend<Fixtures>({
   async simulator({}, provide) {
     const simulator = await startSimulator({});
