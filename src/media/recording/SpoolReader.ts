@@ -8,6 +8,11 @@ import {
 } from './spoolFormat';
 import type { FileStorage } from '../../services/FileStorage';
 
+export type SpoolStorage = Pick<
+  FileStorage,
+  'hasFile' | 'getFileSize' | 'readRange'
+>;
+
 const CHUNK_LENGTH = 512 * 1024;
 
 /** Reads a spool up to its last whole frame, holding one chunk at a time. */
@@ -17,14 +22,14 @@ export class SpoolReader {
   private chunk: Uint8Array = new Uint8Array();
 
   private constructor(
-    private readonly fileStorage: FileStorage,
+    private readonly fileStorage: SpoolStorage,
     private readonly path: string,
     private readonly fileSize: number,
   ) {}
 
   /** A missing file, or one that ends inside its header, has no frames. */
   static async open(
-    fileStorage: FileStorage,
+    fileStorage: SpoolStorage,
     path: string,
   ): Promise<SpoolReader> {
     const fileSize = (await fileStorage.hasFile(path))

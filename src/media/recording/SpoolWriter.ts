@@ -1,4 +1,9 @@
-import { encodeRecords, SPOOL_HEADER, type SpoolFrame } from './spoolFormat';
+import {
+  encodeRecords,
+  getDurationMs,
+  SPOOL_HEADER,
+  type SpoolFrame,
+} from './spoolFormat';
 import type { FileStorage } from '../../services/FileStorage';
 import type { ViewTransform } from '../transform/viewTransform';
 
@@ -16,8 +21,9 @@ interface SpoolWriterOptions {
 
 /** Appends frames in order, batching those that arrive during a write. */
 export class SpoolWriter {
-  /** The timestamp of the last stored frame; `null` before the first. */
+  /** `null` until a frame is stored. */
   storedDurationMs: number | null = null;
+  private storedFrameCount = 0;
   private queuedFrames: SpoolFrame[] = [];
   private lastWrite: Promise<void> = Promise.resolve();
   private hasFailed = false;
@@ -78,6 +84,10 @@ export class SpoolWriter {
     const frames = this.queuedFrames;
     this.queuedFrames = [];
     await fileStorage.appendFile(path, encodeRecords(frames));
-    this.storedDurationMs = frames[frames.length - 1].timestampMs;
+    this.storedFrameCount += frames.length;
+    this.storedDurationMs = getDurationMs(
+      frames[frames.length - 1].timestampMs,
+      this.storedFrameCount,
+    );
   }
 }

@@ -7,13 +7,16 @@ import {
 import { fitRectangle } from '../transform/pictureLayout';
 import { getCropSize } from '../transform/viewTransform';
 import { encodeVideo } from './encodeVideo';
-import { SpoolReader } from './SpoolReader';
-import type { SpoolFrame } from './spoolFormat';
-import type { Services } from '../../services/Services';
+import { getDurationMs, type SpoolFrame } from './spoolFormat';
+import { SpoolReader, type SpoolStorage } from './SpoolReader';
+import type { VideoCodec } from '../../services/VideoCodec';
 import type { Size } from '../../types/geometry';
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-const SINGLE_FRAME_DURATION_MS = 100;
+interface Dependencies {
+  fileStorage: SpoolStorage;
+  videoCodec: Pick<VideoCodec, 'createEncoder'>;
+}
 
 export interface EncodeSpoolOptions extends Size {
   spoolPath: string;
@@ -43,19 +46,12 @@ function skipDecodeError(error: unknown): void {
   }
 }
 
-/** The last frame lasts for the mean interval between frames. */
-function getDurationMs(lastTimestampMs: number, frameCount: number): number {
-  return frameCount === 1
-    ? SINGLE_FRAME_DURATION_MS
-    : Math.ceil((lastTimestampMs * frameCount) / (frameCount - 1));
-}
-
 /**
  * Encodes a spool's whole frames and reports whether any is mirrored. Returns
  * `null`, and writes nothing, when the spool has no whole frame.
  */
 export async function encodeSpool(
-  { fileStorage, videoCodec }: Pick<Services, 'fileStorage' | 'videoCodec'>,
+  { fileStorage, videoCodec }: Dependencies,
   { spoolPath, outputPath, width, height, onProgress }: EncodeSpoolOptions,
 ): Promise<{ isMirrored: boolean } | null> {
   const reader = await SpoolReader.open(fileStorage, spoolPath);

@@ -23,6 +23,7 @@ export const SPOOL_HEADER = Uint8Array.of(
 export const RECORD_HEADER_LENGTH = 32;
 
 const MAX_JPEG_LENGTH = 16 * 1024 * 1024;
+const SINGLE_FRAME_DURATION_MS = 100;
 const FLAGS = { mirrored: 0x01, upright: 0x02 };
 
 function createView(bytes: Uint8Array): DataView {
@@ -105,4 +106,14 @@ export function decodeRecord(record: Uint8Array): SpoolFrame {
       },
     },
   };
+}
+
+/** The last frame lasts for the mean interval between frames. */
+export function getDurationMs(
+  lastTimestampMs: number,
+  frameCount: number,
+): number {
+  return frameCount === 1
+    ? SINGLE_FRAME_DURATION_MS
+    : Math.ceil((lastTimestampMs * frameCount) / (frameCount - 1));
 }

@@ -14,8 +14,6 @@ export interface ViewTransform extends Orientation {
   crop: Rectangle;
 }
 
-export const FULL_CROP: Rectangle = { x: 0, y: 0, width: 1, height: 1 };
-
 export function getOrientedSize(
   orientation: Orientation,
   { width, height }: Size,

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../../theme/metrics';
-import { hasEdgeControls } from '../liveViewLayout';
+import { getControlLayout } from '../liveViewLayout';
 import { CaptureBar } from './CaptureBar';
 import { CenterNotice } from './CenterNotice';
 import { ControlScrim } from './ControlScrim';
@@ -14,7 +14,7 @@ import { ZoomChip } from './ZoomChip';
 import type { LiveViewStore } from '../../../stores/liveView/LiveViewStore';
 import type { JSX } from 'react';
 
-/** Below this height the edge layout needs two columns of tools. */
+/** Below this height the `sides` layout needs two columns of tools. */
 const MIN_SINGLE_COLUMN_HEIGHT = 600;
 
 interface LiveOverlayProps {
@@ -31,9 +31,9 @@ export const LiveOverlay = observer(function LiveOverlay({
 }: LiveOverlayProps): JSX.Element {
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
-  const isEdgeLayout = hasEdgeControls(windowSize);
+  const layout = getControlLayout(windowSize);
   const { areControlsVisible } = store;
-  const showsEdgeControls = areControlsVisible && isEdgeLayout;
+  const showsSideControls = areControlsVisible && layout === 'sides';
   const isShort = windowSize.height < MIN_SINGLE_COLUMN_HEIGHT;
   const safeArea = {
     paddingTop: insets.top + space.sm,
@@ -47,12 +47,12 @@ export const LiveOverlay = observer(function LiveOverlay({
       {areControlsVisible && (
         <TopBar
           store={store}
-          isSingleRow={isEdgeLayout}
+          isSingleRow={layout !== 'stacked'}
           onChooseTarget={onChooseTarget}
         />
       )}
       <View style={styles.middle}>
-        {showsEdgeControls && (
+        {showsSideControls && (
           <View style={styles.edge}>
             <ControlScrim>
               <ToolBar
@@ -73,18 +73,20 @@ export const LiveOverlay = observer(function LiveOverlay({
           )}
           <HiddenControlsNotice store={store} />
         </View>
-        {showsEdgeControls && (
+        {showsSideControls && (
           <CaptureBar store={store} style={styles.captureColumn} />
         )}
       </View>
-      {areControlsVisible && !isEdgeLayout && (
+      {areControlsVisible && layout !== 'sides' && (
         <ControlScrim>
-          <ToolBar
-            store={store}
-            onChooseTimer={onChooseTimer}
-            style={styles.toolRow}
-          />
-          <CaptureBar store={store} style={styles.captureRow} />
+          <View style={layout === 'wide' ? styles.wideBar : styles.stackedBar}>
+            <ToolBar
+              store={store}
+              onChooseTimer={onChooseTimer}
+              style={styles.row}
+            />
+            <CaptureBar store={store} style={styles.row} />
+          </View>
         </ControlScrim>
       )}
     </View>
@@ -107,7 +109,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  toolRow: { flexDirection: 'row', justifyContent: 'space-around' },
+  stackedBar: { gap: space.lg },
+  wideBar: { flexDirection: 'row', gap: space.xxl },
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-around',
+  },
   toolColumn: { gap: space.lg, paddingHorizontal: space.sm },
   toolGrid: {
     width: 120,
@@ -115,12 +124,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',
     rowGap: space.sm,
-  },
-  captureRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-around',
-    paddingTop: space.lg,
   },
   captureColumn: {
     flexDirection: 'column-reverse',
