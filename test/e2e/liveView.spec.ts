@@ -47,7 +47,7 @@ test('acceptance 3: the feed appears without internet and without an error', asy
 }) => {
   await openLiveView(app, {
     wifi: { network: 'otoscope' },
-    settings: { isSyncServerReachable: false, storeStatus: 'unreachable' },
+    settings: { isSyncServerReachable: false, storeStatus: 'offline' },
   });
 
   await expect(
