@@ -26,7 +26,7 @@ const PRIVACY: LegalDocument = {
     },
     {
       heading: 'Sync',
-      text: 'Sync is off until you turn it on, and until then Otolog never contacts its server. With sync on, profile names, Checks with their notes, photos, videos, marks and voice notes are stored on Otolog’s server. They are encrypted on the way, but not end to end, so whoever runs the server could read them.\n\nThe server knows your library by a random key, not by an email address or phone number. That key is kept in your iCloud account or by Google Play services. The server also sees your IP address, a random number for each installation and, when you link devices, their model names.',
+      text: 'Sync is off until you turn it on, and until then Otolog never contacts its server. With sync on, profile names, Checks with their notes, photos, videos, marks and voice notes are stored on Otolog’s server. They are encrypted on the way, but not end to end, so whoever runs the server could read them.\n\nThe server knows your library by a random key, not by an email address or phone number. That key is kept in your iCloud account or by Google Play services. The server also sees your IP address, a random number for each installation and, when you link devices, their model names and when each last synced.',
     },
     {
       heading: 'Deleting',

@@ -19,7 +19,7 @@ export const PURCHASE_NOTICES: Record<
   storeFailure: {
     icon: 'alert-outline',
     title: 'The store couldn’t finish',
-    subtitle: 'Your plan hasn’t changed. Try again in a moment.',
+    subtitle: 'Your plan hasn’t changed. Try again.',
   },
   cancelled: {
     icon: 'close-circle-outline',
@@ -34,7 +34,7 @@ export const PURCHASE_NOTICES: Record<
   pending: {
     icon: 'clock-outline',
     title: 'Waiting for approval',
-    subtitle: 'Otolog Plus turns on by itself once the store confirms.',
+    subtitle: 'Plus turns on once the store confirms.',
   },
   lapsed: {
     icon: 'history',

@@ -3,6 +3,7 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import {
   useDateFormatter,
   usePreferenceStore,
+  useSubscriptionStore,
 } from '../../../hooks/storeHooks';
 import { DELETED_RETENTION_DAYS } from '../../../types/limits';
 import { isolateText } from '../../../utils/formatting';
@@ -22,13 +23,14 @@ export const DeleteNowDialog = observer(function DeleteNowDialog({
   onCancel,
 }: DeleteNowDialogProps): JSX.Element {
   const { syncEnabled } = usePreferenceStore().values;
+  const isSyncPaused = !useSubscriptionStore().isAllowed('sync');
   const { title } = describeDeletion(deletions[0], useDateFormatter());
   const subject =
     deletions.length === 1
       ? `“${isolateText(title)}”`
       : 'Everything in Recently deleted';
   const syncSentence = syncEnabled
-    ? ` Synced copies remain for up to ${DELETED_RETENTION_DAYS} days.`
+    ? ` Synced copies remain for up to ${DELETED_RETENTION_DAYS} days${isSyncPaused ? ' after sync resumes' : ''}.`
     : '';
 
   return (

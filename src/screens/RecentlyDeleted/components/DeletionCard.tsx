@@ -66,7 +66,7 @@ export function DeletionCard({
         <View style={styles.action}>
           <TextButton label="Delete now" tone="danger" onPress={onDelete} />
         </View>
-        <View style={{ borderColor: palette.border, ...styles.divider }} />
+        <View style={[styles.divider, { borderColor: palette.border }]} />
         <View style={styles.action}>
           <TextButton
             label="Restore"

@@ -51,8 +51,8 @@ export const PurchaseActions = observer(function PurchaseActions({
         />
       )}
       <AppText variant="caption" tone="textMuted" isCentered>
-        Renews automatically until you cancel in your store account. Viewing,
-        capturing and sharing work without paying.
+        Renews until you cancel in your store account.{'\n'}Otolog also works
+        without paying.
       </AppText>
     </>
   );
