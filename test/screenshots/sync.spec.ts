@@ -1,0 +1,120 @@
+import { captureState } from '../e2e/support/captureState';
+import { expect, test } from '../e2e/support/fixtures';
+import {
+  enterLinkCode,
+  expectSyncStatus,
+  getSyncSwitch,
+  pressButton,
+  returnToForeground,
+  showLinkCode,
+  turnOnSync,
+} from '../e2e/support/syncSteps';
+
+test('sync statuses', async ({ app, page, syncServer }) => {
+  await app.open({ data: 'demo' });
+  await app.evaluate(async ({ services: { fileStorage } }) => {
+    const [path] = fileStorage.listFilePaths(
+      `${fileStorage.mediaDirectory}/photos`,
+    );
+    await fileStorage.deletePath(path);
+  });
+  await pressButton(app, 'Settings');
+  await getSyncSwitch(app).click();
+  await captureState(app, 'sync-consent', { hasLayoutVariants: true });
+
+  let releaseUploads = () => {};
+  const uploadGate = new Promise<void>((resolve) => (releaseUploads = resolve));
+  let uploadCount = 0;
+  await page.route('**/media/*', async (route) => {
+    if (route.request().method() === 'PUT' && ++uploadCount > 8) {
+      await uploadGate;
+    }
+    await route.continue();
+  });
+  await pressButton(app, 'Turn on sync');
+  await expect.poll(() => uploadCount).toBeGreaterThan(8);
+  await captureState(app, 'sync-progress');
+  releaseUploads();
+
+  await expectSyncStatus(app, 'Last synced');
+  await captureState(app, 'sync-failed-count', { hasLayoutVariants: true });
+  await pressButton(app, /1 item couldn’t sync/);
+  await captureState(app, 'sync-failed-items');
+  await pressButton(app, 'Close');
+
+  await app.configure({ isSyncServerReachable: false });
+  await returnToForeground(app);
+  await expectSyncStatus(app, 'Offline');
+  await captureState(app, 'sync-offline');
+  await pressButton(app, 'Delete synced data');
+  await pressButton(app, 'Delete from server');
+  await expect(page.getByText(/Can’t reach/)).toBeVisible();
+  await captureState(app, 'sync-delete', { hasLayoutVariants: true });
+  await pressButton(app, 'Cancel');
+
+  await app.configure({
+    isSyncServerReachable: true,
+    cloudAccount: 'signedOut',
+  });
+  await returnToForeground(app);
+  await expectSyncStatus(app, 'Sign in');
+  await captureState(app, 'sync-signed-out');
+
+  await syncServer.stop();
+  await syncServer.start({ MAX_SPACE_SIZE: '50000' });
+  await app.configure({ cloudAccount: 'second' });
+  await returnToForeground(app);
+  await expectSyncStatus(app, 'Paused');
+  await captureState(app, 'sync-space-changed');
+  await pressButton(app, 'Choose how to continue');
+  await captureState(app, 'sync-space-changed-question');
+  await pressButton(app, 'Upload and keep syncing');
+  await expectSyncStatus(app, 'Sync storage is full');
+  await captureState(app, 'sync-storage-full');
+
+  await app.configure({ subscription: 'expired' });
+  await returnToForeground(app);
+  await expectSyncStatus(app, 'has ended');
+  await captureState(app, 'sync-lapsed');
+});
+
+test('link another device', async ({
+  app,
+  page,
+  secondApp,
+  syncServer: _startedServer,
+}) => {
+  await app.open({ tier: 'paid' });
+  await secondApp.open({
+    tier: 'paid',
+    settings: { cloudAccount: 'second', deviceLabel: 'Pixel 8' },
+  });
+  await turnOnSync(app);
+  await expectSyncStatus(app, 'Up to date');
+  await captureState(app, 'sync-up-to-date');
+
+  await app.configure({ isSyncServerReachable: false });
+  await pressButton(app, 'Link another device');
+  await expect(page.getByText(/Can’t reach/)).toBeVisible();
+  await captureState(app, 'link-offline');
+  await app.configure({ isSyncServerReachable: true });
+  const code = await showLinkCode(app);
+  await captureState(app, 'link-code', { hasLayoutVariants: true });
+
+  await turnOnSync(secondApp);
+  await pressButton(secondApp, 'Link another device');
+  await enterLinkCode(secondApp, 'ZZZZ-ZZZZ');
+  await captureState(secondApp, 'link-confirm');
+  await pressButton(secondApp, 'Link and combine');
+  await expect(
+    secondApp.page.getByText(/wrong, used or expired/),
+  ).toBeVisible();
+  await captureState(secondApp, 'link-wrong-code');
+  await enterLinkCode(secondApp, code);
+  await pressButton(secondApp, 'Link and combine');
+
+  await expect(page.getByText('Pixel 8', { exact: true })).toBeVisible();
+  await captureState(app, 'link-devices', { hasLayoutVariants: true });
+  await pressButton(app, 'Unlink');
+  await captureState(app, 'link-unlink');
+});
