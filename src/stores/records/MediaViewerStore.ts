@@ -81,6 +81,8 @@ export class MediaViewerStore {
       return;
     }
     this.isSavingFrame = true;
+    // The new photo must not take the position of the video.
+    this.anchor = video;
     await snackbarStore.runOrReport(
       'Couldn’t save the frame. Free some storage and try again.',
       async () => {

@@ -53,6 +53,11 @@ export const CheckHeading = observer(function CheckHeading({
         }}
         style={[styles.title, { color: palette.text }]}
       />
+      {!isEditingTitle && (
+        <View style={styles.editHint}>
+          <AppIcon name="pencil-outline" size={20} color={palette.textMuted} />
+        </View>
+      )}
       {errorMessage !== undefined && (
         <AppText role="alert" variant="caption" tone="danger">
           {errorMessage}
@@ -85,7 +90,19 @@ export const CheckHeading = observer(function CheckHeading({
 
 const styles = StyleSheet.create({
   heading: { marginTop: -space.xs, marginBottom: -space.md },
-  title: { ...typography.title, minHeight: MIN_TOUCH_SIZE, padding: 0 },
+  title: {
+    ...typography.title,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 5,
+    paddingLeft: 0,
+    paddingRight: space.xxl,
+  },
+  editHint: {
+    position: 'absolute',
+    top: space.md,
+    right: space.xs,
+    pointerEvents: 'none',
+  },
   date: {
     minHeight: MIN_TOUCH_SIZE,
     marginTop: -space.sm,

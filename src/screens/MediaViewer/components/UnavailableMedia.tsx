@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { StatusPanel } from '../../../components/StatusPanel';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
 import type { MediaType } from '../../../types/records';
@@ -14,7 +14,7 @@ export function UnavailableMedia({
   reason,
 }: UnavailableMediaProps): JSX.Element {
   return (
-    <View style={styles.panel}>
+    <ScrollView contentContainerStyle={styles.panel}>
       {reason === 'downloading' ? (
         <StatusPanel
           icon="cloud-download-outline"
@@ -29,10 +29,10 @@ export function UnavailableMedia({
           message="Its file is damaged or missing. You can try to export it, or delete it."
         />
       )}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, justifyContent: 'center', padding: SCREEN_MARGIN },
+  panel: { flexGrow: 1, justifyContent: 'center', padding: SCREEN_MARGIN },
 });
