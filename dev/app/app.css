@@ -75,3 +75,8 @@ dialog {
     font: inherit;
   }
 }
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

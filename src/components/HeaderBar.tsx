@@ -55,7 +55,8 @@ export function HeaderBar({
           <AppText
             variant="caption"
             tone="textMuted"
-            numberOfLines={1}
+            isCentered
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             style={styles.text}
           >

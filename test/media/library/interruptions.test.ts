@@ -1,51 +1,11 @@
 import { v4 as createUuid } from 'uuid';
 import { buildJpeg } from '../../builders/buildJpeg';
+import { createTestLibrary } from '../../builders/createTestLibrary';
 import {
-  createTestLibrary,
-  type TestLibrary,
-} from '../../builders/createTestLibrary';
-
-/** From its `stepNumber`th write on, the library changes nothing, as if killed. */
-function terminateAtStep(
-  { fileStorage, sqlDatabase }: TestLibrary,
-  stepNumber: number,
-) {
-  let stepCount = 0;
-  function guardWrite<Arguments extends unknown[]>(
-    write: (...values: Arguments) => Promise<void>,
-  ) {
-    return (...values: Arguments) =>
-      ++stepCount >= stepNumber
-        ? Promise.reject(new Error('Terminated'))
-        : write(...values);
-  }
-  const executeBatch = guardWrite(sqlDatabase.executeBatch.bind(sqlDatabase));
-  const writeFile = guardWrite(fileStorage.writeFile.bind(fileStorage));
-  const moveFile = guardWrite(fileStorage.moveFile.bind(fileStorage));
-  jest.spyOn(console, 'warn').mockImplementation();
-  jest.spyOn(sqlDatabase, 'executeBatch').mockImplementation(executeBatch);
-  jest.spyOn(fileStorage, 'writeFile').mockImplementation(writeFile);
-  jest.spyOn(fileStorage, 'moveFile').mockImplementation(moveFile);
-}
-
-function relaunch(library: TestLibrary) {
-  jest.restoreAllMocks();
-  return createTestLibrary(library);
-}
-
-async function expectFilesToMatchRows({
-  database,
-  mediaFiles,
-  fileStorage,
-}: TestLibrary) {
-  const media = await database.media.getByIds(await database.media.listIds({}));
-  const expectedPaths = media
-    .flatMap((item) => [item.filePath, item.thumbPath])
-    .map((path) => mediaFiles.getPath(path!));
-  expect(fileStorage.listFilePaths('/media').sort()).toEqual(
-    expectedPaths.sort(),
-  );
-}
+  expectFilesToMatchRows,
+  relaunch,
+  terminateAtStep,
+} from '../../support/interruptions';
 
 it.each([
   ['the journal row', 1, 0],
