@@ -1,0 +1,69 @@
+import Slider from '@react-native-community/slider';
+import { observer } from 'mobx-react-lite';
+import { useRef, type JSX } from 'react';
+import { StyleSheet } from 'react-native';
+import { useVoicePlayerStore } from '../../hooks/storeHooks';
+import { usePalette } from '../../hooks/usePalette';
+import { MIN_TOUCH_SIZE, space } from '../../theme/metrics';
+import { formatDuration } from '../../utils/formatting';
+import type { VoiceNote } from '../../types/records';
+
+/** Pauses a playing note during a drag, and resumes it afterwards. */
+export const VoiceNoteScrubber = observer(function VoiceNoteScrubber({
+  note,
+  isDisabled,
+}: {
+  note: VoiceNote;
+  isDisabled: boolean;
+}): JSX.Element {
+  const palette = usePalette();
+  const player = useVoicePlayerStore();
+  const wasPlaying = useRef(false);
+  const positionMs = player.getPositionMs(note);
+
+  function startScrubbing(): void {
+    wasPlaying.current = player.isNotePlaying(note);
+    void player.pause();
+  }
+
+  function scrubTo(valueMs: number): void {
+    if (!player.isNotePlaying(note) && valueMs !== player.getPositionMs(note)) {
+      void player.seek(note, valueMs);
+    }
+  }
+
+  function finishScrubbing(valueMs: number): void {
+    void player.seek(note, valueMs);
+    if (wasPlaying.current) {
+      wasPlaying.current = false;
+      void player.play(note);
+    }
+  }
+
+  return (
+    <Slider
+      aria-label="Voice note position"
+      aria-valuemin={0}
+      aria-valuemax={note.durationMs}
+      aria-valuenow={Math.round(positionMs)}
+      aria-valuetext={formatDuration(positionMs)}
+      value={positionMs}
+      maximumValue={note.durationMs}
+      disabled={isDisabled}
+      tapToSeek
+      onSlidingStart={startScrubbing}
+      onValueChange={scrubTo}
+      onSlidingComplete={finishScrubbing}
+      minimumTrackTintColor={palette.accent}
+      maximumTrackTintColor={palette.border}
+      thumbTintColor={palette.accent}
+      thumbSize={14}
+      style={styles.slider}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  // The touch area extends over the title and the card's padding.
+  slider: { height: MIN_TOUCH_SIZE, marginVertical: -space.sm - 2 },
+});

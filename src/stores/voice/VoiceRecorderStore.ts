@@ -1,0 +1,100 @@
+import { comparer, makeAutoObservable, observableRef } from 'mobx';
+import { logHandledError } from '../../utils/logging';
+import {
+  END_EXPLANATIONS,
+  MIN_AUDIO_DURATION_MS,
+  RECORDING_FAILURE_TEXT,
+  TOO_SHORT_TEXT,
+} from './audioEndings';
+import type { VoiceNoteOwner } from '../../database/repositories/VoiceNoteRepository';
+import type { AppStores } from '../createAppStores';
+import type { AudioRecording } from './MicrophoneStore';
+
+export type UnsavedVoiceNote = AudioRecording & { owner: VoiceNoteOwner };
+
+type Dependencies = Pick<
+  AppStores,
+  | 'fileStorage'
+  | 'mediaFiles'
+  | 'microphoneStore'
+  | 'snackbarStore'
+  | 'subscriptionStore'
+>;
+
+/** Records and saves voice notes. It outlives screens, so leaving loses none. */
+export class VoiceRecorderStore {
+  private unsavedNotes: UnsavedVoiceNote[] = [];
+
+  constructor(private readonly dependencies: Dependencies) {
+    makeAutoObservable<this, 'dependencies' | 'unsavedNotes'>(
+      this,
+      { dependencies: false, unsavedNotes: observableRef },
+      { autoBind: true },
+    );
+  }
+
+  /** Lists the recordings of `owner` whose save failed. */
+  listUnsaved(owner: VoiceNoteOwner): UnsavedVoiceNote[] {
+    return this.unsavedNotes.filter((note) =>
+      comparer.structural(note.owner, owner),
+    );
+  }
+
+  /** Resolves after the recording has ended, for any reason, and is saved. */
+  async record(owner: VoiceNoteOwner): Promise<void> {
+    const { microphoneStore, snackbarStore, subscriptionStore } =
+      this.dependencies;
+    subscriptionStore.assertAllowed('voiceNote');
+    await snackbarStore.runOrReport(RECORDING_FAILURE_TEXT, async () => {
+      const recording = await microphoneStore.record();
+      if (recording) {
+        await this.save({ ...recording, owner });
+      }
+    });
+  }
+
+  async retrySave(note: UnsavedVoiceNote): Promise<void> {
+    if (this.unsavedNotes.includes(note)) {
+      this.removeUnsaved(note);
+      await this.save(note);
+    }
+  }
+
+  async discard(note: UnsavedVoiceNote): Promise<void> {
+    this.removeUnsaved(note);
+    await this.dependencies.fileStorage
+      .deletePath(note.path)
+      .catch(logHandledError);
+  }
+
+  private async save(note: UnsavedVoiceNote): Promise<void> {
+    const { mediaFiles, snackbarStore } = this.dependencies;
+    if (note.durationMs < MIN_AUDIO_DURATION_MS) {
+      snackbarStore.showMessage(TOO_SHORT_TEXT);
+      await this.discard(note);
+      return;
+    }
+    try {
+      await mediaFiles.addVoiceNote(note);
+      const explanation = END_EXPLANATIONS[note.endReason];
+      snackbarStore.showMessage(
+        explanation ? `Voice note saved. ${explanation}` : 'Voice note saved',
+      );
+    } catch (error) {
+      logHandledError(error);
+      this.addUnsaved(note);
+      snackbarStore.showError('Couldn’t save the voice note.', {
+        label: 'Retry',
+        onPress: () => this.retrySave(note),
+      });
+    }
+  }
+
+  private addUnsaved(note: UnsavedVoiceNote): void {
+    this.unsavedNotes = [...this.unsavedNotes, note];
+  }
+
+  private removeUnsaved(note: UnsavedVoiceNote): void {
+    this.unsavedNotes = this.unsavedNotes.filter((other) => other !== note);
+  }
+}
