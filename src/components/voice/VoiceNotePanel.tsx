@@ -1,4 +1,9 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { MAX_CONTROL_FONT_SCALE, space } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { TextButton } from '../TextButton';

@@ -41,7 +41,9 @@ export class VoicePlayerStore {
   }
 
   getPositionMs(note: VoiceNote): number {
-    return this.isCurrent(note.id) ? Math.min(this.positionMs, note.durationMs) : 0;
+    return this.isCurrent(note.id)
+      ? Math.min(this.positionMs, note.durationMs)
+      : 0;
   }
 
   async play(note: VoiceNote): Promise<void> {

@@ -1,4 +1,4 @@
-import { comparer, makeAutoObservable, observableRef } from 'mobx';
+import { compareStructural, makeAutoObservable, observableRef } from 'mobx';
 import { logHandledError } from '../../utils/logging';
 import {
   END_EXPLANATIONS,
@@ -36,7 +36,7 @@ export class VoiceRecorderStore {
   /** Lists the recordings of `owner` whose save failed. */
   listUnsaved(owner: VoiceNoteOwner): UnsavedVoiceNote[] {
     return this.unsavedNotes.filter((note) =>
-      comparer.structural(note.owner, owner),
+      compareStructural(note.owner, owner),
     );
   }
 
