@@ -12,11 +12,12 @@ import { SnackbarStore } from './SnackbarStore';
 import { SubscriptionStore } from './subscription/SubscriptionStore';
 import { SyncStore } from './sync/SyncStore';
 import { TaskStore } from './TaskStore';
+import { createVoiceStores, type VoiceStores } from './voice/createVoiceStores';
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../types/tasks';
 
 /** The app-wide stores, and everything that a store can depend on. */
-export interface AppStores extends Services {
+export interface AppStores extends Services, VoiceStores {
   database: Database;
   mediaFiles: MediaFiles;
   dateFormatter: DateFormatter;
@@ -54,6 +55,7 @@ export async function createAppStores(services: Services): Promise<AppStores> {
   };
   const stores: AppStores = {
     ...shared,
+    ...createVoiceStores(shared),
     profileStore: new ProfileStore(shared),
     connectionStore: new ConnectionStore(shared),
     backupStore: new BackupStore(shared),
@@ -80,6 +82,8 @@ export function startAppStores(stores: AppStores): Unsubscribe {
     stores.launchLinkStore.start(),
     stores.recordingQueueStore.start(),
     stores.syncStore.start(),
+    stores.microphoneStore.start(),
+    stores.voicePlayerStore.start(),
     stores.snackbarStore.dismiss,
   ];
   return () => stopCallbacks.forEach((stop) => stop());

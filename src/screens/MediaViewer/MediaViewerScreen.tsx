@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useEffect, type JSX } from 'react';
+import { useEffect, useState, type JSX } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { HeaderBar } from '../../components/HeaderBar';
 import { MediaActionSheet } from '../../components/mediaActions/MediaActionSheet';
 import { QueryFallback } from '../../components/QueryFallback';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { VideoControls } from '../../components/video/VideoControls';
+import { VoiceNotePanel } from '../../components/voice/VoiceNotePanel';
 import { useScreenStore } from '../../hooks/useScreenStore';
 import { MediaActionStore } from '../../stores/records/MediaActionStore';
 import { MediaViewerStore } from '../../stores/records/MediaViewerStore';
@@ -29,6 +30,7 @@ export const MediaViewerScreen = observer(function MediaViewerScreen({
   const actions = useScreenStore((stores) => new MediaActionStore(stores));
   const isSideBySide = useWindowDimensions().height < MIN_STACKED_HEIGHT;
   const isFocused = useIsFocused();
+  const [isVoicePanelOpen, setIsVoicePanelOpen] = useState(false);
   const { current: media, playback } = store;
   const isListEmpty = store.window.value?.items.length === 0;
 
@@ -46,10 +48,23 @@ export const MediaViewerScreen = observer(function MediaViewerScreen({
     );
   }
   const header = <ViewerHeader store={store} media={media} actions={actions} />;
-  const controls = (
+  const controls = isVoicePanelOpen ? (
+    <VoiceNotePanel
+      mediaId={media.id}
+      onClose={() => setIsVoicePanelOpen(false)}
+    />
+  ) : (
     <>
       {playback && !playback.hasFailed && <VideoControls playback={playback} />}
-      <ViewerTools store={store} media={media} actions={actions} />
+      <ViewerTools
+        store={store}
+        media={media}
+        actions={actions}
+        onOpenVoiceNotes={() => {
+          void playback?.pause();
+          setIsVoicePanelOpen(true);
+        }}
+      />
     </>
   );
   return (

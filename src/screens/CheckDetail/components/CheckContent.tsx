@@ -2,6 +2,8 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { QueryFallback } from '../../../components/QueryFallback';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { VoiceNoteList } from '../../../components/voice/VoiceNoteList';
+import { VoiceRecordControl } from '../../../components/voice/VoiceRecordControl';
 import { space } from '../../../theme/metrics';
 import { SIDES, type Check } from '../../../types/records';
 import { SIDE_NAMES } from '../../../utils/labels';
@@ -50,6 +52,8 @@ export const CheckContent = observer(function CheckContent({
         label="Notes"
         placeholder="Add a note"
       />
+      <VoiceNoteList key={check.id} owner={{ checkId: check.id }} />
+      <VoiceRecordControl owner={{ checkId: check.id }} />
     </View>
   );
 });

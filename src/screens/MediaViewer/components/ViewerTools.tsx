@@ -17,14 +17,16 @@ export interface ViewerControlProps {
 
 export const ViewerTools = observer(function ViewerTools({
   store,
-  media: { id: mediaId, type, filePath },
+  media: { id: mediaId, type, filePath, hasVoiceNotes },
   actions,
-}: ViewerControlProps): JSX.Element {
+  onOpenVoiceNotes,
+}: ViewerControlProps & { onOpenVoiceNotes: () => void }): JSX.Element {
   const navigation = useNavigation();
   const isFileMissing = filePath === null;
   const annotateProps = usePlusFeature('annotation', () =>
     navigation.navigate('Annotate', { mediaId }),
   );
+  const voiceNoteProps = usePlusFeature('voiceNote', onOpenVoiceNotes);
   const narrateProps = usePlusFeature('narration', () =>
     navigation.navigate('Narrate', { mediaId }),
   );
@@ -51,6 +53,12 @@ export const ViewerTools = observer(function ViewerTools({
           {...annotateProps}
         />
       )}
+      <ToolButton
+        label="Voice note"
+        icon={hasVoiceNotes ? 'microphone-message' : 'microphone-outline'}
+        // Existing notes stay playable in every tier.
+        {...(hasVoiceNotes ? { onPress: onOpenVoiceNotes } : voiceNoteProps)}
+      />
       <ToolButton
         label="Narrate"
         icon="account-voice"
