@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { captureState } from '../e2e/support/captureState';
 import { expect, test } from '../e2e/support/fixtures';
 import {
@@ -62,8 +63,26 @@ test('a new Check and its errors', async ({ app, page }) => {
   await page.getByLabel('Notes').fill('Still tugging at it.');
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureState(app, 'check-unsaved');
-  await getButton(page, 'Back').click();
+  await getButton(page, /^Back$/).click();
   await captureState(app, 'check-leave-unsaved');
+});
+
+test('an import in progress', async ({ app, page }) => {
+  await app.open();
+  await getButton(page, 'New Check').click();
+  await app.evaluate(({ services }) => {
+    services.videoCodec.readMetadata = () => new Promise(() => {});
+  });
+  const buffer = readFileSync('dev/frames/stills/ear-1.jpg');
+  await app.pickFiles(
+    () => getButton(page, 'Import').click(),
+    [
+      { name: 'IMG_1.jpg', mimeType: 'image/jpeg', buffer },
+      { name: 'IMG_2.mp4', mimeType: 'video/mp4', buffer },
+    ],
+  );
+  await expect(page.getByText('Importing 2 items')).toBeVisible();
+  await captureState(app, 'check-importing');
 });
 
 test('a Check deleted while open', async ({ app, page }) => {
