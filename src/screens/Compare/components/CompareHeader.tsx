@@ -1,0 +1,98 @@
+import { observer } from 'mobx-react-lite';
+import { useState, type JSX } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { AppIcon } from '../../../components/AppIcon';
+import { AppText } from '../../../components/AppText';
+import { HeaderBar } from '../../../components/HeaderBar';
+import { IconButton } from '../../../components/IconButton';
+import { MenuSheet } from '../../../components/MenuSheet';
+import { PressTarget } from '../../../components/PressTarget';
+import { SideDot } from '../../../components/SideDot';
+import { useProfileStore } from '../../../hooks/storeHooks';
+import {
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  space,
+} from '../../../theme/metrics';
+import { SIDES } from '../../../types/records';
+import { SIDE_TITLES } from '../../../utils/labels';
+import type { CompareStore } from '../../../stores/compare/CompareStore';
+
+const TITLE_PROPS = {
+  variant: 'subheading',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
+} as const;
+
+/** The title chooses the side. A long name shortens, and the side never does. */
+export const CompareHeader = observer(function CompareHeader({
+  store,
+  profileId,
+}: {
+  store: CompareStore;
+  profileId: string;
+}): JSX.Element {
+  const profileName = useProfileStore().findProfile(profileId)?.name ?? '';
+  const { width, height } = useWindowDimensions();
+  const [isChoosingSide, setIsChoosingSide] = useState(false);
+  const sideTitle = SIDE_TITLES[store.side];
+  const canStack = height > width && Boolean(store.selection.value?.pair);
+
+  return (
+    <>
+      <HeaderBar
+        center={
+          <PressTarget
+            label={`${profileName}, ${sideTitle}, change side`}
+            onPress={() => setIsChoosingSide(true)}
+            style={styles.title}
+          >
+            <AppText {...TITLE_PROPS} style={styles.name}>
+              {profileName}
+            </AppText>
+            <AppText {...TITLE_PROPS} style={styles.side}>
+              · {sideTitle}
+            </AppText>
+            <AppIcon name="chevron-down" size={20} />
+          </PressTarget>
+        }
+        trailing={
+          canStack && (
+            <IconButton
+              label={store.isStacked ? 'Show side by side' : 'Stack pictures'}
+              icon={
+                store.isStacked ? 'view-column-outline' : 'view-agenda-outline'
+              }
+              onPress={store.toggleStacking}
+            />
+          )
+        }
+      />
+      {isChoosingSide && (
+        <MenuSheet
+          title="Side to compare"
+          items={SIDES.map((side) => ({
+            kind: 'choice',
+            title: SIDE_TITLES[side],
+            leading: <SideDot side={side} size={28} />,
+            isChecked: side === store.side,
+            onPress: () => store.selectSide(side),
+          }))}
+          onClose={() => setIsChoosingSide(false)}
+        />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  title: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
+  name: { flexShrink: 1 },
+  side: { flexShrink: 0 },
+});

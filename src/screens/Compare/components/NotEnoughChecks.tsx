@@ -1,0 +1,29 @@
+import { observer } from 'mobx-react-lite';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { StatusPanel } from '../../../components/StatusPanel';
+import { SIDES } from '../../../types/records';
+import { SIDE_NAMES, SIDE_PHRASES } from '../../../utils/labels';
+import type { CompareStore } from '../../../stores/compare/CompareStore';
+import type { JSX } from 'react';
+
+export const NotEnoughChecks = observer(function NotEnoughChecks({
+  store,
+}: {
+  store: CompareStore;
+}): JSX.Element {
+  return (
+    <>
+      <SegmentedControl
+        label="Side"
+        segments={SIDES.map((value) => ({ value, label: SIDE_NAMES[value] }))}
+        selectedValue={store.side}
+        onSelect={store.selectSide}
+      />
+      <StatusPanel
+        icon="compare-horizontal"
+        title="Two Checks needed"
+        message={`Compare needs two Checks with pictures of the ${SIDE_PHRASES[store.side]}. Choose another side, or come back after the next Check.`}
+fillsSpace />
+    </>
+  );
+});

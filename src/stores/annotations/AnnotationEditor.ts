@@ -1,0 +1,274 @@
+import { makeAutoObservable, observableRef } from 'mobx';
+import { v4 as createUuid } from 'uuid';
+import {
+  buildShapes,
+  getEndpoints,
+  type AnnotationShape,
+  type TextMeasurer,
+} from '../../media/annotations/annotationGeometry';
+import {
+  findHandle,
+  findShape,
+  getCenter,
+  getDistance,
+  listHandles,
+  moveHandle,
+  normalizePoint,
+  scalePoints,
+  translatePoints,
+  type Handle,
+} from '../../media/annotations/editGeometry';
+import { ANNOTATION_COLORS } from '../../theme/palettes';
+import { getTextSchema, hasText } from './annotationText';
+import { EditHistory } from './EditHistory';
+import type { Point, Size } from '../../types/geometry';
+import type { AnnotationKind } from '../../types/records';
+import type { AnnotationDraft } from '../../types/schemas';
+
+const CENTERED_SHAPE_POINTS = [0.35, 0.65, 0.65, 0.35];
+
+export type Tool = AnnotationKind | 'select';
+
+/** A finger's position and radius, in canvas units. */
+export interface Touch {
+  point: Point;
+  tolerance: number;
+}
+
+interface Drag {
+  start: Touch;
+  original: AnnotationDraft;
+  current: AnnotationDraft;
+  /** Without it the whole annotation moves. */
+  handle?: Handle;
+}
+
+/** The unsaved annotations of one photo, and the tools that change them. */
+export class AnnotationEditor {
+  readonly history: EditHistory<AnnotationDraft[]>;
+  tool: Tool = 'arrow';
+  /** The label or pin whose text is being entered. A new one is not added yet. */
+  textTarget: AnnotationDraft | null = null;
+  private toolColor: string = ANNOTATION_COLORS[0].value;
+  private selectedId: string | null = null;
+  private drag: Drag | null = null;
+
+  constructor(
+    annotations: AnnotationDraft[],
+    readonly canvas: Size,
+    private readonly measureText: TextMeasurer,
+  ) {
+    this.history = new EditHistory(annotations);
+    makeAutoObservable<this, 'measureText' | 'drag'>(
+      this,
+      {
+        canvas: false,
+        measureText: false,
+        textTarget: observableRef,
+        drag: observableRef,
+      },
+      { autoBind: true },
+    );
+  }
+
+  /** Includes the drag in progress. */
+  get annotations(): AnnotationDraft[] {
+    return this.drag ? this.merge(this.drag.current) : this.history.state;
+  }
+
+  get selectedShape(): AnnotationShape | undefined {
+    return this.shapes.find(
+      ({ annotation }) => annotation.id === this.selectedId,
+    );
+  }
+
+  get selected(): AnnotationDraft | undefined {
+    return this.selectedShape?.annotation;
+  }
+
+  get color(): string {
+    return this.selected?.color ?? this.toolColor;
+  }
+
+  selectTool(tool: Tool): void {
+    this.tool = tool;
+    this.selectedId = null;
+  }
+
+  /** Also recolors the selected annotation. */
+  selectColor(color: string): void {
+    this.toolColor = color;
+    this.updateSelected((selected) => ({ ...selected, color }));
+  }
+
+  select(annotationId: string | null): void {
+    this.selectedId = annotationId;
+  }
+
+  selectNext(): void {
+    const index = this.annotations.findIndex(
+      ({ id }) => id === this.selectedId,
+    );
+    this.select(
+      this.annotations[(index + 1) % this.annotations.length]?.id ?? null,
+    );
+  }
+
+  /** Selects what is under the finger, or places a label or a pin. */
+  tap(touch: Touch): void {
+    const shape = this.findTarget(touch);
+    this.selectedId = shape?.annotation.id ?? null;
+    if (!shape && this.tool !== 'select' && hasText(this.tool)) {
+      const points = normalizePoint(touch.point, this.canvas);
+      this.textTarget = this.createDraft(this.tool, points);
+    }
+  }
+
+  /** Reshapes or moves what is under the finger, or starts a new shape. */
+  beginDrag(start: Touch): void {
+    const { selected, selectedShape, tool, canvas } = this;
+    const test = { ...start, canvas };
+    const handle = selected && findHandle(selected, test);
+    if (selected && handle) {
+      this.drag = { start, original: selected, current: selected, handle };
+      return;
+    }
+    const isDrawing = tool !== 'select' && !hasText(tool);
+    const shape =
+      (selectedShape && findShape([selectedShape], test)) ??
+      (isDrawing ? undefined : this.findTarget(start));
+    this.selectedId = shape?.annotation.id ?? null;
+    if (shape) {
+      const original = this.anchorAsDrawn(shape);
+      this.drag = { start, original, current: shape.annotation };
+    } else if (isDrawing) {
+      const point = normalizePoint(start.point, canvas);
+      const draft = this.createDraft(tool, [...point, ...point]);
+      const endHandle = { ...listHandles(draft, canvas)[1], ...start.point };
+      this.drag = { start, original: draft, current: draft, handle: endHandle };
+    }
+  }
+
+  updateDrag(point: Point): void {
+    if (!this.drag) {
+      return;
+    }
+    const { start, original, handle } = this.drag;
+    const offset = { x: point.x - start.point.x, y: point.y - start.point.y };
+    const points = handle
+      ? moveHandle(original.points, handle, offset, this.canvas)
+      : translatePoints(original.points, offset, this.canvas);
+    this.drag = { ...this.drag, current: { ...original, points } };
+  }
+
+  /** Keeps the result as one undo step, unless it is too small to see. */
+  endDrag(): void {
+    if (!this.drag) {
+      return;
+    }
+    const { start, current, handle } = this.drag;
+    const extent = getDistance(...getEndpoints(current.points, this.canvas));
+    if (!handle || extent >= start.tolerance / 2) {
+      this.history.push(this.merge(current));
+    }
+    this.drag = null;
+  }
+
+  cancelDrag(): void {
+    this.drag = null;
+  }
+
+  /** Adds an annotation without a gesture, for screen readers. */
+  addAtCenter(kind: AnnotationKind): void {
+    const points = hasText(kind) ? [0.5, 0.5] : CENTERED_SHAPE_POINTS;
+    const draft = this.createDraft(kind, points);
+    this.selectedId = draft.id;
+    if (hasText(kind)) {
+      this.textTarget = draft;
+    } else {
+      this.history.push(this.merge(draft));
+    }
+  }
+
+  moveSelected(offset: Point): void {
+    this.updateSelected((selected) => ({
+      ...selected,
+      points: translatePoints(selected.points, offset, this.canvas),
+    }));
+  }
+
+  scaleSelected(factor: number): void {
+    this.updateSelected((selected) => ({
+      ...selected,
+      points: scalePoints(selected.points, factor),
+    }));
+  }
+
+  deleteSelected(): void {
+    this.history.push(
+      this.history.state.filter(({ id }) => id !== this.selectedId),
+    );
+    this.selectedId = null;
+  }
+
+  editSelectedText(): void {
+    this.textTarget = this.selected ?? null;
+  }
+
+  /** Returns the message for invalid `text`, which leaves the entry open. */
+  submitText(text: string): string | undefined {
+    if (!this.textTarget) {
+      return undefined;
+    }
+    const result = getTextSchema(this.textTarget.kind).safeParse(text);
+    if (result.success) {
+      this.history.push(this.merge({ ...this.textTarget, text: result.data }));
+      this.textTarget = null;
+    }
+    return result.error?.issues[0].message;
+  }
+
+  cancelText(): void {
+    this.textTarget = null;
+  }
+
+  private get shapes(): AnnotationShape[] {
+    return buildShapes(this.annotations, this.canvas, this.measureText);
+  }
+
+  /** The label and note tools skip shapes, so that text can go on top of one. */
+  private findTarget(touch: Touch): AnnotationShape | undefined {
+    const isTextTool = hasText(this.tool);
+    return findShape(
+      this.shapes.filter(({ text }) => text || !isTextTool),
+      { ...touch, canvas: this.canvas },
+    );
+  }
+
+  /** Near an edge, a label or pin is drawn away from its stored point. */
+  private anchorAsDrawn(shape: AnnotationShape): AnnotationDraft {
+    const points = normalizePoint(getCenter(shape.bounds), this.canvas);
+    return shape.text ? { ...shape.annotation, points } : shape.annotation;
+  }
+
+  private createDraft(kind: AnnotationKind, points: number[]): AnnotationDraft {
+    const color = this.toolColor;
+    return { id: createUuid(), kind, points, color, text: null };
+  }
+
+  /** Returns the committed annotations with `draft` replaced or appended. */
+  private merge(draft: AnnotationDraft): AnnotationDraft[] {
+    const { state } = this.history;
+    return state.some(({ id }) => id === draft.id)
+      ? state.map((other) => (other.id === draft.id ? draft : other))
+      : [...state, draft];
+  }
+
+  private updateSelected(
+    update: (selected: AnnotationDraft) => AnnotationDraft,
+  ): void {
+    if (this.selected) {
+      this.history.push(this.merge(update(this.selected)));
+    }
+  }
+}
