@@ -35,6 +35,8 @@ export interface ListRowProps {
   isLocked?: boolean;
   isDanger?: boolean;
   isDisabled?: boolean;
+  /** Disables the row and says why, at full contrast. */
+  disabledReason?: string;
 }
 
 export function ListRow({
@@ -50,8 +52,10 @@ export function ListRow({
   isLocked = false,
   isDanger = false,
   isDisabled,
+  disabledReason,
 }: ListRowProps): JSX.Element {
   const palette = usePalette();
+  const titleTone = disabledReason ? 'textMuted' : 'text';
   const content = (
     <>
       {icon === undefined ? (
@@ -60,12 +64,17 @@ export function ListRow({
         <IconTile content={icon} isDanger={isDanger} />
       )}
       <View style={styles.texts}>
-        <AppText variant="label" tone={isDanger ? 'danger' : 'text'}>
+        <AppText variant="label" tone={isDanger ? 'danger' : titleTone}>
           {title}
         </AppText>
         {subtitle !== undefined && (
           <AppText variant="caption" tone="textMuted">
             {subtitle}
+          </AppText>
+        )}
+        {disabledReason !== undefined && (
+          <AppText variant="captionStrong" tone="accentText">
+            {disabledReason}
           </AppText>
         )}
       </View>
@@ -81,14 +90,17 @@ export function ListRow({
     return <View style={styles.row}>{content}</View>;
   }
 
-  const label = [title, subtitle, value].filter(Boolean).join(', ');
+  const label = [title, subtitle, value, disabledReason]
+    .filter(Boolean)
+    .join(', ');
   const role = ROLE_BY_KIND[kind];
   return (
     <PressTarget
       label={getLockableLabel(label, isLocked)}
       role={role}
       aria-checked={role === 'button' ? undefined : isChecked}
-      isDisabled={isDisabled}
+      isDisabled={isDisabled || disabledReason !== undefined}
+      isDimmed={isDisabled === true}
       onPress={onPress}
       style={styles.row}
     >

@@ -20,6 +20,8 @@ interface MediaTileProps {
   showsSide?: boolean;
   /** Makes the tile a checkbox. Omit it outside of selection mode. */
   isSelected?: boolean;
+  /** Makes the tile a radio button, whose parent draws the selection. */
+  isCurrent?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,6 +30,7 @@ export function MediaTile({
   media,
   showsSide = false,
   isSelected,
+  isCurrent,
   ...pressProps
 }: MediaTileProps): JSX.Element {
   const dateFormatter = useDateFormatter();
@@ -44,12 +47,13 @@ export function MediaTile({
   ]
     .filter(Boolean)
     .join(', ');
+  const unselectableRole = isCurrent === undefined ? 'button' : 'radio';
 
   return (
     <PressTarget
       label={label}
-      role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-checked={isSelected}
+      role={isSelected === undefined ? unselectableRole : 'checkbox'}
+      aria-checked={isSelected ?? isCurrent}
       {...pressProps}
     >
       <Thumbnail thumbPath={media.thumbPath}>

@@ -12,6 +12,8 @@ interface MenuSheetProps {
   items: MenuItem[];
   /** Also called before an item's `onPress`. */
   onClose: () => void;
+  /** Shown above the items. */
+  header?: ReactNode;
   footer?: ReactNode;
 }
 
@@ -20,10 +22,12 @@ export function MenuSheet({
   title,
   items,
   onClose,
+  header,
   footer,
 }: MenuSheetProps): JSX.Element {
   return (
     <BottomSheet title={title} onClose={onClose} footer={footer}>
+      {header}
       <ListGroup>
         {items.map((item, itemIndex) => (
           <ListRow

@@ -14,6 +14,8 @@ export interface PressTargetProps extends Omit<
   /** The name that a screen reader announces. */
   label: string;
   isDisabled?: boolean;
+  /** Defaults to `isDisabled`. */
+  isDimmed?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -22,6 +24,7 @@ export interface PressTargetProps extends Omit<
 export function PressTarget({
   label,
   isDisabled = false,
+  isDimmed = isDisabled,
   style,
   ...pressableProps
 }: PressTargetProps): JSX.Element {
@@ -34,7 +37,7 @@ export function PressTarget({
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        isDisabled && styles.disabled,
+        isDimmed && styles.dimmed,
       ]}
     />
   );
@@ -42,5 +45,5 @@ export function PressTarget({
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.4 },
+  dimmed: { opacity: 0.4 },
 });

@@ -14,6 +14,8 @@ interface ToolButtonProps {
   onPress: () => void;
   /** Makes the button a switch. Omit it for a plain action. */
   isActive?: boolean;
+  /** `radio` for one of several exclusive tools. */
+  role?: 'switch' | 'radio';
   isLocked?: boolean;
   isDisabled?: boolean;
 }
@@ -24,6 +26,7 @@ export function ToolButton({
   icon,
   onPress,
   isActive,
+  role = 'switch',
   isLocked = false,
   isDisabled,
 }: ToolButtonProps): JSX.Element {
@@ -31,7 +34,7 @@ export function ToolButton({
   return (
     <PressTarget
       label={getLockableLabel(label, isLocked)}
-      role={isActive === undefined ? 'button' : 'switch'}
+      role={isActive === undefined ? 'button' : role}
       aria-checked={isActive}
       isDisabled={isDisabled}
       onPress={onPress}

@@ -2,7 +2,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { observer } from 'mobx-react-lite';
 import { useReducedMotion } from 'react-native-reanimated';
 import { usePreferenceStore, useProfileStore } from '../hooks/storeHooks';
+import { AnnotateScreen } from '../screens/Annotate/AnnotateScreen';
 import { CheckDetailScreen } from '../screens/CheckDetail/CheckDetailScreen';
+import { CompareScreen } from '../screens/Compare/CompareScreen';
 import { ConnectScreen } from '../screens/Connect/ConnectScreen';
 import { FirstProfileScreen } from '../screens/FirstRun/FirstProfileScreen';
 import { WelcomeScreen } from '../screens/FirstRun/WelcomeScreen';
@@ -15,8 +17,8 @@ import { MediaViewerScreen } from '../screens/MediaViewer/MediaViewerScreen';
 import { ProfilesScreen } from '../screens/Profiles/ProfilesScreen';
 import { RecentlyDeletedScreen } from '../screens/RecentlyDeleted/RecentlyDeletedScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
-import { UpgradeScreen } from '../screens/Upgrade/UpgradeScreen';
 import { LinkDeviceScreen } from '../screens/Sync/LinkDeviceScreen';
+import { UpgradeScreen } from '../screens/Upgrade/UpgradeScreen';
 import { ImmersiveLayout } from './ImmersiveLayout';
 import type { RouteParams } from './routes';
 import type { JSX } from 'react';
@@ -54,6 +56,16 @@ export const MainStack = observer(function MainStack(): JSX.Element {
           <Stack.Screen name="Upgrade" component={UpgradeScreen} />
           <Stack.Screen name="Legal" component={LegalScreen} />
           <Stack.Group screenLayout={ImmersiveLayout}>
+            <Stack.Screen
+              name="Annotate"
+              component={AnnotateScreen}
+              options={{ fullScreenGestureEnabled: false }}
+            />
+            <Stack.Screen
+              name="Compare"
+              component={CompareScreen}
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen
               name="MediaViewer"
               component={MediaViewerScreen}

@@ -1,3 +1,5 @@
+import { findLatestComparison, type Comparison } from './compare/findPairs';
+import { LiveQuery } from './queries/LiveQuery';
 import { PagedQuery } from './queries/PagedQuery';
 import type { Database } from '../database/Database';
 import type { Check } from '../types/records';
@@ -8,6 +10,8 @@ const PAGE_SIZE = 30;
 /** One profile's Checks, newest first. */
 export class CheckListStore {
   readonly checks: PagedQuery<CheckSummary>;
+  /** `null` until two Checks share a side. */
+  readonly latestComparison: LiveQuery<Comparison | null>;
   private readonly database: Database;
 
   constructor(
@@ -15,6 +19,9 @@ export class CheckListStore {
     private readonly profileId: string,
   ) {
     this.database = database;
+    this.latestComparison = new LiveQuery(database, () =>
+      findLatestComparison(database, profileId),
+    );
     this.checks = new PagedQuery(
       database,
       (request) => database.checks.listSummaries({ profileId, ...request }),

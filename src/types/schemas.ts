@@ -14,7 +14,7 @@ function sanitizeText(text: string): string {
   return text.replaceAll('\0', '').replace(UNPAIRED_SURROGATE, '\uFFFD');
 }
 
-function createTextSchema(maxLength: number): z.ZodString {
+export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .overwrite(sanitizeText)

@@ -13,6 +13,13 @@ export const SIDE_TITLES: Record<Side, string> = {
   other: 'Other',
 };
 
+/** For the middle of a sentence. */
+export const SIDE_PHRASES: Record<Side, string> = {
+  left: 'left ear',
+  right: 'right ear',
+  other: 'other area',
+};
+
 export const MEDIA_TYPE_NAMES: Record<MediaType, string> = {
   photo: 'Photo',
   video: 'Video',

@@ -1,13 +1,15 @@
+import { useState, type JSX } from 'react';
 import { formatCount } from '../../utils/formatting';
 import { LeaveOtoscopeWifiLink } from '../LeaveOtoscopeWifiLink';
 import { MenuSheet } from '../MenuSheet';
+import { SegmentedControl, type Segment } from '../SegmentedControl';
 import type {
   MediaActionRequest,
   MediaActionStore,
+  PhotoVersion,
   SendMethod,
 } from '../../stores/records/MediaActionStore';
 import type { IconName } from '../AppIcon';
-import type { JSX } from 'react';
 
 interface SendOption {
   method: SendMethod;
@@ -24,6 +26,11 @@ const EXPORT_OPTIONS: SendOption[] = [
   { method: 'saveToFiles', title: 'Save to Files', icon: 'folder-outline' },
 ];
 
+const PHOTO_VERSIONS: Segment<PhotoVersion>[] = [
+  { value: 'marked', label: 'With marks' },
+  { value: 'original', label: 'Original' },
+];
+
 interface SendSheetProps {
   request: MediaActionRequest;
   actions: MediaActionStore;
@@ -36,14 +43,25 @@ export function SendSheet({
 }: SendSheetProps): JSX.Element {
   const isShare = action === 'share';
   const options = isShare ? SHARE_OPTIONS : EXPORT_OPTIONS;
+  const [version, setVersion] = useState<PhotoVersion>('marked');
   return (
     <MenuSheet
       title={`${isShare ? 'Share' : 'Export'} ${formatCount(items.length, 'item')}`}
       items={options.map(({ method, title, icon }) => ({
         title,
         icon,
-        onPress: () => actions.send(method, items),
+        onPress: () => actions.send(method, items, version),
       }))}
+      header={
+        items.some(({ hasAnnotations }) => hasAnnotations) && (
+          <SegmentedControl
+            label="Photos with marks"
+            segments={PHOTO_VERSIONS}
+            selectedValue={version}
+            onSelect={setVersion}
+          />
+        )
+      }
       footer={isShare ? <LeaveOtoscopeWifiLink /> : undefined}
       onClose={actions.closeSheet}
     />

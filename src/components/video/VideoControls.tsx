@@ -1,18 +1,13 @@
-import Slider from '@react-native-community/slider';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
-import {
-  MAX_CONTROL_FONT_SCALE,
-  MIN_TOUCH_SIZE,
-  radius,
-  space,
-} from '../../theme/metrics';
+import { MAX_CONTROL_FONT_SCALE, radius, space } from '../../theme/metrics';
 import { formatDuration } from '../../utils/formatting';
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { PressTarget } from '../PressTarget';
+import { VideoSlider } from './VideoSlider';
 import type { PlaybackStore } from '../../stores/records/PlaybackStore';
 import type { JSX } from 'react';
 
@@ -41,23 +36,7 @@ export const VideoControls = observer(function VideoControls({
     <View>
       <View style={styles.timeline}>
         <TimeLabel timeMs={positionMs} />
-        <Slider
-          aria-label="Video position"
-          aria-valuemin={0}
-          aria-valuemax={durationMs}
-          aria-valuenow={Math.round(positionMs)}
-          aria-valuetext={formatDuration(positionMs)}
-          value={positionMs}
-          maximumValue={durationMs}
-          tapToSeek
-          onSlidingStart={playback.pause}
-          onValueChange={(value) => !playback.isPlaying && playback.seek(value)}
-          onSlidingComplete={playback.scrub}
-          minimumTrackTintColor={palette.accent}
-          maximumTrackTintColor={palette.border}
-          thumbTintColor={palette.text}
-          style={styles.slider}
-        />
+        <VideoSlider playback={playback} />
         <TimeLabel timeMs={durationMs} />
       </View>
       <View style={styles.buttons}>
@@ -89,7 +68,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
   },
-  slider: { flex: 1, height: MIN_TOUCH_SIZE },
   buttons: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -17,7 +17,9 @@ export const AnnotateScreen = observer(function AnnotateScreen({
     (stores) => new AnnotateStore(stores, params.mediaId),
   );
   const { state } = store;
-  useEffect(() => void store.open(), [store]);
+  useEffect(() => {
+    void store.open();
+  }, [store]);
 
   if (state.status === 'editing') {
     return (

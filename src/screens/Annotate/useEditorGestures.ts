@@ -57,5 +57,8 @@ export function useEditorGestures(
       }
     },
   });
-  return { gesture: useCompetingGestures(dragGesture, tapGesture), dragGesture };
+  return {
+    gesture: useCompetingGestures(dragGesture, tapGesture),
+    dragGesture,
+  };
 }

@@ -1,24 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type JSX } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { HeaderBar } from '../../components/HeaderBar';
 import { MediaActionSheet } from '../../components/mediaActions/MediaActionSheet';
 import { QueryFallback } from '../../components/QueryFallback';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { VideoControls } from '../../components/video/VideoControls';
 import { VoiceNotePanel } from '../../components/voice/VoiceNotePanel';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useScreenStore } from '../../hooks/useScreenStore';
 import { MediaActionStore } from '../../stores/records/MediaActionStore';
 import { MediaViewerStore } from '../../stores/records/MediaViewerStore';
 import { SCREEN_MARGIN, space } from '../../theme/metrics';
+import { MarksPanel } from './components/MarksPanel';
 import { MediaPager } from './components/MediaPager';
 import { ViewerHeader } from './components/ViewerHeader';
 import { ViewerTools } from './components/ViewerTools';
 import type { ScreenProps } from '../../navigation/routes';
-
-/** In a shorter window the controls move beside the picture. */
-const MIN_STACKED_HEIGHT = 500;
 
 export const MediaViewerScreen = observer(function MediaViewerScreen({
   navigation,
@@ -28,7 +27,7 @@ export const MediaViewerScreen = observer(function MediaViewerScreen({
     (stores) => new MediaViewerStore(stores, params.mediaId, params.filter),
   );
   const actions = useScreenStore((stores) => new MediaActionStore(stores));
-  const isSideBySide = useWindowDimensions().height < MIN_STACKED_HEIGHT;
+  const isSideBySide = useIsShortWindow();
   const isFocused = useIsFocused();
   const [isVoicePanelOpen, setIsVoicePanelOpen] = useState(false);
   const { current: media, playback } = store;
@@ -56,6 +55,7 @@ export const MediaViewerScreen = observer(function MediaViewerScreen({
   ) : (
     <>
       {playback && !playback.hasFailed && <VideoControls playback={playback} />}
+      {media.hasAnnotations && <MarksPanel store={store} mediaId={media.id} />}
       <ViewerTools
         store={store}
         media={media}

@@ -13,9 +13,15 @@ import type { CheckSummary } from '../../types/summaries';
 import type { AppStores } from '../createAppStores';
 import type { PagedQuery } from '../queries/PagedQuery';
 
-type Dependencies = Pick<AppStores, 'database' | 'subscriptionStore'>;
+type Dependencies = Pick<
+  AppStores,
+  'database' | 'preferenceStore' | 'subscriptionStore'
+>;
 
-export interface CompareRequest extends ComparisonScope {
+export interface CompareRequest {
+  profileId: string;
+  /** Defaults to the side that was used last. */
+  side?: Side;
   /** The Check that Compare was opened from. */
   checkId?: string;
 }
@@ -43,7 +49,8 @@ export class CompareStore {
     { profileId, side, checkId }: CompareRequest,
   ) {
     this.isLocked = !dependencies.subscriptionStore.isAllowed('comparison');
-    this.scope = { profileId, side };
+    const { defaultSide } = dependencies.preferenceStore.values;
+    this.scope = { profileId, side: side ?? defaultSide };
     this.preferredIds = checkId === undefined ? [] : [checkId];
     this.selection = new LiveQuery(dependencies.database, () =>
       this.readSelection(),

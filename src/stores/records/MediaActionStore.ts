@@ -1,4 +1,5 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { createMarkedPhotoFile } from '../../media/export/createMarkedPhotoFile';
 import {
   describeMediaFile,
   type ExportFile,
@@ -12,6 +13,9 @@ import type { AppStores } from '../createAppStores';
 export type MediaAction = 'share' | 'export' | 'move';
 export type SendMethod = 'share' | 'saveToPhotos' | 'saveToFiles';
 
+/** Which pixels of an annotated photo leave the app. */
+export type PhotoVersion = 'marked' | 'original';
+
 export interface MediaActionRequest {
   action: MediaAction;
   /** Never empty. */
@@ -19,7 +23,7 @@ export interface MediaActionRequest {
 }
 
 type Dependencies = ExportDependencies &
-  Pick<AppStores, 'connectionStore' | 'database'>;
+  Pick<AppStores, 'connectionStore' | 'database' | 'systemFonts'>;
 
 /** Share, export, move and delete, for one item or a selection. */
 export class MediaActionStore {
@@ -61,8 +65,14 @@ export class MediaActionStore {
     this.request = null;
   }
 
-  async send(method: SendMethod, items: MediaSummary[]): Promise<void> {
-    const files = items.flatMap((media) => this.describeFile(media) ?? []);
+  async send(
+    method: SendMethod,
+    items: MediaSummary[],
+    version: PhotoVersion = 'original',
+  ): Promise<void> {
+    const files = items.flatMap(
+      (media) => this.describeFile(media, version) ?? [],
+    );
     if (await new ExportStore(this.dependencies)[method](files)) {
       this.onComplete();
     }
@@ -86,7 +96,10 @@ export class MediaActionStore {
   }
 
   private async present(request: MediaActionRequest): Promise<void> {
-    if (request.action === 'share' && !(await this.hasShareOptions())) {
+    if (
+      request.action === 'share' &&
+      !(await this.hasShareOptions(request.items))
+    ) {
       await this.send('share', request.items);
       return;
     }
@@ -95,17 +108,25 @@ export class MediaActionStore {
     });
   }
 
-  private async hasShareOptions(): Promise<boolean> {
+  private async hasShareOptions(items: MediaSummary[]): Promise<boolean> {
     const { connectionStore } = this.dependencies;
     await connectionStore.refreshWifiStatus();
-    return connectionStore.isOnOtoscopeNetwork;
+    return (
+      connectionStore.isOnOtoscopeNetwork ||
+      items.some(({ hasAnnotations }) => hasAnnotations)
+    );
   }
 
-  private describeFile(media: MediaSummary): ExportFile | undefined {
+  private describeFile(
+    media: MediaSummary,
+    version: PhotoVersion,
+  ): ExportFile | undefined {
     if (media.filePath === null) {
       return undefined;
     }
     const sourcePath = this.dependencies.mediaFiles.getPath(media.filePath);
-    return { ...describeMediaFile(media), sourcePath };
+    return version === 'marked' && media.hasAnnotations
+      ? createMarkedPhotoFile(this.dependencies, media, sourcePath)
+      : { ...describeMediaFile(media), sourcePath };
   }
 }

@@ -27,6 +27,7 @@ export class MediaViewerStore {
   /** The sum of all steps. Unlike an index, no write changes it. */
   pageOffset = 0;
   isSavingFrame = false;
+  showsMarks = true;
   private anchor: MediaAnchor | null = null;
 
   constructor(
@@ -70,6 +71,10 @@ export class MediaViewerStore {
       this.pageOffset += distance;
       this.window.reload();
     }
+  }
+
+  toggleMarks(): void {
+    this.showsMarks = !this.showsMarks;
   }
 
   /** Stores the displayed frame as a photo, dated when it was recorded. */

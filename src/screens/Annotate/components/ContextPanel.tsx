@@ -10,11 +10,7 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { buildLegend } from '../../../media/annotations/legend';
 import { hasText } from '../../../stores/annotations/annotationText';
-import {
-  MAX_CONTROL_FONT_SCALE,
-  radius,
-  space,
-} from '../../../theme/metrics';
+import { MAX_CONTROL_FONT_SCALE, radius, space } from '../../../theme/metrics';
 import { overlayColors } from '../../../theme/palettes';
 import { describeMark, TOOL_DESCRIPTIONS } from '../toolDescriptions';
 import type { AnnotationEditor } from '../../../stores/annotations/AnnotationEditor';

@@ -23,7 +23,8 @@ export const NotEnoughChecks = observer(function NotEnoughChecks({
         icon="compare-horizontal"
         title="Two Checks needed"
         message={`Compare needs two Checks with pictures of the ${SIDE_PHRASES[store.side]}. Choose another side, or come back after the next Check.`}
-fillsSpace />
+        fillsSpace
+      />
     </>
   );
 });

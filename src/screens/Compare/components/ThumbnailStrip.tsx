@@ -25,7 +25,10 @@ export const ThumbnailStrip = observer(function ThumbnailStrip({
       numColumns={isVertical ? 2 : 1}
       renderItem={({ item }) => (
         <View
-          style={[styles.cell, item.id === currentId && { borderColor: accent }]}
+          style={[
+            styles.cell,
+            item.id === currentId && { borderColor: accent },
+          ]}
         >
           <MediaTile
             media={item}

@@ -16,6 +16,7 @@ import { SCREEN_MARGIN, space } from '../../../theme/metrics';
 import { insertHeadings, isHeading } from '../../../utils/insertHeadings';
 import { getCheckGroupTitle } from '../getCheckGroupTitle';
 import { CheckCard } from './CheckCard';
+import { CompareCard } from './CompareCard';
 import type { JSX } from 'react';
 
 const MIN_CARD_WIDTH = 340;
@@ -25,7 +26,7 @@ export const CheckList = observer(function CheckList({
 }: {
   profileId: string;
 }): JSX.Element {
-  const { checks } = useScreenStore(
+  const { checks, latestComparison } = useScreenStore(
     (stores) => new CheckListStore(stores, profileId),
   );
   const dateFormatter = useDateFormatter();
@@ -35,7 +36,11 @@ export const CheckList = observer(function CheckList({
     Math.floor(width / (MIN_CARD_WIDTH * Math.max(1, fontScale))),
   );
 
-  if (!checks.items) {
+  const comparison = latestComparison.value;
+  // The list waits for the card, which would otherwise push it down.
+  const isCardLoading = comparison === undefined && !latestComparison.hasFailed;
+
+  if (!checks.items || isCardLoading) {
     return <QueryFallback query={checks} subject="your Checks" />;
   }
   if (checks.items.length === 0) {
@@ -56,6 +61,13 @@ export const CheckList = observer(function CheckList({
       data={insertHeadings(checks.items, (check) =>
         getCheckGroupTitle(check.checkedAt, dateFormatter),
       )}
+      ListHeaderComponent={
+        comparison && (
+          <View style={styles.cell}>
+            <CompareCard comparison={comparison} />
+          </View>
+        )
+      }
       numColumns={columnCount}
       keyExtractor={(row) => row.id}
       getItemType={(row) => (isHeading(row) ? 'heading' : 'check')}

@@ -1,7 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { StoredAnnotationOverlay } from '../../../components/annotations/StoredAnnotationOverlay';
 import { MirroredLabel } from '../../../components/MirroredLabel';
+import { PhotoImage } from '../../../components/PhotoImage';
 import { VideoPicture } from '../../../components/video/VideoPicture';
 import {
   ZoomContainer,
@@ -21,12 +23,14 @@ interface MediaPageProps {
   zoom?: SharedValue<Zoom>;
   /** Without it a video shows its thumbnail. */
   playback?: PlaybackStore;
+  showsMarks: boolean;
   extraActions: ScreenReaderAction[];
 }
 
 export const MediaPage = observer(function MediaPage({
   media,
   playback,
+  showsMarks,
   ...zoomProps
 }: MediaPageProps): JSX.Element {
   const isPhoto = media.type === 'photo';
@@ -49,17 +53,16 @@ export const MediaPage = observer(function MediaPage({
         {(size) => (
           <>
             {stillUri !== null && (
-              <Image
-                aria-hidden
-                source={{ uri: stillUri }}
-                // Android would otherwise decode at the size of 1×.
-                resizeMethod="scale"
-                fadeDuration={0}
+              <PhotoImage
+                uri={stillUri}
+                size={size}
                 onError={() => setHasStillFailed(true)}
-                style={size}
               />
             )}
             {playback && <VideoPicture playback={playback} />}
+            {showsMarks && media.hasAnnotations && (
+              <StoredAnnotationOverlay mediaId={media.id} size={size} />
+            )}
           </>
         )}
       </ZoomContainer>

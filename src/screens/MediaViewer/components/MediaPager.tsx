@@ -97,6 +97,7 @@ export const MediaPager = observer(function MediaPager({
                   media={media}
                   zoom={isCurrent ? zoom : undefined}
                   playback={isCurrent ? store.playback : undefined}
+                  showsMarks={store.showsMarks}
                   extraActions={pagingActions}
                 />
               </Animated.View>
