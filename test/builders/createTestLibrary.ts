@@ -1,11 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 import { openDatabase } from '../../src/database/Database';
-import { MediaFiles, type NewMedia } from '../../src/media/library/MediaFiles';
+import { MediaFiles } from '../../src/media/library/MediaFiles';
 import { createTestSqlDatabase } from '../fakes/createTestSqlDatabase';
 import { FakeFileStorage } from '../fakes/FakeFileStorage';
 import { buildJpeg } from './buildJpeg';
 import type { SqlJsDatabase } from '../../dev/standIns/SqlJsDatabase';
 import type { VoiceNoteOwner } from '../../src/database/repositories/VoiceNoteRepository';
+import type { NewMedia } from '../../src/media/library/newFiles';
 import type { VideoCodec } from '../../src/services/VideoCodec';
 
 interface TestLibraryOptions {

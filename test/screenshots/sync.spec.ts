@@ -118,3 +118,28 @@ test('link another device', async ({
   await pressButton(app, 'Unlink');
   await captureState(app, 'link-unlink');
 });
+
+test('media that has not arrived yet', async ({
+  app,
+  secondApp,
+  syncServer: _startedServer,
+}) => {
+  await app.open({ data: 'demo' });
+  await app.page.route('**/media/*', (route) => route.fulfill({ status: 500 }));
+  await turnOnSync(app);
+  await expectSyncStatus(app, 'Waiting for files');
+  await secondApp.open({ tier: 'paid' });
+  await turnOnSync(secondApp);
+  await expectSyncStatus(secondApp, 'Waiting for files');
+  await captureState(secondApp, 'sync-waiting');
+
+  await pressButton(secondApp, 'Back');
+  await captureState(secondApp, 'sync-downloading-home');
+  await pressButton(secondApp, /Evening check/);
+  await captureState(secondApp, 'sync-downloading-check');
+  await secondApp.page
+    .getByRole('button', { name: /^Photo/ })
+    .first()
+    .click();
+  await captureState(secondApp, 'sync-downloading-viewer');
+});

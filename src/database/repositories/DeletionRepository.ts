@@ -50,23 +50,18 @@ function purgeRecords(
   table: SyncedTable,
   where: Condition,
 ): void {
-  const restorable = narrowCondition(where, IS_RESTORABLE);
   const columns = PURGED_COLUMNS[table];
   for (const column of ['filePath', 'thumbPath'].filter(
     (name) => name in columns,
   )) {
     transaction.add({
       sql: `INSERT OR IGNORE INTO obsolete_file (path)
-        SELECT ${column} FROM ${table} WHERE ${restorable.sql} AND ${column} IS NOT NULL`,
-      parameters: restorable.parameters,
+        SELECT ${column} FROM ${table} WHERE ${where.sql} AND ${column} IS NOT NULL`,
+      parameters: where.parameters,
     });
   }
   transaction.add(
-    buildUpdate(
-      table,
-      { ...columns, isPurged: true, syncError: null },
-      restorable,
-    ),
+    buildUpdate(table, { ...columns, isPurged: true, syncError: null }, where),
   );
 }
 
@@ -120,9 +115,18 @@ export class DeletionRepository {
   }
 
   private purgeMatching(conditions: Condition[]): Promise<void> {
-    return this.connection.write((transaction) => {
+    return this.connection.write(async (transaction) => {
       for (const table of SYNCED_TABLES) {
-        conditions.forEach((where) => purgeRecords(transaction, table, where));
+        for (const condition of conditions) {
+          const where = narrowCondition(condition, IS_RESTORABLE);
+          const rows = await this.connection.query(
+            `SELECT id FROM ${table} WHERE ${where.sql} LIMIT 1`,
+            where.parameters,
+          );
+          if (rows.length > 0) {
+            purgeRecords(transaction, table, where);
+          }
+        }
       }
     });
   }

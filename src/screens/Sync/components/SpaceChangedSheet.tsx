@@ -14,6 +14,7 @@ export function SpaceChangedSheet({
 
   function applyChoice(operation: () => Promise<void>): void {
     onClose();
+    snackbarStore.dismiss();
     void snackbarStore.runOrReport('Couldn’t save your choice.', operation);
   }
 

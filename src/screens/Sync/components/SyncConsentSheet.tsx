@@ -38,7 +38,7 @@ export function SyncConsentSheet({
         <ListRow
           icon="shield-lock-outline"
           title="No account to create"
-          subtitle="A private key in your device’s cloud account opens them, on your devices and those you link."
+          subtitle="Your device’s cloud account identifies you. You can link other devices with a code."
         />
         <ListRow
           icon="cloud-remove-outline"
