@@ -82,6 +82,7 @@ export function startAppStores(stores: AppStores): Unsubscribe {
     stores.launchLinkStore.start(),
     stores.recordingQueueStore.start(),
     stores.syncStore.start(),
+    stores.mediaFiles.maintainOnForeground(stores.systemControls),
     stores.microphoneStore.start(),
     stores.voicePlayerStore.start(),
     stores.snackbarStore.dismiss,

@@ -7,7 +7,7 @@ import { LiveQuery } from '../queries/LiveQuery';
 import { AutomaticChecks } from './AutomaticChecks';
 import { readCheckCaptures, type CheckCaptures } from './readCheckCaptures';
 import type { Database } from '../../database/Database';
-import type { NewMedia } from '../../media/library/MediaFiles';
+import type { NewMedia } from '../../media/library/newFiles';
 import type { Check, Profile, Side } from '../../types/records';
 import type { PreferenceStore } from '../PreferenceStore';
 import type { ProfileStore } from '../ProfileStore';

@@ -2,7 +2,7 @@ import { autorun } from 'mobx';
 import { buildJpeg } from '../../builders/buildJpeg';
 import { createFakeVideo } from '../../fakes/FakeVideoCodec';
 import { createTestStores } from '../../support/createTestStores';
-import type { NewMedia } from '../../../src/media/library/MediaFiles';
+import type { NewMedia } from '../../../src/media/library/newFiles';
 
 const stopCallbacks: (() => void)[] = [];
 
