@@ -1,0 +1,47 @@
+import { observer } from 'mobx-react-lite';
+import { ActionButton } from '../../components/ActionButton';
+import { HeaderBar } from '../../components/HeaderBar';
+import { QueryFallback } from '../../components/QueryFallback';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { StatusPanel } from '../../components/StatusPanel';
+import { useScreenStore } from '../../hooks/useScreenStore';
+import { readNarrationSource } from '../../stores/narration/readNarrationSource';
+import { LiveQuery } from '../../stores/queries/LiveQuery';
+import { NarrationEditor } from './components/NarrationEditor';
+import type { ScreenProps } from '../../navigation/routes';
+import type { JSX } from 'react';
+
+/** The source is read once, so that a sync cannot replace it mid-narration. */
+const NO_CHANGES = { addChangeListener: () => () => {} };
+
+export const NarrateScreen = observer(function NarrateScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'Narrate'>): JSX.Element {
+  const source = useScreenStore(
+    ({ database }) =>
+      new LiveQuery(NO_CHANGES, () =>
+        readNarrationSource(database, params.mediaId),
+      ),
+  );
+
+  if (source.value) {
+    return <NarrationEditor source={source.value} />;
+  }
+  return (
+    <ScreenLayout header={<HeaderBar title="Narrate" />}>
+      {source.value === null ? (
+        <StatusPanel
+          icon="image-off-outline"
+          title="This item isn’t here"
+          message="It was deleted, or it hasn’t finished downloading."
+          fillsSpace
+        >
+          <ActionButton label="Go back" onPress={() => navigation.goBack()} />
+        </StatusPanel>
+      ) : (
+        <QueryFallback query={source} subject="this item" />
+      )}
+    </ScreenLayout>
+  );
+});

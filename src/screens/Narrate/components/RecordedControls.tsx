@@ -1,0 +1,42 @@
+import { observer } from 'mobx-react-lite';
+import { ActionButton } from '../../../components/ActionButton';
+import { AppText } from '../../../components/AppText';
+import { END_EXPLANATIONS } from '../../../stores/voice/audioEndings';
+import { formatDuration } from '../../../utils/formatting';
+import { RecordAgainButton } from './RecordAgainButton';
+import type { NarrationStore } from '../../../stores/narration/NarrationStore';
+import type { JSX } from 'react';
+
+/** Shown after an interruption, and after a failed or cancelled export. */
+export const RecordedControls = observer(function RecordedControls({
+  store,
+}: {
+  store: NarrationStore;
+}): JSX.Element {
+  const { endReason = 'stopped', durationMs = 0 } = store.narration ?? {};
+  const message = [
+    END_EXPLANATIONS[endReason],
+    `Your narration (${formatDuration(durationMs)}) is kept.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+  return (
+    <>
+      <AppText
+        aria-live="polite"
+        tone="textMuted"
+        isCentered
+        maxFontSizeMultiplier={1.5}
+      >
+        {message}
+      </AppText>
+      <RecordAgainButton store={store} />
+      <ActionButton
+        label="Create video"
+        icon="movie-outline"
+        isBusy={store.isCreatingVideo}
+        onPress={store.createVideo}
+      />
+    </>
+  );
+});

@@ -1,0 +1,82 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useCallback, type JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../../components/ActionButton';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { ToolButton } from '../../../components/ToolButton';
+import { RecordingMeter } from '../../../components/voice/RecordingMeter';
+import { useMicrophoneStore } from '../../../hooks/storeHooks';
+import { SlideshowStore } from '../../../stores/narration/SlideshowStore';
+import { MAX_CONTROL_FONT_SCALE, space } from '../../../theme/metrics';
+import { MAX_VOICE_NOTE_DURATION_MS } from '../../../types/limits';
+import type { NarrationStore } from '../../../stores/narration/NarrationStore';
+
+const SlideStepper = observer(function SlideStepper({
+  slideshow: { slides, slideIndex, isLastSlide, step },
+}: {
+  slideshow: SlideshowStore;
+}): JSX.Element {
+  return (
+    <View style={styles.stepper}>
+      <ToolButton
+        label="Previous"
+        icon="chevron-left"
+        isDisabled={slideIndex === 0}
+        onPress={() => step(-1)}
+      />
+      <AppText
+        variant="label"
+        isTabular
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.position}
+      >
+        Photo {slideIndex + 1} of {slides.length}
+      </AppText>
+      <ToolButton
+        label="Next"
+        icon="chevron-right"
+        isDisabled={isLastSlide}
+        onPress={() => step(1)}
+      />
+    </View>
+  );
+});
+
+export const SpeakingControls = observer(function SpeakingControls({
+  store: { picture, media },
+}: {
+  store: NarrationStore;
+}): JSX.Element {
+  const { status, stop } = useMicrophoneStore();
+  const limitMs = Math.min(
+    media.durationMs ?? Infinity,
+    MAX_VOICE_NOTE_DURATION_MS,
+  );
+
+  useFocusEffect(useCallback(() => stop, [stop]));
+
+  return (
+    <>
+      {picture instanceof SlideshowStore && picture.slides.length > 1 && (
+        <SlideStepper slideshow={picture} />
+      )}
+      <Card style={styles.card}>
+        <RecordingMeter limitMs={limitMs} />
+      </Card>
+      <ActionButton
+        label="Finish"
+        icon="stop"
+        isBusy={status === 'stopping'}
+        onPress={stop}
+      />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', justifyContent: 'space-between' },
+  position: { marginTop: space.md },
+  card: { padding: space.md },
+});
