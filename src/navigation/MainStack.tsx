@@ -14,6 +14,7 @@ import { LicensesScreen } from '../screens/Legal/LicensesScreen';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
 import { LiveViewScreen } from '../screens/LiveView/LiveViewScreen';
 import { MediaViewerScreen } from '../screens/MediaViewer/MediaViewerScreen';
+import { NarrateScreen } from '../screens/Narrate/NarrateScreen';
 import { ProfilesScreen } from '../screens/Profiles/ProfilesScreen';
 import { RecentlyDeletedScreen } from '../screens/RecentlyDeleted/RecentlyDeletedScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
@@ -76,6 +77,7 @@ export const MainStack = observer(function MainStack(): JSX.Element {
               component={LiveViewScreen}
               options={{ gestureEnabled: false }}
             />
+            <Stack.Screen name="Narrate" component={NarrateScreen} />
           </Stack.Group>
           <Stack.Screen name="Licenses" component={LicensesScreen} />
         </>

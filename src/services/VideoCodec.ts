@@ -25,7 +25,7 @@ export interface VideoMetadata extends Size {
 
 export interface RemuxOptions {
   videoPath: string;
-  /** Replaces the source's audio, and is cut at the end of the video. */
+  /** Replaces the source's audio. Both tracks then end with the shorter one. */
   audioPath?: string;
   outputPath: string;
 }

@@ -21,7 +21,7 @@ const SHARE_OPTIONS: SendOption[] = [
   { method: 'share', title: 'Choose an app', icon: 'share-variant-outline' },
 ];
 
-const EXPORT_OPTIONS: SendOption[] = [
+export const EXPORT_OPTIONS: SendOption[] = [
   { method: 'saveToPhotos', title: 'Save to Photos', icon: 'image-outline' },
   { method: 'saveToFiles', title: 'Save to Files', icon: 'folder-outline' },
 ];
