@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { createSound } from 'react-native-nitro-sound';
 import type { NativeApplication } from '../../modules/otolog-native/src/NativeApplication.nitro';
 import type { AudioRecorder } from '../services/AudioRecorder';
@@ -38,7 +39,10 @@ export function createNativeAudioRecorder(
           level: convertDecibelsToLevel(currentMetering),
         });
       });
-      await sound.startRecorder(outputPath, SPEECH_SETTINGS, true);
+      // In iOS release builds the library reads garbage from any settings
+      // object (margelo/nitro#1319), so iOS records with its 192 kbit/s default.
+      const settings = Platform.OS === 'ios' ? undefined : SPEECH_SETTINGS;
+      await sound.startRecorder(outputPath, settings, true);
       reportInterruption = onInterrupted;
     },
 

@@ -24,6 +24,8 @@ export function createNativePdfRenderer(
   return {
     renderPdf: ({ html, pageSize, outputPath }) =>
       runExclusively(async () => {
+        // `shouldPrintBackgrounds` would call WebKit off the main thread on
+        // iOS, so `html` requests backgrounds with `print-color-adjust`.
         const { filePath } = await rejectAfterTimeout(
           generatePDF({
             html,
@@ -31,7 +33,6 @@ export function createNativePdfRenderer(
             height: Math.round(pageSize.height),
             padding: 0,
             bgColor: '#FFFFFF',
-            shouldPrintBackgrounds: true,
           }),
         );
         await fileStorage.moveFile(filePath, outputPath);

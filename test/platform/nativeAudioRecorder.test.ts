@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { createNativeAudioRecorder } from '../../src/platform/nativeAudioRecorder';
 import { hybridObjects } from './support/nitroModules';
 
@@ -8,10 +9,11 @@ jest.mock('react-native-nitro-modules', () =>
 async function startRecording() {
   const addRecordBackListener = jest.fn();
   const setAudioInterruptionListener = jest.fn();
+  const startRecorder = jest.fn();
   hybridObjects.set('Sound', {
     addRecordBackListener,
     removeRecordBackListener: () => {},
-    startRecorder: async () => {},
+    startRecorder,
     stopRecorder: async () => {},
   });
   const recorder = createNativeAudioRecorder({ setAudioInterruptionListener });
@@ -19,11 +21,32 @@ async function startRecording() {
   await recorder.start({ outputPath: '/cache/note.m4a', ...listeners });
   return {
     recorder,
+    startRecorder,
     ...listeners,
     reportProgress: addRecordBackListener.mock.lastCall[0],
     interrupt: setAudioInterruptionListener.mock.lastCall[0],
   };
 }
+
+afterEach(() => jest.restoreAllMocks());
+
+it.each([
+  ['ios', undefined],
+  ['android', expect.objectContaining({ AudioChannels: 1 })],
+] as const)(
+  'passes only settings that %s reads intact',
+  async (os, expected) => {
+    jest.replaceProperty(Platform, 'OS', os);
+
+    const { startRecorder } = await startRecording();
+
+    expect(startRecorder).toHaveBeenCalledWith(
+      '/cache/note.m4a',
+      expected,
+      true,
+    );
+  },
+);
 
 it.each([
   [-160, 0],
