@@ -90,7 +90,9 @@ test('a Check deleted while open', async ({ app, page }) => {
   await openCheck(page, 'Evening check');
   await app.evaluate(({ services }) =>
     services.sqlDatabase.executeBatch([
-      { sql: "UPDATE check_record SET deleted = 1 WHERE title != 'First look'" },
+      {
+        sql: "UPDATE check_record SET deleted = 1 WHERE title != 'First look'",
+      },
     ]),
   );
   await chooseMenuItem(page, 'Swap left and right');

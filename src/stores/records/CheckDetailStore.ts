@@ -71,7 +71,7 @@ export class CheckDetailStore {
     const stopCallbacks = [
       this.texts.start(),
       reaction(() => this.mediaCounts.value, this.followMedia),
-      () => void this.close().catch(logHandledError),
+      () => this.close().catch(logHandledError),
     ];
     return () => stopCallbacks.forEach((stop) => stop());
   }

@@ -1,4 +1,4 @@
-import { makeAutoObservable } from 'mobx';
+import { makeAutoObservable, observableRef } from 'mobx';
 import { LiveQuery } from '../queries/LiveQuery';
 import type { MediaFilter } from '../../types/summaries';
 import type { AppStores } from '../createAppStores';
@@ -11,22 +11,24 @@ export type SelectionDependencies = Pick<
 /** Multi-selection in a media grid. */
 export class SelectionStore {
   isActive = false;
-  private markedIds = new Set<string>();
+  /** Replaced on change: observing each of thousands of ids is slow. */
+  private markedIds: ReadonlySet<string> = new Set();
 
   constructor(
     private readonly dependencies: SelectionDependencies,
     private readonly getFilter: () => MediaFilter,
   ) {
-    makeAutoObservable<this, 'dependencies' | 'getFilter'>(
+    makeAutoObservable<this, 'dependencies' | 'getFilter' | 'markedIds'>(
       this,
-      { dependencies: false, getFilter: false },
+      { dependencies: false, getFilter: false, markedIds: observableRef },
       { autoBind: true },
     );
   }
 
   /** Newest first. Items that were deleted or filtered out are excluded. */
   get selectedIds(): string[] {
-    return this.selectableIds.filter((id) => this.isSelected(id));
+    const { markedIds } = this;
+    return this.selectableIds.filter((id) => markedIds.has(id));
   }
 
   get isAllSelected(): boolean {
@@ -41,7 +43,7 @@ export class SelectionStore {
   start(firstId?: string): void {
     this.isActive = true;
     if (firstId !== undefined) {
-      this.markedIds.add(firstId);
+      this.markedIds = new Set(this.markedIds).add(firstId);
       this.dependencies.systemControls.triggerHaptic('selection');
     }
   }
@@ -52,13 +54,15 @@ export class SelectionStore {
   }
 
   clear(): void {
-    this.markedIds.clear();
+    this.markedIds = new Set();
   }
 
   toggle(id: string): void {
-    if (!this.markedIds.delete(id)) {
-      this.markedIds.add(id);
+    const markedIds = new Set(this.markedIds);
+    if (!markedIds.delete(id)) {
+      markedIds.add(id);
     }
+    this.markedIds = markedIds;
   }
 
   /** Includes the items that the grid has not loaded yet. */
