@@ -1,0 +1,63 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useState, type JSX } from 'react';
+import { HeaderBar } from '../../components/HeaderBar';
+import { IconButton } from '../../components/IconButton';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { TextButton } from '../../components/TextButton';
+import { useScreenStore } from '../../hooks/useScreenStore';
+import { ReportStore } from '../../stores/report/ReportStore';
+import { ReportBuilder } from './components/ReportBuilder';
+import { ReportFailureDialog } from './components/ReportFailureDialog';
+import { ReportFooter } from './components/ReportFooter';
+import { ReportPreview } from './components/ReportPreview';
+import type { ScreenProps } from '../../navigation/routes';
+
+export const ReportScreen = observer(function ReportScreen({
+  route,
+}: ScreenProps<'Report'>): JSX.Element {
+  const store = useScreenStore(
+    (stores) => new ReportStore(stores, route.params.checkId),
+  );
+  const [isPreviewRequested, setIsPreviewRequested] = useState(false);
+  const hasContent = store.selection.request !== null;
+  const isPreviewing = isPreviewRequested && hasContent;
+  const closePreview = (): void => setIsPreviewRequested(false);
+  usePreventRemove(isPreviewing, closePreview);
+
+  const header = isPreviewing ? (
+    <HeaderBar
+      title="Preview"
+      leading={
+        <IconButton label="Close preview" icon="close" onPress={closePreview} />
+      }
+    />
+  ) : (
+    <HeaderBar
+      title="Report"
+      trailing={
+        <TextButton
+          label="Preview"
+          isDisabled={!hasContent}
+          onPress={() => setIsPreviewRequested(true)}
+        />
+      }
+    />
+  );
+
+  return (
+    <ScreenLayout
+      header={header}
+      footer={<ReportFooter store={store} />}
+      footerVariant="bar"
+      isScrollable={false}
+    >
+      {isPreviewing ? (
+        <ReportPreview store={store} />
+      ) : (
+        <ReportBuilder store={store} />
+      )}
+      <ReportFailureDialog store={store} />
+    </ScreenLayout>
+  );
+});

@@ -1,0 +1,138 @@
+import { makeAutoObservable, observableRef } from 'mobx';
+import {
+  filterChecks,
+  isDownloaded,
+  MAX_REPORT_IMAGE_COUNT,
+  type ReportRequest,
+} from '../../reports/reportContent';
+import { createRecentRange, type DateRange } from '../../utils/dateRanges';
+import { LiveQuery } from '../queries/LiveQuery';
+import { readReportSource, type ReportSource } from './readReportSource';
+import type { MediaSummary } from '../../types/summaries';
+import type { AppStores } from '../createAppStores';
+
+const DEFAULT_RANGE_DAY_COUNT = 21;
+
+export type ReportScope = 'check' | 'range';
+
+type Dependencies = Pick<AppStores, 'database' | 'snackbarStore'>;
+
+/** What goes into a report: its Checks, images and texts. */
+export class ReportSelectionStore {
+  scope: ReportScope = 'check';
+  range: DateRange = createRecentRange(DEFAULT_RANGE_DAY_COUNT);
+  includesNotes = true;
+  includesDetails = true;
+  /** `null` until the user chooses: the newest images that fit the limit. */
+  private chosenIds: ReadonlySet<string> | null = null;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly checkId: string,
+  ) {
+    makeAutoObservable<this, 'dependencies' | 'checkId' | 'chosenIds'>(
+      this,
+      {
+        dependencies: false,
+        checkId: false,
+        range: observableRef,
+        chosenIds: observableRef,
+      },
+      { autoBind: true },
+    );
+  }
+
+  /** A change of scope or range replaces the query. */
+  get source(): LiveQuery<ReportSource | null> {
+    const { database } = this.dependencies;
+    const range = this.scope === 'range' ? this.range : null;
+    return new LiveQuery(database, () =>
+      readReportSource(database, this.checkId, range),
+    );
+  }
+
+  get media(): MediaSummary[] {
+    return this.source.value?.checks.flatMap(({ media }) => media) ?? [];
+  }
+
+  get availableIds(): string[] {
+    return this.media.filter(isDownloaded).map(({ id }) => id);
+  }
+
+  get selectedIds(): ReadonlySet<string> {
+    const { chosenIds, availableIds } = this;
+    const ids = availableIds.filter((id) => chosenIds?.has(id) ?? true);
+    return new Set(ids.slice(-MAX_REPORT_IMAGE_COUNT));
+  }
+
+  /** Whether no further image can be selected. */
+  get isFull(): boolean {
+    const { length } = this.availableIds;
+    return this.selectedIds.size === Math.min(length, MAX_REPORT_IMAGE_COUNT);
+  }
+
+  /** `null` while the report would be empty. */
+  get request(): ReportRequest | null {
+    const source = this.source.value;
+    if (!source) {
+      return null;
+    }
+    const request = {
+      profileName: source.profileName,
+      checks: source.checks,
+      mediaIds: this.selectedIds,
+      includesNotes: this.includesNotes,
+      includesDetails: this.includesDetails,
+    };
+    return filterChecks(request).length > 0 ? request : null;
+  }
+
+  setScope(scope: ReportScope): void {
+    if (scope !== this.scope) {
+      this.scope = scope;
+      this.chosenIds = null;
+    }
+  }
+
+  setRange(range: DateRange): void {
+    this.range = range;
+    this.chosenIds = null;
+  }
+
+  toggleNotes(): void {
+    this.includesNotes = !this.includesNotes;
+  }
+
+  toggleDetails(): void {
+    this.includesDetails = !this.includesDetails;
+  }
+
+  toggleMedia(media: MediaSummary): void {
+    const { snackbarStore } = this.dependencies;
+    const ids = new Set(this.selectedIds);
+    if (ids.has(media.id)) {
+      this.deselect(media.id);
+    } else if (!isDownloaded(media)) {
+      snackbarStore.showMessage('You can add this once it has downloaded.');
+    } else if (ids.size >= MAX_REPORT_IMAGE_COUNT) {
+      snackbarStore.showMessage(
+        `A report holds up to ${MAX_REPORT_IMAGE_COUNT} images. Remove one first.`,
+      );
+    } else {
+      this.chosenIds = ids.add(media.id);
+    }
+  }
+
+  deselect(mediaId: string): void {
+    const ids = [...this.selectedIds].filter((id) => id !== mediaId);
+    this.chosenIds = new Set(ids);
+  }
+
+  selectAll(): void {
+    this.chosenIds = null;
+  }
+
+  selectNone(): void {
+    this.chosenIds = new Set();
+  }
+}

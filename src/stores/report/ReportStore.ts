@@ -1,0 +1,123 @@
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { buildFileName } from '../../media/export/fileNames';
+import { createPdf, type PdfDependencies } from '../../reports/createPdf';
+import { UnreadableMediaError } from '../../reports/encodeImages';
+import { layOutReport } from '../../reports/layOutReport';
+import { getDefaultPaper, type Paper } from '../../reports/paper';
+import {
+  readReportContent,
+  type ReportRequest,
+} from '../../reports/reportContent';
+import { CancelledError } from '../../utils/cancellation';
+import { logHandledError } from '../../utils/logging';
+import { LiveQuery } from '../queries/LiveQuery';
+import { ExportStore, type ExportDependencies } from '../records/ExportStore';
+import { ReportSelectionStore } from './ReportSelectionStore';
+import type { ReportDocument } from '../../reports/pageModel';
+import type { Media } from '../../types/records';
+import type { AppStores } from '../createAppStores';
+
+type Dependencies = PdfDependencies &
+  ExportDependencies &
+  Pick<
+    AppStores,
+    | 'appInfo'
+    | 'database'
+    | 'dateFormatter'
+    | 'preferenceStore'
+    | 'subscriptionStore'
+  >;
+
+export interface ReportFailure {
+  /** The item that could not be read, when one is the cause. */
+  media: Media | null;
+}
+
+/** Previews, creates and shares the report that `selection` describes. */
+export class ReportStore {
+  readonly selection: ReportSelectionStore;
+  failure: ReportFailure | null = null;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    checkId: string,
+  ) {
+    this.selection = new ReportSelectionStore(dependencies, checkId);
+    makeAutoObservable<this, 'dependencies'>(
+      this,
+      { dependencies: false, selection: false, failure: observableRef },
+      { autoBind: true },
+    );
+  }
+
+  get paper(): Paper {
+    const { preferenceStore, appInfo } = this.dependencies;
+    return (
+      preferenceStore.values.reportPaper ?? getDefaultPaper(appInfo.locale)
+    );
+  }
+
+  setPaper(reportPaper: Paper): void {
+    this.dependencies.preferenceStore
+      .update({ reportPaper })
+      .catch(logHandledError);
+  }
+
+  /** Returns the pages as they would be shared. */
+  createPreviewQuery(): LiveQuery<ReportDocument | null> {
+    return new LiveQuery(this.dependencies.database, async () => {
+      const { request } = this.selection;
+      return request && this.buildDocument(request);
+    });
+  }
+
+  /** Rejects with `FeatureLockedError` without Otolog Plus. */
+  async share(): Promise<void> {
+    const { fileStorage, mediaFiles, subscriptionStore, taskStore } =
+      this.dependencies;
+    subscriptionStore.assertAllowed('report');
+    const { request } = this.selection;
+    if (!request) {
+      return;
+    }
+    this.failure = null;
+    const sourcePath = mediaFiles.createTemporaryPath('pdf');
+    try {
+      await taskStore.run('Creating the PDF', async (options) => {
+        const document = await this.buildDocument(request);
+        await createPdf(this.dependencies, document, sourcePath, options);
+      });
+      const fileName = buildFileName({
+        profileName: request.profileName,
+        subject: 'report',
+        timestamp: new Date().toISOString(),
+        extension: 'pdf',
+      });
+      await new ExportStore(this.dependencies).share([
+        { fileName, mimeType: 'application/pdf', sourcePath },
+      ]);
+    } catch (error) {
+      if (!(error instanceof CancelledError)) {
+        logHandledError(error);
+        const media =
+          error instanceof UnreadableMediaError ? error.media : null;
+        runInAction(() => {
+          this.failure = { media };
+        });
+      }
+    } finally {
+      await fileStorage.deletePath(sourcePath).catch(logHandledError);
+    }
+  }
+
+  dismissFailure(): void {
+    this.failure = null;
+  }
+
+  private async buildDocument(request: ReportRequest): Promise<ReportDocument> {
+    const { database, dateFormatter } = this.dependencies;
+    const { paper } = this;
+    const content = await readReportContent(database, request);
+    return layOutReport(content, paper, dateFormatter);
+  }
+}
