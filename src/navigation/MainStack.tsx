@@ -17,6 +17,7 @@ import { MediaViewerScreen } from '../screens/MediaViewer/MediaViewerScreen';
 import { NarrateScreen } from '../screens/Narrate/NarrateScreen';
 import { ProfilesScreen } from '../screens/Profiles/ProfilesScreen';
 import { RecentlyDeletedScreen } from '../screens/RecentlyDeleted/RecentlyDeletedScreen';
+import { ReportScreen } from '../screens/Report/ReportScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { LinkDeviceScreen } from '../screens/Sync/LinkDeviceScreen';
 import { UpgradeScreen } from '../screens/Upgrade/UpgradeScreen';
@@ -48,6 +49,7 @@ export const MainStack = observer(function MainStack(): JSX.Element {
           <Stack.Screen name="Library" component={LibraryScreen} />
           <Stack.Screen name="LinkDevice" component={LinkDeviceScreen} />
           <Stack.Screen name="Connect" component={ConnectScreen} />
+          <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Profiles" component={ProfilesScreen} />
           <Stack.Screen

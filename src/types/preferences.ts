@@ -13,6 +13,8 @@ export const preferencesSchema = z.object({
   isMirrored: z.boolean().catch(false),
   /** `null` follows the default of the otoscope's model. */
   isUprightEnabled: z.boolean().nullable().catch(null),
+  /** `null` follows the phone's region. */
+  reportPaper: z.enum(['a4', 'letter']).nullable().catch(null),
   /** By profile id: the Check that Live View last created by itself. */
   automaticChecks: z
     .record(
