@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../database/statements';
 import { isFileRecord, type BackupRecord } from '../types/backupRecords';
 import { throwIfCancelled } from '../utils/cancellation';
 import { logHandledError } from '../utils/logging';
@@ -17,6 +18,9 @@ import { scaleProgress } from './scaleProgress';
 import type { BackupDependencies } from './BackupDependencies';
 import type { TaskOptions } from '../types/tasks';
 
+/** Small, because rebuilding thumbnails is slow and Cancel waits for a batch. */
+const RECORDS_PER_BATCH = 20;
+
 export interface RestoreSummary {
   restoredCounts: RecordCounts;
   /** Records that were live in the library and stayed as they were. */
@@ -26,13 +30,13 @@ export interface RestoreSummary {
 }
 
 /** Stores the files before their rows, and returns the records that changed. */
-async function mergePage(
+async function mergeBatch(
   { database, mediaFiles }: BackupDependencies,
   directory: string,
-  page: BackupRecord[],
+  batch: BackupRecord[],
 ): Promise<BackupRecord[]> {
-  const states = await database.backups.listLocalStates(page);
-  const records = page.filter((_, index) => states[index] !== 'live');
+  const states = await database.backups.listLocalStates(batch);
+  const records = batch.filter((_, index) => states[index] !== 'live');
   const files = records.filter(isFileRecord).map((record) => ({
     kind: getFileKind(record),
     id: record.id,
@@ -55,13 +59,17 @@ async function mergeBackup(
   let keptCount = 0;
   try {
     for (const [pageIndex, { fileName }] of pages.entries()) {
-      throwIfCancelled(signal);
       const path = `${directory}${fileName}`;
       const page = await readJson(fileStorage, path, pageSchema);
-      const restored = await mergePage(dependencies, directory, page);
-      restored.forEach((record) => countRecord(restoredCounts, record));
-      keptCount += page.length - restored.length;
-      onProgress?.((pageIndex + 1) / pages.length);
+      const batches = splitIntoChunks(page, RECORDS_PER_BATCH);
+      for (const [batchIndex, batch] of batches.entries()) {
+        throwIfCancelled(signal);
+        const restored = await mergeBatch(dependencies, directory, batch);
+        restored.forEach((record) => countRecord(restoredCounts, record));
+        keptCount += batch.length - restored.length;
+        const pageFraction = (batchIndex + 1) / batches.length;
+        onProgress?.((pageIndex + pageFraction) / pages.length);
+      }
     }
   } catch (error) {
     if (Object.values(restoredCounts).every((count) => count === 0)) {
@@ -74,7 +82,7 @@ async function mergeBackup(
 }
 
 /**
- * Validates the whole archive, then merges it page by page. A rejection means
+ * Validates the whole archive, then merges it in batches. A rejection means
  * that no record changed. Repeating an incomplete restore finishes it.
  */
 export async function restoreBackup(

@@ -1,4 +1,5 @@
 import { LiveQuery } from '../queries/LiveQuery';
+import { showUndoMessage } from '../records/showUndoMessage';
 import type { Database } from '../../database/Database';
 import type { ProfileCounts } from '../../types/summaries';
 import type { SnackbarStore } from '../SnackbarStore';
@@ -46,14 +47,9 @@ export class ProfileRecordsStore {
         const deletionId = await database.deletions.deleteProfile(
           this.profileId,
         );
-        snackbarStore.showMessage('Profile deleted', {
-          label: 'Undo',
-          onPress: () =>
-            snackbarStore.runOrReport(
-              'Couldn’t restore the profile. It is still in Recently deleted.',
-              () => database.deletions.restore(deletionId),
-            ),
-        });
+        showUndoMessage(snackbarStore, 'Profile deleted', () =>
+          database.deletions.restore(deletionId),
+        );
       },
     );
   }
