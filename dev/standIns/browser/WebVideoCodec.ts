@@ -34,7 +34,8 @@ async function copyPackets(
   for await (const packet of new EncodedPacketSink(track).packets()) {
     // Audio priming packets have negative timestamps, which a muxer refuses.
     if (packet.timestamp >= 0 && packet.timestamp < endSeconds) {
-      await addPacket(packet);
+      const duration = Math.min(packet.duration, endSeconds - packet.timestamp);
+      await addPacket(packet.clone({ duration }));
     }
   }
 }
@@ -67,13 +68,17 @@ export class WebVideoCodec implements VideoCodec {
     }
     await output.start();
 
+    const endSeconds = Math.min(
+      await video.computeDuration(),
+      options.audioPath ? await audioInput.computeDuration() : Infinity,
+    );
     const videoConfig = (await video.getDecoderConfig()) ?? undefined;
-    await copyPackets(video, Infinity, (packet) =>
+    await copyPackets(video, endSeconds, (packet) =>
       videoSource.add(packet, { decoderConfig: videoConfig }),
     );
     if (audio && audioSource) {
       const audioConfig = (await audio.getDecoderConfig()) ?? undefined;
-      await copyPackets(audio, await video.computeDuration(), (packet) =>
+      await copyPackets(audio, endSeconds, (packet) =>
         audioSource.add(packet, { decoderConfig: audioConfig }),
       );
     }
