@@ -60,7 +60,7 @@ export const PendingRecordingTile = observer(function PendingRecordingTile({
               style={[StyleSheet.absoluteFill, styles.scrim]}
             >
               <AppIcon name="refresh" color={overlayColors.foreground} />
-              <TileCaption text="Not saved. Retry" />
+              <TileCaption text="Retry saving" />
             </PressTarget>
             <View style={styles.delete}>
               <IconButton

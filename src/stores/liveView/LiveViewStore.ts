@@ -4,7 +4,7 @@ import { FeedStore } from './FeedStore';
 import { RecorderStore } from './RecorderStore';
 import {
   describeEnding,
-  isFailure,
+  isInterruption,
   type EndReason,
   type RecordingEnding,
 } from './recordingEndings';
@@ -148,7 +148,7 @@ export class LiveViewStore {
 
   private reportEnding(ending: RecordingEnding): void {
     const { snackbarStore, systemControls } = this.dependencies;
-    if (isFailure(ending)) {
+    if (isInterruption(ending)) {
       systemControls.triggerHaptic('warning');
       snackbarStore.showError(describeEnding(ending));
     } else {

@@ -25,8 +25,9 @@ const CAUSES: Record<EndReason, string> = {
   writeFailure: 'Your phone couldn’t store more, so recording stopped.',
 };
 
-export function isFailure({ reason }: RecordingEnding): boolean {
-  return reason === 'lowStorage' || reason === 'writeFailure';
+/** Whether the video ended without the user ending it in Live View. */
+export function isInterruption({ reason }: RecordingEnding): boolean {
+  return reason !== 'stop' && reason !== 'targetChange' && reason !== 'leave';
 }
 
 export function describeVideo({ video }: RecordingEnding): string {

@@ -58,12 +58,13 @@ it('keeps the target and the zoom through a reconnection', async () => {
   });
 });
 
-it('shows the controls while disconnected', async () => {
+it('reports a disconnect within 3 s and shows the controls', async () => {
   const { store, stores } = await openTestLiveView();
 
   stores.otoscope.configure({ isPoweredOn: false });
   await advanceTime(3000);
 
+  expect(store.feed.status).toBe('disconnected');
   expect(store.areControlsVisible).toBe(true);
 });
 

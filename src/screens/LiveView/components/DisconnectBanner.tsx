@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useEffect, type JSX } from 'react';
+import { useEffect, useState, type JSX } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppIcon } from '../../../components/AppIcon';
@@ -12,6 +12,8 @@ import { MAX_CONTROL_FONT_SCALE, radius, space } from '../../../theme/metrics';
 import type { LiveViewStore } from '../../../stores/liveView/LiveViewStore';
 
 const TITLE = 'Otoscope disconnected';
+/** An otoscope that is there answers within this time. */
+const RETRY_FEEDBACK_MS = 2000;
 
 export const DisconnectBanner = observer(function DisconnectBanner({
   store: { feed, deferredEnding },
@@ -20,11 +22,25 @@ export const DisconnectBanner = observer(function DisconnectBanner({
 }): JSX.Element {
   const navigation = useNavigation();
   const palette = usePalette();
+  const [isRetrying, setIsRetrying] = useState(false);
   const detail = deferredEnding
     ? describeVideo(deferredEnding)
     : 'Check that it’s switched on and that your phone is on its Wi-Fi.';
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(TITLE), []);
+
+  useEffect(() => {
+    if (!isRetrying) {
+      return undefined;
+    }
+    const timeout = setTimeout(() => setIsRetrying(false), RETRY_FEEDBACK_MS);
+    return () => clearTimeout(timeout);
+  }, [isRetrying]);
+
+  function retry(): void {
+    setIsRetrying(true);
+    feed.retry();
+  }
 
   return (
     <ScrollView
@@ -54,7 +70,12 @@ export const DisconnectBanner = observer(function DisconnectBanner({
           </AppText>
         </View>
       </View>
-      <ActionButton label="Retry" icon="refresh" onPress={feed.retry} />
+      <ActionButton
+        label="Retry"
+        icon="refresh"
+        isBusy={isRetrying}
+        onPress={retry}
+      />
       <TextButton
         label="Check the connection"
         onPress={() => navigation.navigate('Connect', {})}
