@@ -1,5 +1,5 @@
-import type { Preferences } from '../types/preferences';
 import type { Size } from '../types/geometry';
+import type { Preferences } from '../types/preferences';
 
 export type Paper = NonNullable<Preferences['reportPaper']>;
 
