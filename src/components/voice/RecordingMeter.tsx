@@ -10,7 +10,7 @@ import { AppText } from '../AppText';
 import type { JSX } from 'react';
 
 const MIN_BAR_HEIGHT = 3;
-const MAX_BAR_HEIGHT = 26;
+const MAX_BAR_HEIGHT = 22;
 
 /** The timer and the recent input levels of the running recording. */
 export const RecordingMeter = observer(function RecordingMeter({
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   bars: {
     height: MAX_BAR_HEIGHT,
+    marginTop: 2,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

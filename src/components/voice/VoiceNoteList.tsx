@@ -1,21 +1,16 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useCallback, type JSX } from 'react';
-import {
-  useMicrophoneStore,
-  useVoicePlayerStore,
-  useVoiceRecorderStore,
-} from '../../hooks/storeHooks';
+import { useVoiceRecorderStore } from '../../hooks/storeHooks';
 import { useScreenStore } from '../../hooks/useScreenStore';
 import { VoiceNoteListStore } from '../../stores/voice/VoiceNoteListStore';
 import { QueryFallback } from '../QueryFallback';
 import { UnsavedVoiceNoteCard } from './UnsavedVoiceNoteCard';
 import { VoiceNoteCard } from './VoiceNoteCard';
 import type { VoiceNoteOwner } from '../../database/repositories/VoiceNoteRepository';
+import type { JSX } from 'react';
 
 /**
  * One card per voice note of `owner`; it needs a `key` when `owner` can change.
- * Leaving its screen stops playback, and stops and saves a recording.
+ * Its screen calls `useStopAudioOnLeave`.
  */
 export const VoiceNoteList = observer(function VoiceNoteList({
   owner,
@@ -25,20 +20,8 @@ export const VoiceNoteList = observer(function VoiceNoteList({
   const store = useScreenStore(
     (stores) => new VoiceNoteListStore(stores, owner),
   );
-  const microphone = useMicrophoneStore();
-  const player = useVoicePlayerStore();
   const unsavedNotes = useVoiceRecorderStore().listUnsaved(owner);
   const notes = store.notes.value;
-
-  useFocusEffect(
-    useCallback(
-      () => () => {
-        microphone.stop();
-        void player.stop();
-      },
-      [microphone, player],
-    ),
-  );
 
   return (
     <>

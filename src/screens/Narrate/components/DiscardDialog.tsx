@@ -10,7 +10,7 @@ export function DiscardDialog(props: DiscardDialogProps): JSX.Element {
   return (
     <ConfirmDialog
       title="Discard this narration?"
-      message="Otolog keeps no copy of it. Anything you already shared stays with its receiver, and your photos and videos don’t change."
+      message="Unless you shared or exported it, it will be lost. Your photos and videos don’t change."
       confirmLabel="Discard narration"
       cancelLabel="Keep it"
       isDanger

@@ -1,6 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useCallback, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
@@ -8,10 +6,12 @@ import { Card } from '../../../components/Card';
 import { ToolButton } from '../../../components/ToolButton';
 import { RecordingMeter } from '../../../components/voice/RecordingMeter';
 import { useMicrophoneStore } from '../../../hooks/storeHooks';
+import { useStopAudioOnLeave } from '../../../hooks/useStopAudioOnLeave';
 import { SlideshowStore } from '../../../stores/narration/SlideshowStore';
 import { MAX_CONTROL_FONT_SCALE, space } from '../../../theme/metrics';
 import { MAX_VOICE_NOTE_DURATION_MS } from '../../../types/limits';
 import type { NarrationStore } from '../../../stores/narration/NarrationStore';
+import type { JSX } from 'react';
 
 const SlideStepper = observer(function SlideStepper({
   slideshow: { slides, slideIndex, isLastSlide, step },
@@ -55,7 +55,7 @@ export const SpeakingControls = observer(function SpeakingControls({
     MAX_VOICE_NOTE_DURATION_MS,
   );
 
-  useFocusEffect(useCallback(() => stop, [stop]));
+  useStopAudioOnLeave(media.id);
 
   return (
     <>

@@ -1,0 +1,135 @@
+import { expect, test } from './support/fixtures';
+import { getButton, openCheck } from './support/recordScreens';
+import { openDemoMedia, startVoiceNote } from './support/voiceScreens';
+import type { PreviewApp } from './support/PreviewApp';
+
+function readAudio(app: PreviewApp) {
+  return app.evaluate(({ services }) => {
+    const { paused, currentTime } = services.audioPlayer.element;
+    return { isPaused: paused, positionSeconds: currentTime };
+  });
+}
+
+test('acceptance 11: after a lapse, voice notes play and recording is locked', async ({
+  app,
+  page,
+}) => {
+  await app.open({ data: 'demo', tier: 'lapsed' });
+  await openCheck(page, 'Evening check');
+
+  await getButton(page, 'Play voice note').click();
+  await expect
+    .poll(async () => (await readAudio(app)).positionSeconds)
+    .toBeGreaterThan(0.2);
+
+  await getButton(page, 'Record a voice note, needs Otolog Plus').click();
+  await expect(getButton(page, /Restore/)).toBeVisible();
+  expect(await app.query('SELECT id FROM voice_note')).toHaveLength(1);
+  expect((await readAudio(app)).isPaused).toBe(true);
+});
+
+test('records, shares, deletes and restores a note', async ({ app, page }) => {
+  await app.open({ data: 'demo' });
+  await openCheck(page, 'After swimming');
+  await startVoiceNote(page);
+  await getButton(page, 'Stop and save').click();
+
+  await getButton(page, 'Options for voice note').click();
+  await getButton(page, 'Share voice note').click();
+  const [file] = await app.acceptShareSheet();
+  const [row] = await app.query(
+    'SELECT filePath FROM voice_note ORDER BY createdAt DESC',
+  );
+  expect(file.name).toMatch(/^Mia_voice-note_.*\.m4a$/);
+  expect(file.bytes).toEqual(await app.readMediaFile(String(row.filePath)));
+
+  await getButton(page, 'Options for voice note').click();
+  await getButton(page, 'Delete voice note').click();
+  await expect(getButton(page, 'Play voice note')).toBeHidden();
+  await getButton(page, 'Undo').click();
+  await expect(getButton(page, 'Play voice note')).toBeVisible();
+});
+
+test('plays from a scrubbed position', async ({ app, page }) => {
+  await app.open({ data: 'demo' });
+  await openCheck(page, 'Evening check');
+  await page.getByRole('slider', { name: 'Voice note position' }).tap();
+  await expect(page.getByText(/^0:0[23] \/ 0:06$/)).toBeVisible();
+
+  await getButton(page, 'Play voice note').click();
+  await expect
+    .poll(async () => (await readAudio(app)).positionSeconds, {
+      intervals: [50],
+    })
+    .toBeGreaterThan(0);
+  expect((await readAudio(app)).positionSeconds).toBeGreaterThan(2);
+});
+
+test('keeps a recording when the user leaves a new Check', async ({
+  app,
+  page,
+}) => {
+  await app.open({ tier: 'paid' });
+  await getButton(page, 'New Check').click();
+  await startVoiceNote(page);
+  await getButton(page, 'Back').click();
+  await expect(page.getByText('Voice note saved')).toBeVisible();
+
+  await app.restart();
+  await getButton(page, /(Morning|Afternoon|Evening|Night) check/).click();
+  await expect(getButton(page, 'Play voice note')).toBeVisible();
+});
+
+test('keeps a note on a photo playable after a lapse', async ({
+  app,
+  page,
+}) => {
+  await app.open({ data: 'demo' });
+  await openDemoMedia(page, 'Photo');
+  await getButton(page, /^Voice note$/).click();
+  await startVoiceNote(page);
+  await app.evaluate(({ services }) => services.audioRecorder.interrupt());
+  await expect(page.getByText(/Voice note saved.*interrupted/)).toBeVisible();
+
+  await app.configure({ subscription: 'expired' });
+  await app.restart();
+  await openCheck(page, 'Evening check', 'Right');
+  await getButton(page, 'with a voice note').click();
+  await getButton(page, /^Voice note$/).click();
+  await expect(getButton(page, 'Play voice note')).toBeEnabled();
+  await expect(getButton(page, 'Record a voice note, needs')).toBeVisible();
+});
+
+test('disables recording until a refused microphone is allowed', async ({
+  app,
+  page,
+}) => {
+  await app.open({ data: 'demo', settings: { microphone: 'denyOnRequest' } });
+  await openCheck(page, 'Evening check');
+  await getButton(page, 'Record a voice note').click();
+  await expect(getButton(page, 'Record a voice note')).toBeDisabled();
+
+  await getButton(page, 'Open Settings').click();
+  expect(
+    await app.evaluate(
+      ({ services }) => services.permissions.settingsOpenCount,
+    ),
+  ).toBe(1);
+  await app.configure({ isForeground: false, microphone: 'granted' });
+  await app.configure({ isForeground: true });
+  await expect(getButton(page, 'Record a voice note')).toBeEnabled();
+  await expect(page.getByText('Microphone access is off')).toBeHidden();
+});
+
+test('saves a recording on a second attempt', async ({ app, page }) => {
+  await app.open({ data: 'demo' });
+  await openCheck(page, 'After swimming');
+  await startVoiceNote(page);
+  await app.configure({ isFailingDatabaseWrites: true });
+  await getButton(page, 'Stop and save').click();
+  await expect(page.getByText('Voice note not saved yet')).toBeVisible();
+
+  await app.configure({ isFailingDatabaseWrites: false });
+  await getButton(page, 'Save again').click();
+  await expect(getButton(page, 'Play voice note')).toBeVisible();
+});
