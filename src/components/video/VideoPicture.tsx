@@ -10,7 +10,6 @@ const PROGRESS_INTERVAL_MS = 100;
 
 interface VideoPictureProps {
   playback: PlaybackStore;
-  /** Also leaves the audio session alone, so that a recording can use it. */
   isMuted?: boolean;
 }
 
@@ -29,7 +28,8 @@ export const VideoPicture = observer(function VideoPicture({
         source={source}
         paused={!playback.isPlaying}
         muted={isMuted}
-        disableAudioSessionManagement={isMuted}
+        // On iOS the library would undo the audio category that recording sets.
+        disableAudioSessionManagement
         resizeMode="contain"
         // A SurfaceView ignores the transform that zooming applies.
         viewType={ViewType.TEXTURE}

@@ -10,6 +10,7 @@ import { VideoControls } from '../../components/video/VideoControls';
 import { VoiceNotePanel } from '../../components/voice/VoiceNotePanel';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useScreenStore } from '../../hooks/useScreenStore';
+import { useStopAudioOnLeave } from '../../hooks/useStopAudioOnLeave';
 import { MediaActionStore } from '../../stores/records/MediaActionStore';
 import { MediaViewerStore } from '../../stores/records/MediaViewerStore';
 import { SCREEN_MARGIN, space } from '../../theme/metrics';
@@ -33,6 +34,7 @@ export const MediaViewerScreen = observer(function MediaViewerScreen({
   const { current: media, playback } = store;
   const isListEmpty = store.window.value?.items.length === 0;
 
+  useStopAudioOnLeave(isVoicePanelOpen ? media?.id : undefined);
   useEffect(() => {
     if (isListEmpty && isFocused) {
       navigation.goBack();

@@ -4,6 +4,7 @@ import { QueryFallback } from '../../../components/QueryFallback';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { VoiceNoteList } from '../../../components/voice/VoiceNoteList';
 import { VoiceRecordControl } from '../../../components/voice/VoiceRecordControl';
+import { useStopAudioOnLeave } from '../../../hooks/useStopAudioOnLeave';
 import { space } from '../../../theme/metrics';
 import { SIDES, type Check } from '../../../types/records';
 import { SIDE_NAMES } from '../../../utils/labels';
@@ -22,6 +23,7 @@ export const CheckContent = observer(function CheckContent({
   check: Check;
 }): JSX.Element {
   const { side, mediaCounts, texts } = store;
+  useStopAudioOnLeave(check.id);
   if (side === undefined) {
     return <QueryFallback query={mediaCounts} subject="this Check" />;
   }
