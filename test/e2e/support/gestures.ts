@@ -32,8 +32,13 @@ export function dragFinger(page: Page, start: Point, end: Point) {
  * Changes the distance between two fingers by `scale`. A recognizer ignores
  * the movement before it activates, so the zoom changes by somewhat less.
  */
-export function pinch(page: Page, center: Point, scale: number) {
-  const startRadius = 170 / Math.max(scale, 1);
+export function pinch(
+  page: Page,
+  center: Point,
+  scale: number,
+  maxRadius = 170,
+) {
+  const startRadius = maxRadius / Math.max(scale, 1);
   return moveFingers(
     page,
     [-startRadius, startRadius].map((offset) => [

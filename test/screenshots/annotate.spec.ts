@@ -1,0 +1,60 @@
+import {
+  addTextMark,
+  getButton,
+  locatePhotoPoint,
+  openDemoPhoto,
+  openEditor,
+  selectTool,
+  tapPhoto,
+} from '../e2e/support/annotateScreen';
+import { captureState } from '../e2e/support/captureState';
+import { test } from '../e2e/support/fixtures';
+import { pinch } from '../e2e/support/gestures';
+
+test('marks in the viewer and the editor', async ({ app, page }) => {
+  await app.open({ data: 'demo' });
+  await openDemoPhoto(page, { hasMarks: true });
+  await captureState(app, 'viewer-marks', { hasLayoutVariants: true });
+  await getButton(page, 'Share').click();
+  await captureState(app, 'viewer-marks-share');
+  await getButton(page, 'Close').click();
+  await openEditor(page);
+  await captureState(app, 'annotate', { hasLayoutVariants: true });
+  await pinch(page, await locatePhotoPoint(page, [0.5, 0.5]), 2);
+  await tapPhoto(page, [0.5, 0.5]);
+  await captureState(app, 'annotate-selected');
+});
+
+test('text entry and failures', async ({ app, page }) => {
+  await app.open({ data: 'demo' });
+  await openDemoPhoto(page);
+  await openEditor(page);
+  await captureState(app, 'annotate-empty');
+  await addTextMark(page, 'Note', [0.3, 0.3], 'Looked the same on Friday');
+  await addTextMark(page, 'Note', [0.6, 0.4], 'Ask about this at the visit');
+  await selectTool(page, 'Label');
+  await tapPhoto(page, [0.9, 0.8]);
+  await page.getByRole('textbox').fill('A label that is too long. '.repeat(3));
+  await getButton(page, 'Done').click();
+  await captureState(app, 'annotate-text-error');
+  await page
+    .getByRole('textbox')
+    .fill('A label that wraps near the edge of the photo');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Cancel').click();
+  await captureState(app, 'annotate-discard');
+  await getButton(page, 'Keep editing').click();
+  await app.configure({ isFailingDatabaseWrites: true });
+  await getButton(page, 'Save').click();
+  await captureState(app, 'annotate-save-failed');
+});
+
+test('a photo that is gone', async ({ app, page }) => {
+  await app.open({ data: 'demo' });
+  await openDemoPhoto(page);
+  await getButton(page, 'Annotate').waitFor();
+  await app.query('UPDATE media SET filePath = NULL');
+  await getButton(page, 'Annotate').click();
+  await page.getByText('This photo isn’t available').waitFor();
+  await captureState(app, 'annotate-unavailable');
+});
