@@ -9,6 +9,7 @@ import { createSettings, updateSettings } from '../standIns/standInSettings';
 import { createBrowserServices } from './createBrowserServices';
 import { emulateFontScale } from './emulateFontScale';
 import { consumeLaunchOptions } from './launchOptions';
+import { suppressPictureClicks } from './suppressPictureClicks';
 import type { ResetOptions } from './launchOptions';
 import type { BenchmarkModule } from './Preview';
 
@@ -48,6 +49,7 @@ export async function launchApp(container: Element): Promise<void> {
   });
 
   emulateFontScale(settings);
+  suppressPictureClicks();
   createRoot(container).render(<App services={services} />);
   window.preview = {
     services,

@@ -1,5 +1,8 @@
+import { writeFile } from 'node:fs/promises';
 import {
   addTextMark,
+  exportPhoto,
+  saveMarks,
   getButton,
   locatePhotoPoint,
   openDemoPhoto,
@@ -47,6 +50,11 @@ test('text entry and failures', async ({ app, page }) => {
   await app.configure({ isFailingDatabaseWrites: true });
   await getButton(page, 'Save').click();
   await captureState(app, 'annotate-save-failed');
+  await app.configure({ isFailingDatabaseWrites: false });
+  await saveMarks(page);
+  await exportPhoto(page, 'With marks');
+  const [{ bytes }] = await app.readSavedFiles(1);
+  await writeFile('screenshots/annotate-exported.jpg', bytes);
 });
 
 test('a photo that is gone', async ({ app, page }) => {

@@ -9,7 +9,7 @@ const STROKE_WIDTH = 4;
 const OUTLINE_WIDTH = 6.5;
 const ARROWHEAD_LENGTH = 22;
 const ARROWHEAD_ANGLE = Math.PI / 5.5;
-const PIN_RADIUS = 15;
+export const PIN_SIZE = { width: 30, height: 30 };
 const LABEL_PADDING = { x: 10, y: 5 };
 const LABEL_RADIUS = 8;
 const MAX_LABEL_WIDTH_FRACTION = 0.7;
@@ -38,13 +38,16 @@ export interface ShapeText {
   width: number;
 }
 
-export interface AnnotationShape {
-  annotation: AnnotationDraft;
+export interface Shape {
   bounds: Rectangle;
   /** In drawing order. */
   paths: ShapePath[];
   /** Centered in `bounds`, above the paths. */
   text?: ShapeText;
+}
+
+export interface AnnotationShape extends Shape {
+  annotation: AnnotationDraft;
 }
 
 /**
@@ -161,28 +164,34 @@ function buildLabelShape(
   };
 }
 
+export function buildPin(
+  bounds: Rectangle,
+  color: string,
+  pinNumber: number,
+): Shape {
+  const data = buildEllipsePath(bounds);
+  return {
+    bounds,
+    paths: [
+      { data, color, strokeWidth: null },
+      { data, color: PIN_TEXT_COLOR, strokeWidth: 2 },
+    ],
+    text: {
+      content: String(pinNumber),
+      color: PIN_TEXT_COLOR,
+      width: bounds.width,
+    },
+  };
+}
+
 function buildPinShape(
   annotation: AnnotationDraft,
   canvas: Size,
   pinNumber: number,
 ): AnnotationShape {
   const [center] = getEndpoints(annotation.points, canvas);
-  const size = { width: 2 * PIN_RADIUS, height: 2 * PIN_RADIUS };
-  const bounds = centerInCanvas(center, size, canvas);
-  const data = buildEllipsePath(bounds);
-  return {
-    annotation,
-    bounds,
-    paths: [
-      { data, color: annotation.color, strokeWidth: null },
-      { data, color: PIN_TEXT_COLOR, strokeWidth: 2 },
-    ],
-    text: {
-      content: String(pinNumber),
-      color: PIN_TEXT_COLOR,
-      width: size.width,
-    },
-  };
+  const bounds = centerInCanvas(center, PIN_SIZE, canvas);
+  return { annotation, ...buildPin(bounds, annotation.color, pinNumber) };
 }
 
 /** Returns the shapes in drawing order: those with text lie above the rest. */

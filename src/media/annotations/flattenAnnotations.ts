@@ -1,26 +1,18 @@
 import {
-  PaintStyle,
-  Skia,
-  StrokeCap,
-  StrokeJoin,
-  type SkCanvas,
-} from '@shopify/react-native-skia';
-import {
   drawScaledImage,
   fitSize,
   getImageSize,
   renderJpeg,
   withDecodedImage,
 } from '../images/skiaImages';
-import {
-  buildShapes,
-  getCanvasSize,
-  type ShapePath,
-} from './annotationGeometry';
-import { createTextMeasurer, layOutText } from './shapeText';
+import { buildShapes, getCanvasSize } from './annotationGeometry';
+import { drawShape } from './drawShape';
+import { layOutLegendBand } from './legendBand';
+import { createTextMeasurer } from './shapeText';
 import type { SystemFonts } from '../../services/SystemFonts';
 import type { Size } from '../../types/geometry';
 import type { AnnotationDraft } from '../../types/schemas';
+import type { SkCanvas } from '@shopify/react-native-skia';
 
 const DEFAULT_QUALITY = 92;
 
@@ -29,27 +21,8 @@ interface FlattenOptions {
   maxEdge?: number;
   /** From 0 to 100. */
   quality?: number;
-}
-
-function drawShapePath(
-  canvas: SkCanvas,
-  { data, color, strokeWidth }: ShapePath,
-): void {
-  const path = Skia.Path.MakeFromSVGString(data);
-  if (!path) {
-    throw new Error(`data is not an SVG path: ${data}`);
-  }
-  const paint = Skia.Paint();
-  paint.setColor(Skia.Color(color));
-  if (strokeWidth !== null) {
-    paint.setStyle(PaintStyle.Stroke);
-    paint.setStrokeWidth(strokeWidth);
-    paint.setStrokeCap(StrokeCap.Round);
-    paint.setStrokeJoin(StrokeJoin.Round);
-  }
-  canvas.drawPath(path, paint);
-  paint.dispose();
-  path.dispose();
+  /** Adds the pins' notes below the photo, which makes the image taller. */
+  includesLegend?: boolean;
 }
 
 /** Draws over a photo that occupies the rectangle of `size` at the origin. */
@@ -65,16 +38,7 @@ export function drawAnnotations(
   const shapes = buildShapes(annotations, canvasSize, measureText);
   canvas.save();
   canvas.scale(scale, scale);
-  for (const { paths, bounds, text } of shapes) {
-    paths.forEach((path) => drawShapePath(canvas, path));
-    if (text) {
-      const paragraph = layOutText(systemFonts, text);
-      const left = bounds.x + (bounds.width - text.width) / 2;
-      const top = bounds.y + (bounds.height - paragraph.getHeight()) / 2;
-      paragraph.paint(canvas, left, top);
-      paragraph.dispose();
-    }
-  }
+  shapes.forEach((shape) => drawShape(canvas, shape, systemFonts));
   canvas.restore();
 }
 
@@ -83,11 +47,22 @@ export function flattenAnnotations(
   photoBytes: Uint8Array,
   annotations: readonly AnnotationDraft[],
   systemFonts: SystemFonts,
-  { maxEdge = Infinity, quality = DEFAULT_QUALITY }: FlattenOptions = {},
+  {
+    maxEdge = Infinity,
+    quality = DEFAULT_QUALITY,
+    includesLegend = false,
+  }: FlattenOptions = {},
 ): Uint8Array {
   return withDecodedImage(photoBytes, (image) => {
     const size = fitSize(getImageSize(image), maxEdge);
-    return renderJpeg(size, quality, (canvas) => {
+    const legend = layOutLegendBand(
+      includesLegend ? annotations : [],
+      size,
+      systemFonts,
+    );
+    const outputSize = { ...size, height: size.height + legend.height };
+    return renderJpeg(outputSize, quality, (canvas) => {
+      legend.draw(canvas);
       drawScaledImage(canvas, image, size);
       drawAnnotations(canvas, annotations, size, systemFonts);
     });

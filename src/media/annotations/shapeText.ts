@@ -4,7 +4,9 @@ import {
   TextAlign,
   TextDirection,
   type SkParagraph,
+  type SkParagraphStyle,
 } from '@shopify/react-native-skia';
+import { isRightToLeft } from '../../utils/isRightToLeft';
 import {
   SHAPE_FONT,
   type ShapeText,
@@ -12,22 +14,24 @@ import {
 } from './annotationGeometry';
 import type { SystemFonts } from '../../services/SystemFonts';
 
-/** The first letter is Hebrew, Arabic or of another right-to-left script. */
-const RIGHT_TO_LEFT_START = /^\P{L}*[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
+const SHAPE_STYLE: SkParagraphStyle = {
+  textAlign: TextAlign.Center,
+  maxLines: SHAPE_FONT.maxLineCount,
+  ellipsis: '…',
+};
 
-/** Lays out centered text in `SHAPE_FONT`. The caller disposes the result. */
+/** Lays out text in `SHAPE_FONT`. The caller disposes the result. */
 export function layOutText(
   systemFonts: SystemFonts,
   text: ShapeText,
+  style = SHAPE_STYLE,
 ): SkParagraph {
   const paragraph = systemFonts
     .createParagraphBuilder({
-      textAlign: TextAlign.Center,
-      textDirection: RIGHT_TO_LEFT_START.test(text.content)
+      ...style,
+      textDirection: isRightToLeft(text.content)
         ? TextDirection.RTL
         : TextDirection.LTR,
-      maxLines: SHAPE_FONT.maxLineCount,
-      ellipsis: '…',
     })
     .pushStyle({
       color: Skia.Color(text.color),

@@ -8,7 +8,7 @@ type Dependencies = Pick<Services, 'fileStorage' | 'systemFonts'> & {
   database: Database;
 };
 
-/** Returns a copy of the photo at `photoPath` with its annotations drawn in. */
+/** Returns a copy of the photo at `photoPath` with its marks and their notes. */
 export function createMarkedPhotoFile(
   { database, fileStorage, systemFonts }: Dependencies,
   media: MediaSummary,
@@ -23,6 +23,7 @@ export function createMarkedPhotoFile(
         await fileStorage.readFile(photoPath),
         await database.annotations.listByMedia(media.id),
         systemFonts,
+        { includesLegend: true },
       ),
   };
 }

@@ -38,7 +38,7 @@ export function listEditorActions(
     const toolName = TOOL_DESCRIPTIONS[tool].name.toLowerCase();
     addAction(`Add ${toolName} at the center`, () => editor.addAtCenter(tool));
   }
-  if (editor.annotations.length > 0) {
+  if (editor.history.state.length > 0) {
     addAction('Select next mark', editor.selectNext);
   }
   if (selected) {

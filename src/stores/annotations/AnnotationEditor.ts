@@ -82,8 +82,9 @@ export class AnnotationEditor {
     );
   }
 
+  /** As committed, so that it does not change during a drag. */
   get selected(): AnnotationDraft | undefined {
-    return this.selectedShape?.annotation;
+    return this.history.state.find(({ id }) => id === this.selectedId);
   }
 
   get color(): string {

@@ -105,3 +105,18 @@ it('scales the photo down to maxEdge', async () => {
     height: 360,
   });
 });
+
+it('adds a legend that grows with the notes, only on request', async () => {
+  const { systemFonts } = await createTestServices();
+  const measureHeight = (text: string, includesLegend: boolean) => {
+    const pin = buildAnnotation({ kind: 'note', points: [0.5, 0.5], text });
+    const jpeg = flattenAnnotations(buildJpeg(SIZES[0]), [pin], systemFonts, {
+      includesLegend,
+    });
+    return withDecodedImage(jpeg, getImageSize).height;
+  };
+
+  expect(measureHeight('Short', false)).toBe(480);
+  expect(measureHeight('Short', true)).toBeGreaterThan(480);
+  expect(measureHeight('Long note '.repeat(50), true)).toBeGreaterThan(750);
+});

@@ -9,6 +9,7 @@ import { PinLegend } from '../../../components/annotations/PinLegend';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { buildLegend } from '../../../media/annotations/legend';
+import { clamp } from '../../../media/transform/zoom';
 import { hasText } from '../../../stores/annotations/annotationText';
 import { MAX_CONTROL_FONT_SCALE, radius, space } from '../../../theme/metrics';
 import { overlayColors } from '../../../theme/palettes';
@@ -30,8 +31,11 @@ export const ContextPanel = observer(function ContextPanel({
 }: {
   editor: AnnotationEditor;
 }): JSX.Element {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
-  const height = isCompact ? COMPACT_PANEL_HEIGHT : PANEL_HEIGHT;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const isCompact = windowHeight < COMPACT_WINDOW_HEIGHT;
+  const height =
+    (isCompact ? COMPACT_PANEL_HEIGHT : PANEL_HEIGHT) *
+    clamp(fontScale, 1, MAX_CONTROL_FONT_SCALE);
   const { selected } = editor;
   const legend = buildLegend(editor.history.state);
 
@@ -69,7 +73,7 @@ export const ContextPanel = observer(function ContextPanel({
         <AppText
           tone="textMuted"
           isCentered
-          maxFontSizeMultiplier={isCompact ? 1.1 : MAX_CONTROL_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           style={styles.hint}
         >
           {TOOL_DESCRIPTIONS[editor.tool].hint}

@@ -9,7 +9,7 @@ import { CheckPicker } from './CheckPicker';
 import { PaneHeading } from './PaneHeading';
 import { PaneNotice } from './PaneNotice';
 import { PanePicture } from './PanePicture';
-import { ThumbnailStrip } from './ThumbnailStrip';
+import { THUMBNAIL_CELL_SIZE, ThumbnailStrip } from './ThumbnailStrip';
 import type { Zoom } from '../../../components/zoom/zoomGeometry';
 import type { CompareStore } from '../../../stores/compare/CompareStore';
 import type { CheckSummary } from '../../../types/summaries';
@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
     borderColor: overlayColors.control,
     overflow: 'hidden',
   },
-  sideColumn: { width: 112, gap: space.xs },
+  sideColumn: { width: 2 * THUMBNAIL_CELL_SIZE, gap: space.xs },
 });

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StatusPanel } from '../../../components/StatusPanel';
+import { usePalette } from '../../../hooks/usePalette';
 import { SIDES } from '../../../types/records';
 import { SIDE_NAMES, SIDE_PHRASES } from '../../../utils/labels';
 import type { CompareStore } from '../../../stores/compare/CompareStore';
@@ -11,6 +12,7 @@ export const NotEnoughChecks = observer(function NotEnoughChecks({
 }: {
   store: CompareStore;
 }): JSX.Element {
+  const palette = usePalette();
   return (
     <>
       <SegmentedControl
@@ -18,6 +20,7 @@ export const NotEnoughChecks = observer(function NotEnoughChecks({
         segments={SIDES.map((value) => ({ value, label: SIDE_NAMES[value] }))}
         selectedValue={store.side}
         onSelect={store.selectSide}
+        overlaySelectionColor={palette.text}
       />
       <StatusPanel
         icon="compare-horizontal"

@@ -6,7 +6,7 @@ import { radius } from '../../../theme/metrics';
 import type { ComparePaneStore } from '../../../stores/compare/ComparePaneStore';
 import type { JSX } from 'react';
 
-const CELL_SIZE = 56;
+export const THUMBNAIL_CELL_SIZE = 60;
 
 export const ThumbnailStrip = observer(function ThumbnailStrip({
   pane,
@@ -45,10 +45,10 @@ export const ThumbnailStrip = observer(function ThumbnailStrip({
 });
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, height: CELL_SIZE },
+  row: { flexGrow: 0, height: THUMBNAIL_CELL_SIZE },
   column: { flex: 1 },
   cell: {
-    width: CELL_SIZE,
+    width: THUMBNAIL_CELL_SIZE,
     borderWidth: 2,
     borderRadius: radius.control + 2,
     borderColor: 'transparent',
