@@ -9,11 +9,11 @@ import { formatCount } from '../../utils/formatting';
 import { SIDE_NAMES } from '../../utils/labels';
 import { ActionButton } from '../ActionButton';
 import { BottomSheet } from '../BottomSheet';
+import { CheckChoiceList } from '../CheckChoiceList';
 import { FilterChip } from '../FilterChip';
 import { GroupLabel } from '../GroupLabel';
 import { ProfileAvatar } from '../ProfileAvatar';
 import { SegmentedControl } from '../SegmentedControl';
-import { MoveCheckList } from './MoveCheckList';
 import type { MediaSummary } from '../../types/summaries';
 import type { JSX } from 'react';
 
@@ -94,7 +94,15 @@ export const MoveSheet = observer(function MoveSheet({
           </ScrollView>
         </>
       )}
-      <MoveCheckList store={store} />
+      <GroupLabel text="Check" />
+      <CheckChoiceList
+        key={store.profileId}
+        profileId={store.profileId}
+        selectedCheckId={store.checkId}
+        currentCheckId={store.sourceCheckId}
+        newCheckSubtitle="Dated by the earliest item"
+        onSelect={(check) => store.selectCheck(check?.id ?? null)}
+      />
     </BottomSheet>
   );
 });

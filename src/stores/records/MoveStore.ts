@@ -1,13 +1,9 @@
 import { makeAutoObservable } from 'mobx';
 import { formatCount } from '../../utils/formatting';
-import { CheckListStore } from '../CheckListStore';
 import { showUndoMessage } from './showUndoMessage';
 import type { Side } from '../../types/records';
-import type { CheckSummary, MediaSummary } from '../../types/summaries';
+import type { MediaSummary } from '../../types/summaries';
 import type { AppStores } from '../createAppStores';
-import type { PagedQuery } from '../queries/PagedQuery';
-
-export const NEW_CHECK = 'new';
 
 type Dependencies = Pick<AppStores, 'database' | 'snackbarStore' | 'taskStore'>;
 
@@ -19,8 +15,8 @@ function findCommonValue<Value>(values: Value[]): Value | undefined {
 /** The destination of a move. It starts at the location of the items. */
 export class MoveStore {
   profileId: string;
-  /** A Check's id or `NEW_CHECK`; `undefined` until the user chooses. */
-  checkId: string | undefined;
+  /** `null` is a new Check; `undefined` until the user chooses. */
+  checkId: string | null | undefined;
   /** `undefined` keeps the side of each item. */
   side: Side | undefined;
   readonly sourceCheckId: string | undefined;
@@ -42,10 +38,6 @@ export class MoveStore {
     );
   }
 
-  get checks(): PagedQuery<CheckSummary> {
-    return new CheckListStore(this.dependencies, this.profileId).checks;
-  }
-
   /** Whether a destination is chosen and differs for at least one item. */
   get canMove(): boolean {
     return (
@@ -63,7 +55,7 @@ export class MoveStore {
     this.checkId = isSource ? this.sourceCheckId : undefined;
   }
 
-  selectCheck(checkId: string): void {
+  selectCheck(checkId: string | null): void {
     this.checkId = checkId;
   }
 
@@ -95,9 +87,9 @@ export class MoveStore {
   /** Returns the id of the Check that it created, if any. */
   private async writeMove(): Promise<string | undefined> {
     const { database } = this.dependencies;
-    const { profileId, checkId = NEW_CHECK, side } = this;
+    const { profileId, checkId, side } = this;
     const ids = this.items.map((item) => item.id);
-    if (checkId !== NEW_CHECK) {
+    if (checkId) {
       await database.media.move(ids, { checkId, side });
       return undefined;
     }

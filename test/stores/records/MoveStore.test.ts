@@ -1,4 +1,4 @@
-import { MoveStore, NEW_CHECK } from '../../../src/stores/records/MoveStore';
+import { MoveStore } from '../../../src/stores/records/MoveStore';
 import { setUpRecords } from './setUpRecords';
 
 const EARLIEST_TIME = '2026-12-01T08:00:00.000Z';
@@ -25,7 +25,7 @@ async function setUpMove() {
     ).items;
   function selectNewCheckOfLeo() {
     store.selectProfile(leo.id);
-    store.selectCheck(NEW_CHECK);
+    store.selectCheck(null);
   }
   return {
     ...records,
