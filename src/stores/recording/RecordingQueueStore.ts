@@ -30,6 +30,7 @@ export class RecordingQueueStore {
   private readonly statesByMediaId = new Map<string, RecordingState>();
   private readonly encodingQueue = pLimit(1);
   private isForeground = true;
+  private foregroundChangeCount = 0;
 
   constructor(private readonly dependencies: Dependencies) {
     this.files = new RecordingFiles(dependencies);
@@ -70,7 +71,9 @@ export class RecordingQueueStore {
   async encode(mediaId: string): Promise<boolean> {
     this.setState(mediaId, { status: 'encoding', fraction: 0 });
     try {
-      const isSaved = await this.encodingQueue(() => this.encodeNow(mediaId));
+      const isSaved = await this.encodingQueue(() =>
+        this.encodeInForeground(mediaId),
+      );
       this.clearState(mediaId);
       return isSaved;
     } catch (error) {
@@ -95,8 +98,21 @@ export class RecordingQueueStore {
     );
   }
 
-  private async encodeNow(mediaId: string): Promise<boolean> {
+  /** iOS invalidates an encoder in the background, which is not a failure. */
+  private async encodeInForeground(mediaId: string): Promise<boolean> {
     await when(() => this.canEncode);
+    const { foregroundChangeCount } = this;
+    try {
+      return await this.encodeOnce(mediaId);
+    } catch (error) {
+      if (foregroundChangeCount === this.foregroundChangeCount) {
+        throw error;
+      }
+      return this.encodeInForeground(mediaId);
+    }
+  }
+
+  private async encodeOnce(mediaId: string): Promise<boolean> {
     const recording =
       await this.dependencies.database.pendingRecordings.get(mediaId);
     return (
@@ -135,6 +151,7 @@ export class RecordingQueueStore {
 
   private handleForegroundChange(isForeground: boolean): void {
     this.isForeground = isForeground;
+    this.foregroundChangeCount += 1;
     if (isForeground) {
       this.encodeIdleRecordings().catch(logHandledError);
     }

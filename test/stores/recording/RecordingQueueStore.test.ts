@@ -82,6 +82,22 @@ it('pauses an encoding in progress when Live View opens', async () => {
   expect(await listMedia()).toHaveLength(1);
 });
 
+it('restarts silently when the background invalidated the encoder', async () => {
+  const { stores, leave, listMedia } = await recordVideo();
+  jest
+    .spyOn(stores.videoCodec, 'createEncoder')
+    .mockImplementationOnce(async () => {
+      stores.configure({ isForeground: false });
+      stores.configure({ isForeground: true });
+      throw new Error('The encoder was invalidated');
+    });
+
+  leave();
+
+  expect(await listMedia()).toHaveLength(1);
+  expect(stores.snackbarStore.message?.isError).toBe(false);
+});
+
 it('keeps the spool after a failure, and saves it on Retry', async () => {
   const { stores, queue, mediaId, listMedia } = await recordFailingVideo();
   expect(queue.getState(mediaId).status).toBe('failed');
