@@ -1,6 +1,10 @@
 import { expect, test } from './support/fixtures';
-import { getButton, openCheck } from './support/recordScreens';
-import { openDemoMedia, startVoiceNote } from './support/voiceScreens';
+import { chooseMenuItem, getButton, openCheck } from './support/recordScreens';
+import {
+  openDemoMedia,
+  startVoiceNote,
+  waitForRecordedSeconds,
+} from './support/voiceScreens';
 import type { PreviewApp } from './support/PreviewApp';
 
 function readAudio(app: PreviewApp) {
@@ -80,6 +84,23 @@ test('keeps a recording when the user leaves a new Check', async ({
   await expect(getButton(page, 'Play voice note')).toBeVisible();
 });
 
+test('deletes a running recording together with its Check', async ({
+  app,
+  page,
+}) => {
+  await app.open({ data: 'demo' });
+  await openCheck(page, 'After swimming');
+  await startVoiceNote(page);
+  await chooseMenuItem(page, 'Delete Check');
+  await expect(page.getByText('Voice note saved')).toBeVisible();
+  await getButton(page, 'Delete Check').click();
+
+  await expect(getButton(page, 'New Check')).toBeVisible();
+  expect(
+    await app.query('SELECT id FROM voice_note WHERE deleted = 1'),
+  ).toHaveLength(1);
+});
+
 test('keeps a note on a photo playable after a lapse', async ({
   app,
   page,
@@ -88,6 +109,9 @@ test('keeps a note on a photo playable after a lapse', async ({
   await openDemoMedia(page, 'Photo');
   await getButton(page, /^Voice note$/).click();
   await startVoiceNote(page);
+  // A rotation moves the panel, and must not end the recording.
+  await page.setViewportSize({ width: 844, height: 390 });
+  await waitForRecordedSeconds(page, 3);
   await app.evaluate(({ services }) => services.audioRecorder.interrupt());
   await expect(page.getByText(/Voice note saved.*interrupted/)).toBeVisible();
 

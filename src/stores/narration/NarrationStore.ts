@@ -13,9 +13,9 @@ import { SlideshowStore, type SlideshowDependencies } from './SlideshowStore';
 import type { SlideshowServices } from '../../media/narration/encodeSlideshow';
 import type { Unsubscribe } from '../../types/tasks';
 import type { AppStores } from '../createAppStores';
+import type { DownloadedMedia, NarrationSource } from './readNarrationSource';
 import type { SendMethod } from '../records/MediaActionStore';
 import type { AudioRecording } from '../voice/MicrophoneStore';
-import type { DownloadedMedia, NarrationSource } from './readNarrationSource';
 
 /** `recorded` has a narration but no video: not created yet, or cancelled. */
 export type NarrationPhase = 'ready' | 'recording' | 'recorded' | 'preview';
@@ -92,7 +92,7 @@ export class NarrationStore {
     subscriptionStore.assertAllowed('narration');
     if (
       !this.canRecord ||
-      this.narration ||
+      this.phase !== 'ready' ||
       microphoneStore.status !== 'idle'
     ) {
       return;

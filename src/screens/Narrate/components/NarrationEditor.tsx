@@ -9,12 +9,13 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HeaderBar } from '../../../components/HeaderBar';
 import { ScreenLayout } from '../../../components/ScreenLayout';
+import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import { useScreenStore } from '../../../hooks/useScreenStore';
 import { NarrationStore } from '../../../stores/narration/NarrationStore';
 import { MAX_COLUMN_WIDTH, SCREEN_MARGIN, space } from '../../../theme/metrics';
 import { isolateText } from '../../../utils/formatting';
 import { SIDE_TITLES } from '../../../utils/labels';
-import { LeaveGuard } from './LeaveGuard';
+import { DiscardDialog } from './DiscardDialog';
 import { NarrationPicture } from './NarrationPicture';
 import { PreviewControls } from './PreviewControls';
 import { ReadyControls } from './ReadyControls';
@@ -40,9 +41,11 @@ export const NarrationEditor = observer(function NarrationEditor({
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.md);
   const isLandscape = width > height;
   const { title, Controls } = PARTS_BY_PHASE[store.phase];
-  const { profileName, type, side } = store.media;
-  const subject = type === 'video' ? SIDE_TITLES[side] : 'Slideshow';
+  const { profileName, type, side, isMirrored } = store.media;
+  const sideTitle = `${SIDE_TITLES[side]}${isMirrored ? ' · Mirrored' : ''}`;
+  const subject = type === 'video' ? sideTitle : 'Slideshow';
 
+  const leaveConfirmation = useLeaveConfirmation(store.hasUnsentNarration);
   useEffect(() => store.open(), [store]);
 
   return (
@@ -67,7 +70,7 @@ export const NarrationEditor = observer(function NarrationEditor({
           <Controls store={store} />
         </ScrollView>
       </View>
-      <LeaveGuard store={store} />
+      {leaveConfirmation && <DiscardDialog {...leaveConfirmation} />}
     </ScreenLayout>
   );
 });
