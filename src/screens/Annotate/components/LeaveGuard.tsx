@@ -1,11 +1,8 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState, type JSX } from 'react';
+import { useEffect, type JSX } from 'react';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import type { AnnotateStore } from '../../../stores/annotations/AnnotateStore';
 
 /** Closes the screen after a save, and asks before it closes without one. */
@@ -15,19 +12,16 @@ export const LeaveGuard = observer(function LeaveGuard({
   store: AnnotateStore;
 }): JSX.Element | null {
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const confirmation = useLeaveConfirmation(store.hasUnsavedMarks);
   const isSaved = store.saveStatus === 'saved';
 
-  usePreventRemove(store.hasUnsavedMarks, ({ data }) =>
-    setBlockedAction(data.action),
-  );
   useEffect(() => {
     if (isSaved) {
       navigation.goBack();
     }
   }, [isSaved, navigation]);
 
-  if (!blockedAction) {
+  if (!confirmation) {
     return null;
   }
   return (
@@ -37,11 +31,7 @@ export const LeaveGuard = observer(function LeaveGuard({
       confirmLabel="Discard changes"
       cancelLabel="Keep editing"
       isDanger
-      onConfirm={() => {
-        setBlockedAction(undefined);
-        navigation.dispatch(blockedAction);
-      }}
-      onCancel={() => setBlockedAction(undefined)}
+      {...confirmation}
     />
   );
 });

@@ -5,7 +5,7 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { IconButton } from '../../../components/IconButton';
 import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
 import { ProfileAvatar } from '../../../components/ProfileAvatar';
-import { useProfileStore } from '../../../hooks/storeHooks';
+import { useMicrophoneStore, useProfileStore } from '../../../hooks/storeHooks';
 import { DELETED_RETENTION_DAYS } from '../../../types/limits';
 import { formatCount } from '../../../utils/formatting';
 import type { CheckDetailStore } from '../../../stores/records/CheckDetailStore';
@@ -23,6 +23,7 @@ export const CheckMenu = observer(function CheckMenu({
   onDelete,
 }: CheckMenuProps): JSX.Element {
   const { profiles } = useProfileStore();
+  const microphone = useMicrophoneStore();
   const [overlay, setOverlay] = useState<'menu' | 'profiles' | 'delete'>();
   const closeOverlay = (): void => setOverlay(undefined);
   const { left = 0, right = 0, other = 0 } = store.mediaCounts.value ?? {};
@@ -53,7 +54,11 @@ export const CheckMenu = observer(function CheckMenu({
       title: 'Delete Check',
       icon: 'trash-can-outline',
       isDanger: true,
-      onPress: () => setOverlay('delete'),
+      onPress: () => {
+        // A voice note that is saved after the deletion would restore the Check.
+        microphone.stop();
+        setOverlay('delete');
+      },
     },
   ];
   const profileItems = profiles.map((profile, profileIndex): MenuItem => ({
