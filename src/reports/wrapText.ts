@@ -17,7 +17,11 @@ const GLYPH_WIDTHS: [RegExp, number][] = [
   [/[\p{Mn}\u200B-\u200F\u2066-\u2069]/u, 0],
   [/[à-åç-öø-ÿ\u05D0-\u05EA]/, 0.7],
   [/[а-еёз-лн-ух-чъь-эяα-ν]/, 0.72],
-  [/[\u0621-\u064A\u0E00-\u0EFF]/, 0.85],
+  // Narrow Arabic letters, then all but the widest ones.
+  [/[\u0621-\u0625\u0627\u0629\u062F-\u0632\u0647\u0648]/, 0.55],
+  [/[\u0626-\u062E\u0637-\u064A]/, 1],
+  // Devanagari to Gujarati, Thai, Lao and Vietnamese.
+  [/[\u0900-\u0AFF\u0E00-\u0EFF\u1E00-\u1EFF]/, 1],
   [/[\u00A0-\u01C3\u0370-\u045F\u2010-\u2026]/, 1.1],
   [/[\u3000-\u9FFF\uAC00-\uD7AF\uFF00-\uFFEF]/, 1.03],
   // Tamil, Malayalam, Myanmar, Khmer and Javanese.
@@ -35,9 +39,12 @@ const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 const UNPRINTABLE = /[\p{Cc}\u202A-\u202E]/gu;
 /** A word with the spaces after it, or the indentation of a paragraph. */
 const WORD = /[^ ]+ *| +/g;
-/** A flag, or a character with its marks. Hermes has no `Intl.Segmenter`. */
+/**
+ * A flag, or a character with its marks and closing CJK punctuation. Hermes has
+ * no `Intl.Segmenter`.
+ */
 const GRAPHEME =
-  /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\p{M}|[\u{1F3FB}-\u{1F3FF}]|[\u{E0020}-\u{E007F}]|\u200D.){0,8}/gu;
+  /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:[\p{M}、。，！？）」]|[\u{1F3FB}-\u{1F3FF}]|[\u{E0020}-\u{E007F}]|\u200D.){0,8}/gu;
 
 function getGlyphWidth(character: string): number {
   const match = GLYPH_WIDTHS.find(([pattern]) => pattern.test(character));

@@ -23,13 +23,16 @@ describe('wrapText', () => {
     expect(wrap('a\r\nb\rc\n\n \n\nd\u2028e')).toEqual([...'abc', '', ...'de']);
   });
 
-  it.each(['👩‍👩‍👧', '🇧🇷', '👍🏽', 'e\u0301'])('never splits %s', (grapheme) => {
-    const lines = wrap(grapheme.repeat(40), 75);
+  it.each(['👩‍👩‍👧', '🇧🇷', '👍🏽', '好。', 'e\u0301'])(
+    'never splits %s',
+    (grapheme) => {
+      const lines = wrap(grapheme.repeat(40), 75);
 
-    expect(lines.map((line) => line.split(grapheme).join('')).join('')).toBe(
-      '',
-    );
-  });
+      expect(lines.map((line) => line.split(grapheme).join('')).join('')).toBe(
+        '',
+      );
+    },
+  );
 
   it('gives every line the direction of its paragraph', () => {
     const lines = wrapText('1. כאב paracetamol\nBetter היום', FONT, 70);

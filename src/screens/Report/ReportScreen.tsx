@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { HeaderBar } from '../../components/HeaderBar';
 import { IconButton } from '../../components/IconButton';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -22,6 +23,9 @@ export const ReportScreen = observer(function ReportScreen({
   const [isPreviewRequested, setIsPreviewRequested] = useState(false);
   const hasContent = store.selection.request !== null;
   const isPreviewing = isPreviewRequested && hasContent;
+  const { width, height } = useWindowDimensions();
+  // In landscape a page needs all the height.
+  const isLandscapePreview = isPreviewing && width > height;
   const closePreview = (): void => setIsPreviewRequested(false);
   usePreventRemove(isPreviewing, closePreview);
 
@@ -48,12 +52,12 @@ export const ReportScreen = observer(function ReportScreen({
   return (
     <ScreenLayout
       header={header}
-      footer={<ReportFooter store={store} />}
+      footer={!isLandscapePreview && <ReportFooter store={store} />}
       footerVariant="bar"
       isScrollable={false}
     >
       {isPreviewing ? (
-        <ReportPreview store={store} />
+        <ReportPreview store={store} isLandscape={isLandscapePreview} />
       ) : (
         <ReportBuilder store={store} />
       )}

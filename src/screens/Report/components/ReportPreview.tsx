@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { QueryFallback } from '../../../components/QueryFallback';
@@ -12,12 +12,13 @@ import type { ReportStore } from '../../../stores/report/ReportStore';
 
 export const ReportPreview = observer(function ReportPreview({
   store,
+  isLandscape,
 }: {
   store: ReportStore;
+  isLandscape: boolean;
 }): JSX.Element {
   const [query] = useState(store.createPreviewQuery);
   const [requestedIndex, setRequestedIndex] = useState(0);
-  const { width, height } = useWindowDimensions();
   if (!query.value) {
     return <QueryFallback query={query} subject="the preview" />;
   }
@@ -25,7 +26,7 @@ export const ReportPreview = observer(function ReportPreview({
   const pageIndex = Math.min(requestedIndex, pages.length - 1);
 
   return (
-    <View style={[styles.preview, width > height && styles.landscape]}>
+    <View style={[styles.preview, isLandscape && styles.landscape]}>
       <ZoomContainer
         key={pageIndex}
         label={getPageText(pages[pageIndex])}
@@ -62,7 +63,7 @@ export const ReportPreview = observer(function ReportPreview({
 
 const styles = StyleSheet.create({
   preview: { flex: 1, paddingHorizontal: SCREEN_MARGIN },
-  landscape: { flexDirection: 'row' },
+  landscape: { flexDirection: 'row', paddingBottom: space.xl },
   pager: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -70,6 +70,11 @@ export const SelectionSummary = observer(function SelectionSummary({
 });
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', paddingTop: space.md },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.md,
+    marginRight: -space.xs,
+  },
   texts: { flex: 1 },
 });
