@@ -1,12 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
+import { CheckChoiceList } from '../../../components/CheckChoiceList';
 import { FilterChip } from '../../../components/FilterChip';
 import { ProfileAvatar } from '../../../components/ProfileAvatar';
 import { useProfileStore } from '../../../hooks/storeHooks';
 import { space } from '../../../theme/metrics';
-import { TargetCheckList } from './TargetCheckList';
 import type { TargetStore } from '../../../stores/liveView/TargetStore';
+import type { Check } from '../../../types/records';
 import type { JSX } from 'react';
 
 interface TargetSheetProps {
@@ -21,6 +22,16 @@ export const TargetSheet = observer(function TargetSheet({
 }: TargetSheetProps): JSX.Element {
   const { profiles } = useProfileStore();
   const profileId = target.profile?.id;
+
+  function selectCheck(check: Check | null): void {
+    if (check) {
+      target.selectCheck(check);
+    } else {
+      target.selectNewCheck();
+    }
+    onClose();
+  }
+
   return (
     <BottomSheet title="Save captures to" onClose={onClose}>
       {profiles.length > 1 && (
@@ -41,11 +52,12 @@ export const TargetSheet = observer(function TargetSheet({
         </View>
       )}
       {profileId !== undefined && (
-        <TargetCheckList
+        <CheckChoiceList
           key={profileId}
           profileId={profileId}
-          target={target}
-          onSelect={onClose}
+          selectedCheckId={target.check && target.check.id}
+          newCheckSubtitle="Starts with your next capture"
+          onSelect={selectCheck}
         />
       )}
     </BottomSheet>
