@@ -16,7 +16,7 @@ import type { Unsubscribe } from '../types/tasks';
 
 export const CHANGE_DEBOUNCE_MS = 1500;
 export const POLL_INTERVAL_MS = 60_000;
-export const FIRST_RETRY_DELAY_MS = 4000;
+const FIRST_RETRY_DELAY_MS = 4000;
 export const MAX_RETRY_DELAY_MS = 300_000;
 
 export type SyncDependencies = SyncServices &
@@ -32,7 +32,7 @@ function getRetryDelayMs(failureCount: number): number {
   return (delayMs * (1 + Math.random())) / 2;
 }
 
-export function getFailureOutcome(error: unknown): SyncOutcome {
+function getFailureOutcome(error: unknown): SyncOutcome {
   if (error instanceof UnreachableError) {
     return 'offline';
   }

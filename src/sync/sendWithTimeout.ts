@@ -1,7 +1,7 @@
 import { CancelledError, throwIfCancelled } from '../utils/cancellation';
 import { UnreachableError } from './syncErrors';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface RequestControls {
   signal: AbortSignal;
