@@ -44,8 +44,8 @@ it('stores a photo byte for byte, with its size and a thumbnail', async () => {
     await fileStorage.readFile(mediaFiles.getPath(photo.filePath!)),
   ).toEqual(bytes);
   expect(withDecodedImage(thumbnail, getImageSize)).toEqual({
-    width: 400,
-    height: 300,
+    width: 480,
+    height: 360,
   });
 });
 
