@@ -24,11 +24,16 @@ export const DISCLAIMER =
   'With pain, bleeding, hearing changes or any other concern, stop and see a professional.';
 
 const REPORT_TITLE = 'Otoscope inspection report';
-const SIDE_MARGIN = 44;
+/** The same on both papers, so that three rows of images fit on each. */
+const CONTENT_WIDTH = 495;
 const VERTICAL_MARGIN = 36;
 const CELL_GAP = 12;
-/** A report with more images has three in a row instead of two. */
-const MAX_LARGE_IMAGE_COUNT = 2;
+/** From the largest images to the smallest. */
+const IMAGE_ROWS = [
+  { cellCount: 2, width: CONTENT_WIDTH },
+  { cellCount: 2, width: 420 },
+  { cellCount: 3, width: CONTENT_WIDTH },
+];
 
 /** Lays out `text` with a short `remark` at the right edge. */
 function layOutWithRemark(
@@ -109,20 +114,26 @@ export function layOutReport(
   dateFormatter: DateFormatter,
 ): ReportDocument {
   const pageSize = PAPER_SIZES[paper];
-  const column = { x: SIDE_MARGIN, width: pageSize.width - 2 * SIDE_MARGIN };
-  const cellCount = listImages(content).length > MAX_LARGE_IMAGE_COUNT ? 3 : 2;
-  const grid = { column, cells: divideColumn(column, cellCount, CELL_GAP) };
+  const x = (pageSize.width - CONTENT_WIDTH) / 2;
+  const column = { x, width: CONTENT_WIDTH };
   const footerY =
     pageSize.height - VERTICAL_MARGIN - layOutFooter('', column).height;
-  const bodies = paginate(
-    [
-      { blocks: layOutLetterhead(content, column, dateFormatter) },
-      ...content.checks.flatMap((check) =>
-        layOutCheck(check, grid, dateFormatter),
-      ),
-    ],
-    layOutHeader(content.profileName, column),
-    footerY - VERTICAL_MARGIN,
+  const candidates = IMAGE_ROWS.map(({ cellCount, width }) => {
+    const cells = divideColumn({ x, width }, cellCount, CELL_GAP);
+    return paginate(
+      [
+        { blocks: layOutLetterhead(content, column, dateFormatter) },
+        ...content.checks.flatMap((check) =>
+          layOutCheck(check, { column, cells }, dateFormatter),
+        ),
+      ],
+      layOutHeader(content.profileName, column),
+      footerY - VERTICAL_MARGIN,
+    );
+  });
+  // Images are as large as they can be without adding a page.
+  const bodies = candidates.reduce((best, candidate) =>
+    candidate.length < best.length ? candidate : best,
   );
   const pages = bodies.map((body, index) => {
     const pageLabel = `Page ${index + 1} of ${bodies.length}`;

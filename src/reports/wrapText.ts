@@ -46,9 +46,15 @@ const WORD = /[^ ]+ *| +/g;
 const GRAPHEME =
   /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:[\p{M}、。，！？）」]|[\u{1F3FB}-\u{1F3FF}]|[\u{E0020}-\u{E007F}]|\u200D.){0,8}/gu;
 
+const widthsByCharacter = new Map<string, number>();
+
 function getGlyphWidth(character: string): number {
-  const match = GLYPH_WIDTHS.find(([pattern]) => pattern.test(character));
-  return match ? match[1] : DEFAULT_GLYPH_WIDTH;
+  const width =
+    widthsByCharacter.get(character) ??
+    GLYPH_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ??
+    DEFAULT_GLYPH_WIDTH;
+  widthsByCharacter.set(character, width);
+  return width;
 }
 
 /** Returns an upper bound in points. */

@@ -103,6 +103,20 @@ describe('content', () => {
     expect(text).toContain('Pins on image 1 1 Red spot 2 Wax');
   });
 
+  it('enlarges images only while that adds no page', () => {
+    const widths = [2, 4, 6].map((count) => {
+      const { pages } = layOut([
+        { images: buildReportImages(count), notes: 'a\nb\nc' },
+      ]);
+      expect(pages).toHaveLength(1);
+      return pages[0].find(({ kind }) => kind === 'image')?.width;
+    });
+
+    expect(widths).toEqual(
+      [241.5, 204, 157].map((width) => expect.closeTo(width)),
+    );
+  });
+
   it('keeps the aspect ratio of an image', () => {
     const images = buildReportImages(1, { width: 720, height: 1280 });
 

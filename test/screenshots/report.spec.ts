@@ -91,6 +91,21 @@ test('more than 100 images', async ({ app, page }) => {
   await captureState(app, 'report-limit');
 });
 
+test('a range that is too large', async ({ app, page }) => {
+  await app.open({ tier: 'paid', mediaCount: 2010 });
+  await changeRecords(app, [
+    {
+      sql: "UPDATE check_record SET checkedAt = ?, title = 'Daily check'",
+      parameters: [new Date().toISOString()],
+    },
+  ]);
+  await getButton(page, 'Daily check').first().click();
+  await getButton(page, 'Report').click();
+  await page.getByRole('tab', { name: 'Date range' }).click();
+  await expect(page.getByText('Too much for one report')).toBeVisible();
+  await captureState(app, 'report-too-large');
+});
+
 test('PDFs of 1 and 3 photos', async ({ app, page }) => {
   await app.open({ data: 'demo' });
   await openReport(page, 'After swimming');

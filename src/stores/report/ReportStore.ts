@@ -57,18 +57,22 @@ export class ReportStore {
     );
   }
 
+  /** The pages as they would be shared. A new request replaces the query. */
+  get preview(): LiveQuery<ReportDocument | null> {
+    const {
+      paper,
+      selection: { request },
+    } = this;
+    return new LiveQuery(
+      this.dependencies.database,
+      async () => request && this.buildDocument(request, paper),
+    );
+  }
+
   setPaper(reportPaper: Paper): void {
     this.dependencies.preferenceStore
       .update({ reportPaper })
       .catch(logHandledError);
-  }
-
-  /** Returns the pages as they would be shared. */
-  createPreviewQuery(): LiveQuery<ReportDocument | null> {
-    return new LiveQuery(this.dependencies.database, async () => {
-      const { request } = this.selection;
-      return request && this.buildDocument(request);
-    });
   }
 
   /** Rejects with `FeatureLockedError` without Otolog Plus. */
@@ -84,7 +88,7 @@ export class ReportStore {
     const sourcePath = mediaFiles.createTemporaryPath('pdf');
     try {
       await taskStore.run('Creating the PDF', async (options) => {
-        const document = await this.buildDocument(request);
+        const document = await this.buildDocument(request, this.paper);
         await createPdf(this.dependencies, document, sourcePath, options);
       });
       const fileName = buildFileName({
@@ -114,9 +118,11 @@ export class ReportStore {
     this.failure = null;
   }
 
-  private async buildDocument(request: ReportRequest): Promise<ReportDocument> {
+  private async buildDocument(
+    request: ReportRequest,
+    paper: Paper,
+  ): Promise<ReportDocument> {
     const { database, dateFormatter } = this.dependencies;
-    const { paper } = this;
     const content = await readReportContent(database, request);
     return layOutReport(content, paper, dateFormatter);
   }

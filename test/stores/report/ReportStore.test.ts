@@ -1,4 +1,6 @@
+import { when } from 'mobx';
 import { MAX_PDF_BYTE_COUNT } from '../../../src/reports/createPdf';
+import { getPageText } from '../../../src/reports/pageModel';
 import { FeatureLockedError } from '../../../src/stores/subscription/tiers';
 import { buildNoisyJpeg } from '../../builders/buildNoisyJpeg';
 import { createFakeVideo } from '../../fakes/FakeVideoCodec';
@@ -101,6 +103,18 @@ describe('sharing', () => {
     );
     expect(stores.pdfRenderer.renderPdf).not.toHaveBeenCalled();
   });
+});
+
+it('previews a change that arrives while the preview is open', async () => {
+  const { checkId } = await addCheck(stores, { notes: 'Calm' });
+  const store = await openReport(stores, checkId);
+  const getText = () => getPageText(store.preview.value?.pages[0] ?? []);
+  await when(() => getText().includes('Calm'));
+  const updatedText = when(() => getText().includes('Fever'));
+
+  await stores.database.checks.update(checkId, { notes: 'Fever' });
+
+  await expect(updatedText).resolves.toBeUndefined();
 });
 
 describe('size', () => {

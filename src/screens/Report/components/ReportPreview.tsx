@@ -17,7 +17,7 @@ export const ReportPreview = observer(function ReportPreview({
   store: ReportStore;
   isLandscape: boolean;
 }): JSX.Element {
-  const [query] = useState(store.createPreviewQuery);
+  const query = store.preview;
   const [requestedIndex, setRequestedIndex] = useState(0);
   if (!query.value) {
     return <QueryFallback query={query} subject="the preview" />;

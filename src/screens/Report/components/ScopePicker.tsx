@@ -68,7 +68,6 @@ export const ScopePicker = observer(function ScopePicker({
             <ListRow
               icon="calendar-range-outline"
               title={rangeText}
-              value="Change"
               onPress={() => setIsChoosingDates(true)}
             />
           </ListGroup>
