@@ -18,7 +18,10 @@ interface CheckChoiceListProps {
   /** `null` is "New Check"; `undefined` is no choice. */
   selectedCheckId: string | null | undefined;
   onSelect: (check: CheckSummary | null) => void;
-  newCheckSubtitle: string;
+  /** Without it "New Check" is not offered. */
+  newCheckSubtitle?: string;
+  /** Returns why a Check cannot be chosen, if it cannot. */
+  getDisabledReason?: (check: CheckSummary) => string | undefined;
   /** Labelled "Current". */
   currentCheckId?: string;
 }
@@ -29,6 +32,7 @@ export const CheckChoiceList = observer(function CheckChoiceList({
   selectedCheckId,
   onSelect,
   newCheckSubtitle,
+  getDisabledReason,
   currentCheckId,
 }: CheckChoiceListProps): JSX.Element {
   const dateFormatter = useDateFormatter();
@@ -38,14 +42,16 @@ export const CheckChoiceList = observer(function CheckChoiceList({
   return (
     <>
       <ListGroup>
-        <ListRow
-          kind="choice"
-          icon="plus"
-          title="New Check"
-          subtitle={newCheckSubtitle}
-          isChecked={selectedCheckId === null}
-          onPress={() => onSelect(null)}
-        />
+        {newCheckSubtitle !== undefined && (
+          <ListRow
+            kind="choice"
+            icon="plus"
+            title="New Check"
+            subtitle={newCheckSubtitle}
+            isChecked={selectedCheckId === null}
+            onPress={() => onSelect(null)}
+          />
+        )}
         {checks.items?.map((check) => (
           <ListRow
             key={check.id}
@@ -61,6 +67,7 @@ export const CheckChoiceList = observer(function CheckChoiceList({
             subtitle={`${dateFormatter.formatRelativeDate(check.checkedAt)}, ${dateFormatter.formatTime(check.checkedAt)}`}
             value={check.id === currentCheckId ? 'Current' : undefined}
             isChecked={check.id === selectedCheckId}
+            disabledReason={getDisabledReason?.(check)}
             onPress={() => onSelect(check)}
           />
         ))}

@@ -27,7 +27,7 @@ export const CompareScreen = observer(function CompareScreen({
     );
   }
   const selection = store.selection.value;
-  const header = <CompareHeader store={store} profileId={params.profileId} />;
+  const header = <CompareHeader store={store} />;
   if (selection?.pair) {
     return (
       <ComparisonLayout store={store} pair={selection.pair} header={header} />

@@ -1,5 +1,4 @@
 import { makeAutoObservable, observableRef } from 'mobx';
-import { CheckListStore } from '../CheckListStore';
 import { LiveQuery } from '../queries/LiveQuery';
 import {
   findIneligibilityReason,
@@ -11,7 +10,6 @@ import { findPair } from './findPairs';
 import type { Side } from '../../types/records';
 import type { CheckSummary } from '../../types/summaries';
 import type { AppStores } from '../createAppStores';
-import type { PagedQuery } from '../queries/PagedQuery';
 
 type Dependencies = Pick<
   AppStores,
@@ -37,8 +35,6 @@ export class CompareStore {
   /** Decided on opening, so that a lapse does not close a comparison. */
   readonly isLocked: boolean;
   readonly selection: LiveQuery<Selection>;
-  /** Every Check of the profile, including those that cannot be chosen. */
-  readonly choices: PagedQuery<CheckSummary>;
   isStacked = false;
   showsMarks = true;
   private scope: ComparisonScope;
@@ -55,12 +51,15 @@ export class CompareStore {
     this.selection = new LiveQuery(dependencies.database, () =>
       this.readSelection(),
     );
-    this.choices = new CheckListStore(dependencies, profileId).checks;
     makeAutoObservable<this, 'dependencies' | 'scope' | 'preferredIds'>(
       this,
       { dependencies: false, scope: observableRef, preferredIds: false },
       { autoBind: true },
     );
+  }
+
+  get profileId(): string {
+    return this.scope.profileId;
   }
 
   get side(): Side {

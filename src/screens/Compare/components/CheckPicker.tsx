@@ -1,16 +1,7 @@
-import { observer } from 'mobx-react-lite';
-import { StyleSheet } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
-import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
-import { QueryFallback } from '../../../components/QueryFallback';
-import { TextButton } from '../../../components/TextButton';
-import { Thumbnail } from '../../../components/Thumbnail';
-import { useDateFormatter } from '../../../hooks/storeHooks';
-import { getCheckTitle } from '../../../utils/labels';
+import { CheckChoiceList } from '../../../components/CheckChoiceList';
 import { describeIneligibility } from '../compareTexts';
 import type { CompareStore } from '../../../stores/compare/CompareStore';
-import type { CheckSummary } from '../../../types/summaries';
 import type { JSX } from 'react';
 
 interface CheckPickerProps {
@@ -21,53 +12,28 @@ interface CheckPickerProps {
 }
 
 /** Lists every Check of the profile. One that cannot be chosen says why. */
-export const CheckPicker = observer(function CheckPicker({
+export function CheckPicker({
   store,
   currentCheckId,
   otherCheckId,
   onClose,
 }: CheckPickerProps): JSX.Element {
-  const dateFormatter = useDateFormatter();
-  const { choices } = store;
-
-  const renderRow = (check: CheckSummary): JSX.Element => {
-    const reason = store.getIneligibilityReason(check, otherCheckId);
-    const date = dateFormatter.formatDateTime(check.checkedAt, 'short');
-    return (
-      <ListRow
-        key={check.id}
-        kind="choice"
-        leading={
-          <Thumbnail
-            thumbPath={check.thumbPath}
-            placeholderIcon="text-box-outline"
-            style={styles.thumbnail}
-          />
-        }
-        title={getCheckTitle(check)}
-        subtitle={date}
-        isChecked={check.id === currentCheckId}
-        disabledReason={reason && describeIneligibility(reason, store.side)}
-        onPress={() => {
-          onClose();
-          store.selectCheck(check, otherCheckId);
-        }}
-      />
-    );
-  };
-
   return (
     <BottomSheet title="Choose a Check" onClose={onClose}>
-      {choices.items ? (
-        <ListGroup>{choices.items.map(renderRow)}</ListGroup>
-      ) : (
-        <QueryFallback query={choices} subject="the Checks" />
-      )}
-      {choices.hasMore && (
-        <TextButton label="Show older Checks" onPress={choices.loadNextPage} />
-      )}
+      <CheckChoiceList
+        profileId={store.profileId}
+        selectedCheckId={currentCheckId}
+        getDisabledReason={(check) => {
+          const reason = store.getIneligibilityReason(check, otherCheckId);
+          return reason && describeIneligibility(reason, store.side);
+        }}
+        onSelect={(check) => {
+          onClose();
+          if (check) {
+            store.selectCheck(check, otherCheckId);
+          }
+        }}
+      />
     </BottomSheet>
   );
-});
-
-const styles = StyleSheet.create({ thumbnail: { width: 44 } });
+}

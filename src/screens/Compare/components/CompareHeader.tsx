@@ -27,12 +27,11 @@ const TITLE_PROPS = {
 /** The title chooses the side. A long name shortens, and the side never does. */
 export const CompareHeader = observer(function CompareHeader({
   store,
-  profileId,
 }: {
   store: CompareStore;
-  profileId: string;
 }): JSX.Element {
-  const profileName = useProfileStore().findProfile(profileId)?.name ?? '';
+  const profileName =
+    useProfileStore().findProfile(store.profileId)?.name ?? '';
   const { width, height } = useWindowDimensions();
   const [isChoosingSide, setIsChoosingSide] = useState(false);
   const sideTitle = SIDE_TITLES[store.side];

@@ -1,12 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { StoredAnnotationOverlay } from '../../../components/annotations/StoredAnnotationOverlay';
+import { MediaLayers } from '../../../components/MediaLayers';
 import { MirroredLabel } from '../../../components/MirroredLabel';
-import { PhotoImage } from '../../../components/PhotoImage';
-import { VideoPicture } from '../../../components/video/VideoPicture';
 import { ZoomContainer } from '../../../components/zoom/ZoomContainer';
-import { useMediaUri } from '../../../hooks/storeHooks';
 import { space } from '../../../theme/metrics';
 import { PaneControls } from './PaneControls';
 import { PaneNotice } from './PaneNotice';
@@ -32,7 +29,6 @@ export const PanePicture = observer(function PanePicture({
   showsMarks,
 }: PanePictureProps): JSX.Element {
   const { playback, quarterTurns } = pane;
-  const stillUri = useMediaUri(playback ? media.thumbPath : media.filePath);
   const [hasStillFailed, setHasStillFailed] = useState(false);
   const subject = `${name} ${media.type}`;
 
@@ -54,17 +50,13 @@ export const PanePicture = observer(function PanePicture({
   const renderContent = (size: Size): JSX.Element => (
     <View style={styles.center}>
       <View style={[styles.content, size, rotation]}>
-        {stillUri !== null && (
-          <PhotoImage
-            uri={stillUri}
-            size={size}
-            onError={() => setHasStillFailed(true)}
-          />
-        )}
-        {playback && <VideoPicture playback={playback} />}
-        {showsMarks && media.hasAnnotations && (
-          <StoredAnnotationOverlay mediaId={media.id} size={size} />
-        )}
+        <MediaLayers
+          media={media}
+          size={size}
+          playback={playback}
+          showsMarks={showsMarks}
+          onStillError={() => setHasStillFailed(true)}
+        />
       </View>
     </View>
   );

@@ -1,15 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { StoredAnnotationOverlay } from '../../../components/annotations/StoredAnnotationOverlay';
+import { MediaLayers } from '../../../components/MediaLayers';
 import { MirroredLabel } from '../../../components/MirroredLabel';
-import { PhotoImage } from '../../../components/PhotoImage';
-import { VideoPicture } from '../../../components/video/VideoPicture';
 import {
   ZoomContainer,
   type ScreenReaderAction,
 } from '../../../components/zoom/ZoomContainer';
-import { useMediaUri } from '../../../hooks/storeHooks';
 import { space } from '../../../theme/metrics';
 import { MEDIA_TYPE_NAMES, SIDE_TITLES } from '../../../utils/labels';
 import { UnavailableMedia } from './UnavailableMedia';
@@ -34,7 +31,6 @@ export const MediaPage = observer(function MediaPage({
   ...zoomProps
 }: MediaPageProps): JSX.Element {
   const isPhoto = media.type === 'photo';
-  const stillUri = useMediaUri(isPhoto ? media.filePath : media.thumbPath);
   const [hasStillFailed, setHasStillFailed] = useState(false);
 
   if (media.filePath === null) {
@@ -51,19 +47,13 @@ export const MediaPage = observer(function MediaPage({
         {...zoomProps}
       >
         {(size) => (
-          <>
-            {stillUri !== null && (
-              <PhotoImage
-                uri={stillUri}
-                size={size}
-                onError={() => setHasStillFailed(true)}
-              />
-            )}
-            {playback && <VideoPicture playback={playback} />}
-            {showsMarks && media.hasAnnotations && (
-              <StoredAnnotationOverlay mediaId={media.id} size={size} />
-            )}
-          </>
+          <MediaLayers
+            media={media}
+            size={size}
+            playback={playback}
+            showsMarks={showsMarks}
+            onStillError={() => setHasStillFailed(true)}
+          />
         )}
       </ZoomContainer>
       {media.isMirrored && (
