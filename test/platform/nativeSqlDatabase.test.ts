@@ -49,6 +49,43 @@ it('rolls back a batch in which one statement fails', async () => {
   expect(await database.query({ sql: 'SELECT * FROM reverted' })).toEqual([]);
 });
 
+it('passes an empty string as text', async () => {
+  await database.executeBatch([
+    { sql: 'CREATE TABLE titled (title TEXT NOT NULL)' },
+    { sql: 'INSERT INTO titled VALUES (?)', parameters: [''] },
+  ]);
+
+  expect(await database.query({ sql: 'SELECT * FROM titled' })).toEqual([
+    { title: '' },
+  ]);
+});
+
+describe('when a full disk makes SQLite roll back by itself', () => {
+  const insertSmallRow = { sql: "INSERT INTO limited VALUES ('small')" };
+  const insertLargeRow = { sql: 'INSERT INTO limited VALUES (zeroblob(1e6))' };
+  const selectRows = { sql: 'SELECT * FROM limited' };
+
+  beforeEach(async () => {
+    await database.executeBatch([{ sql: 'CREATE TABLE limited (content)' }]);
+    await database.query({ sql: 'PRAGMA max_page_count = 50' });
+    await expect(
+      database.executeBatch([insertSmallRow, insertLargeRow, insertSmallRow]),
+    ).rejects.toThrow('SQLite');
+  });
+
+  afterEach(() => database.executeBatch([{ sql: 'DROP TABLE limited' }]));
+
+  it('keeps no statement of the batch', async () => {
+    expect(await database.query(selectRows)).toEqual([]);
+  });
+
+  it('commits the next batch', async () => {
+    await database.executeBatch([insertSmallRow]);
+
+    expect(await database.query(selectRows)).toEqual([{ content: 'small' }]);
+  });
+});
+
 it('rejects an invalid query with the reason', async () => {
   await expect(
     database.query({ sql: 'SELECT * FROM missing' }),

@@ -19,6 +19,17 @@ function runExecution(database: Database, { sql, params }: Execution) {
   }
 }
 
+/** Like the patched library, runs nothing after the first error. */
+function runBatch(database: Database, executions: Execution[]) {
+  let result: ReturnType<typeof runExecution> | undefined;
+  return executions.map((execution) => {
+    if (result?.type !== 'error') {
+      result = runExecution(database, execution);
+    }
+    return result;
+  });
+}
+
 /** The native half of react-native-sqlite-storage, on real SQLite in memory. */
 export function createSqlitePlugin() {
   let database: Database;
@@ -38,7 +49,7 @@ export function createSqlitePlugin() {
       onSuccess: (results: unknown[]) => void,
     ) {
       await Promise.resolve();
-      onSuccess(executes.map((execution) => runExecution(database, execution)));
+      onSuccess(runBatch(database, executes));
     },
   };
 }
