@@ -1,4 +1,5 @@
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import {
   convertPathToUri,
@@ -14,9 +15,10 @@ function launchPicker(includeExtra: boolean): Promise<ImagePickerResponse> {
     mediaType: 'mixed',
     selectionLimit: 0,
     includeExtra,
-    // Together these make iOS convert HEIC to JPEG.
+    // iOS converts HEIC to JPEG only with both of these. On Android a `quality`
+    // below 1 would decode and recompress every photo at its full size.
     assetRepresentationMode: 'compatible',
-    quality: 0.9,
+    quality: Platform.OS === 'ios' ? 0.9 : 1,
   });
 }
 

@@ -7,8 +7,10 @@ export function createNativeShareSheet(): ShareSheet {
     async shareFiles(files) {
       const [{ mimeType }] = files;
       const hasOneType = files.every((file) => file.mimeType === mimeType);
+      const urls = files.map((file) => convertPathToUri(file.path));
       await Share.open({
-        urls: files.map((file) => convertPathToUri(file.path)),
+        // For `urls`, Android omits the apps that accept only one file.
+        ...(urls.length === 1 ? { url: urls[0] } : { urls }),
         type: hasOneType ? mimeType : '*/*',
         failOnCancel: false,
       });

@@ -32,7 +32,7 @@ function isLocationOff(error: unknown): boolean {
 }
 
 export function createAndroidWifiJoiner(): WifiJoiner {
-  let joinedSsid: string | undefined;
+  let requestedSsid: string | undefined;
   return {
     canScan: true,
 
@@ -57,13 +57,14 @@ export function createAndroidWifiJoiner(): WifiJoiner {
       if (obstacle) {
         return obstacle;
       }
+      // The request can stay registered after a rejection.
+      requestedSsid = ssid;
       try {
         await WifiManager.connectToProtectedWifiSSID({
           ssid,
           password: null,
           timeout: JOIN_TIMEOUT_SECONDS,
         });
-        joinedSsid = ssid;
         return 'joined';
       } catch (error) {
         // Android reports a dismissed dialog like a missing network.
@@ -77,11 +78,11 @@ export function createAndroidWifiJoiner(): WifiJoiner {
     },
 
     async leaveNetwork() {
-      if (joinedSsid === undefined) {
+      if (requestedSsid === undefined) {
         return;
       }
-      await WifiManager.isRemoveWifiNetwork(joinedSsid);
-      joinedSsid = undefined;
+      await WifiManager.isRemoveWifiNetwork(requestedSsid);
+      requestedSsid = undefined;
     },
   };
 }

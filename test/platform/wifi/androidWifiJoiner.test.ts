@@ -9,6 +9,7 @@ jest.mock('react-native-wifi-reborn', () => ({
   connectToProtectedWifiSSID: jest.fn(),
   forceWifiUsageWithOptions: jest.fn(),
   isEnabled: jest.fn(async () => true),
+  isRemoveWifiNetwork: jest.fn(),
   loadWifiList: async () => [{ SSID: 'Soulear-1' }, { SSID: 'Soulear-1' }],
   reScanAndLoadWifiList: async () => 'The scan was throttled',
 }));
@@ -42,6 +43,17 @@ it.each([
     .mockRejectedValueOnce({ code });
 
   expect(await joiner.joinNetwork(REQUEST)).toBe(expected);
+});
+
+it('leaves a network whose join the library reported as failed', async () => {
+  jest
+    .mocked(WifiManager.connectToProtectedWifiSSID)
+    .mockRejectedValueOnce({ code: 'android10ImmediatelyDroppedConnection' });
+  await joiner.joinNetwork({ ssid: 'Soulear-2', isPrefix: false });
+
+  await joiner.leaveNetwork();
+
+  expect(WifiManager.isRemoveWifiNetwork).toHaveBeenCalledWith('Soulear-2');
 });
 
 it('does not ask for location while Wi-Fi is off', async () => {
