@@ -40,9 +40,8 @@ def _create_api(lifespan: Lifespan[FastAPI] | None) -> FastAPI:
         generate_unique_id_function=lambda route: to_camel(route.name),
         separate_input_output_schemas=False,
         redirect_slashes=False,
-        # The documentation pages load scripts from a third-party host.
-        docs_url=None,
-        redoc_url=None,
+        # Also disables the documentation pages, which load third-party scripts.
+        openapi_url=None,
     )
     for module in (health, sync, media, pairing, space):
         app.include_router(module.router)

@@ -37,6 +37,7 @@ async def open_database(settings: DatabaseSettings) -> AsyncIterator[SessionFact
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "options": (
                 "-c TimeZone=UTC "
+                f"-c lock_timeout={settings.database_lock_timeout_seconds}s "
                 f"-c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT}"
             ),
         },

@@ -6,6 +6,7 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from otolog_server.errors import ErrorCode
 from otolog_server.logs import describe_exception
 from otolog_server.routers.error_responses import create_error_response
+from otolog_server.storage import StorageError
 
 PRIVACY_HEADERS = [
     (b"cache-control", b"no-store"),
@@ -13,6 +14,14 @@ PRIVACY_HEADERS = [
 ]
 
 logger = structlog.get_logger()
+
+
+def _log_exception(error: Exception) -> None:
+    # Once a response has started, Starlette wraps the errors that have a handler.
+    if isinstance(error.__cause__, StorageError):
+        logger.warning("download_interrupted", error=str(error.__cause__))
+    else:
+        logger.error("unhandled_exception", **describe_exception(error))
 
 
 class PrivacyHeadersMiddleware:
@@ -53,7 +62,7 @@ class RequestLogMiddleware:
         try:
             await self.app(scope, receive, send_and_record_status)
         except Exception as error:
-            logger.error("unhandled_exception", **describe_exception(error))
+            _log_exception(error)
             if status_code is None:
                 response = create_error_response(
                     ErrorCode.INTERNAL_ERROR, "internal server error"

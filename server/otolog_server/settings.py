@@ -23,6 +23,7 @@ class DatabaseSettings(BaseSettings):
 
     database_url: DatabaseUrl = Field(repr=False)
     database_pool_size: PositiveInt = 10
+    database_lock_timeout_seconds: float = Field(default=10, ge=0.001)
 
 
 class Settings(DatabaseSettings):

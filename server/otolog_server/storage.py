@@ -65,24 +65,21 @@ class MediaStorage:
                 max_concurrency=UPLOAD_PART_CONCURRENCY,
             )
 
-    async def open_file(self, key: FileKey) -> AsyncIterator[memoryview] | None:
-        """Return the file's chunks, or None if it does not exist."""
-        with translate_storage_errors():
-            try:
-                result = await self._store.get_async(key.path)
-            except FileNotFoundError:
-                return None
-        return (memoryview(chunk) async for chunk in result.stream(DOWNLOAD_CHUNK_SIZE))
+    async def has_file(self, key: FileKey, size: int) -> bool:
+        """A file of another size, such as an interrupted copy, counts as missing."""
+        with translate_storage_errors(), suppress(FileNotFoundError):
+            return (await self._store.head_async(key.path))["size"] == size
+        return False
 
-    async def get_file_size(self, key: FileKey) -> int | None:
+    async def read_file(self, key: FileKey, size: int) -> AsyncIterator[memoryview]:
         with translate_storage_errors():
-            try:
-                return (await self._store.head_async(key.path))["size"]
-            except FileNotFoundError:
-                return None
+            result = await self._store.get_async(key.path)
+            async for chunk in result.stream(DOWNLOAD_CHUNK_SIZE):
+                yield memoryview(chunk)
 
-    async def has_file(self, key: FileKey) -> bool:
-        return await self.get_file_size(key) is not None
+    async def delete_file(self, key: FileKey) -> None:
+        with translate_storage_errors(), suppress(FileNotFoundError):
+            await self._store.delete_async(key.path)
 
     async def delete_record_files(self, space_id: UUID, record_id: UUID) -> None:
         with translate_storage_errors():
@@ -112,17 +109,14 @@ class DirectoryMediaStorage(MediaStorage):
         with translate_storage_errors():
             await asyncio.to_thread(self._fsync_with_parents, Path(key.path))
 
-    async def open_file(self, key: FileKey) -> AsyncIterator[memoryview] | None:
-        size = await self.get_file_size(key)
-        return None if size is None else self._read_ranges(key, size)
-
-    async def _read_ranges(self, key: FileKey, size: int) -> AsyncIterator[memoryview]:
+    async def read_file(self, key: FileKey, size: int) -> AsyncIterator[memoryview]:
         """Several times faster than `LocalStore`'s stream, which has small reads."""
-        for start in range(0, size, DOWNLOAD_CHUNK_SIZE):
-            end = min(start + DOWNLOAD_CHUNK_SIZE, size)
-            yield memoryview(
-                await self._store.get_range_async(key.path, start=start, end=end)
-            )
+        with translate_storage_errors():
+            for start in range(0, size, DOWNLOAD_CHUNK_SIZE):
+                end = min(start + DOWNLOAD_CHUNK_SIZE, size)
+                yield memoryview(
+                    await self._store.get_range_async(key.path, start=start, end=end)
+                )
 
     def _fsync_with_parents(self, relative_path: Path) -> None:
         for path in (relative_path, *relative_path.parents):

@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import ExitStack
 
 import pytest
@@ -37,6 +38,7 @@ def settings(database_url, media_directory):
     return Settings(
         database_url=database_url,
         media_storage_url=media_directory.as_uri(),
+        database_lock_timeout_seconds=60,
         max_new_spaces_per_hour=100_000,
         max_pairing_failures_per_hour=100_000,
     )
@@ -59,6 +61,11 @@ def server_url(settings):
 def exit_stack():
     with ExitStack() as stack:
         yield stack
+
+
+@pytest.fixture
+def executor(exit_stack):
+    return exit_stack.enter_context(ThreadPoolExecutor(8))
 
 
 @pytest.fixture

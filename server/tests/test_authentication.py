@@ -4,7 +4,7 @@ import pytest
 
 from otolog_server.application import generate_openapi
 from tests.support.builders import create_id
-from tests.support.client import get_error
+from tests.support.client import JSON_HEADERS, get_error
 from tests.support.databases import execute_sql
 
 AUTHENTICATED_OPERATIONS = [
@@ -22,6 +22,19 @@ def test_request_without_a_token_is_unauthorized(client, method, path):
     response = client.request(method, path.format(id=create_id()))
 
     assert get_error(response) == (401, "unauthorized")
+
+
+def test_token_is_checked_before_the_body_is_parsed(client):
+    del client.headers["Authorization"]
+
+    response = client.post("/sync/push", content=b"{", headers=JSON_HEADERS)
+
+    assert get_error(response) == (401, "unauthorized")
+
+
+@pytest.mark.parametrize("path", ["/openapi.json", "/docs"])
+def test_api_description_is_not_served(client, path):
+    assert client.get(path).status_code == 404
 
 
 @pytest.mark.parametrize(

@@ -1,19 +1,13 @@
 """Requests that overlap in real PostgreSQL transactions."""
 
-from concurrent.futures import ThreadPoolExecutor, wait
+from concurrent.futures import wait
 
 import psycopg
-import pytest
 
 from tests.support.builders import build_check, build_edit, build_media
 from tests.support.client import index_by_id
 from tests.support.databases import block_commits, count_lock_waits, execute_sql
 from tests.support.servers import wait_until
-
-
-@pytest.fixture
-def executor(exit_stack):
-    return exit_stack.enter_context(ThreadPoolExecutor(8))
 
 
 def test_pull_during_two_overlapping_pushes_skips_no_record(

@@ -6,7 +6,12 @@ import pytest
 
 from otolog_server.services.rate_limits import normalize_client_address
 from otolog_server.settings import Settings
-from tests.support.builders import build_check, build_media
+from tests.support.builders import (
+    build_check,
+    build_edit,
+    build_file_fields,
+    build_media,
+)
 from tests.support.client import JSON_HEADERS, get_error, read_status_code
 from tests.support.databases import execute_sql
 from tests.support.files import MULTIPART_CONTENT, list_files, start_partial_upload
@@ -86,6 +91,30 @@ def test_overlapping_uploads_cannot_exceed_the_space_limit(
         assert read_status_code(connection) == 413
 
     assert list_files(media_directory, slow_media) == []
+
+
+def test_refused_upload_keeps_the_file_of_another_version(
+    start_server, create_client, media_directory
+):
+    client = create_client(start_server(max_space_size=len(MULTIPART_CONTENT) + 5))
+    media = build_media(b"first")
+    edit = build_edit(media, **build_file_fields(MULTIPART_CONTENT))
+    client.store_file(media, b"first")
+
+    with start_partial_upload(client, edit, media_directory) as connection:
+        client.store_file(build_media(b"photo"), b"photo")
+        client.push_records(build_edit(media, "2027-01-11T00:00:00.000Z"))
+        connection.sendall(MULTIPART_CONTENT[-1:])
+        assert read_status_code(connection) == 413
+
+    assert client.send_download(media).content == b"first"
+
+
+def test_stalled_json_body_times_out(start_server, create_client):
+    client = create_client(start_server(upload_idle_timeout_seconds=0.05))
+
+    with client.start_request("POST", "/sync/push", 100, b"{") as connection:
+        assert read_status_code(connection) == 408
 
 
 def test_new_spaces_are_limited_per_address(create_client, client):

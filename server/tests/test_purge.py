@@ -1,8 +1,11 @@
 import json
+from unittest.mock import AsyncMock
 
 import pytest
+from sqlalchemy.exc import OperationalError
 
 from otolog_server.services.purge import BATCH_SIZE
+from otolog_server.storage import MediaStorage
 from tests.support.builders import (
     build_annotation,
     build_check,
@@ -12,7 +15,7 @@ from tests.support.builders import (
     build_tombstone,
     build_voice_note,
 )
-from tests.support.databases import execute_sql
+from tests.support.databases import execute_sql, terminate_connections
 from tests.support.files import list_files
 from tests.support.purge import purge_after_days
 from tests.support.servers import run_command
@@ -98,6 +101,33 @@ def test_stale_push_after_the_purge_restores_no_text(client, settings):
     client.push_records(tombstone)
 
     assert client.pull_records() == [tombstone | {"name": ""}]
+
+
+def test_purge_deletes_the_file_of_a_record_that_changed_its_type(
+    client, settings, media_directory
+):
+    media = build_media(b"photo")
+    client.store_file(media, b"photo")
+    client.push_records(build_tombstone(build_check(id=media["id"])))
+
+    purge_after_days(settings, 31)
+
+    assert list_files(media_directory, media) == []
+
+
+def test_purge_stops_deleting_files_once_it_loses_the_lock(
+    client, settings, database_url, monkeypatch
+):
+    purge_after_days(settings, 31)
+    for _ in range(2):
+        store_deleted_file(client)
+    delete_files = AsyncMock(side_effect=lambda *_: terminate_connections(database_url))
+    monkeypatch.setattr(MediaStorage, "delete_record_files", delete_files)
+
+    with pytest.raises(OperationalError):
+        purge_after_days(settings, 31)
+
+    assert delete_files.await_count == 1
 
 
 def test_purge_releases_the_space_quota(start_server, create_client, settings):

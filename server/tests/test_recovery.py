@@ -1,20 +1,25 @@
 """Crashes, outages and restores from backup."""
 
 from concurrent.futures import ThreadPoolExecutor
+from pathlib import Path
 
 import httpx
 import pytest
+from psycopg.sql import SQL
 
 from otolog_server.settings import Settings
 from tests.support.builders import build_check, build_media, build_tombstone
 from tests.support.client import get_error, index_by_id
 from tests.support.databases import (
+    ADMIN_URL,
     block_commits,
     copy_database,
     count_lock_waits,
     drop_database,
     execute_sql,
+    get_database_name,
     reserve_database_url,
+    terminate_connections,
 )
 from tests.support.files import MULTIPART_CONTENT, list_files, start_partial_upload
 from tests.support.purge import purge_after_days
@@ -89,12 +94,17 @@ def test_server_restored_from_a_backup_is_refilled(
     assert client.pull_records() == [check, newer_check, media]
 
 
-def test_file_missing_from_storage_is_requested_again(client, media_directory):
+@pytest.mark.parametrize(
+    "damage_file",
+    [Path.unlink, lambda path: path.write_bytes(b"pho")],
+    ids=["missing", "truncated"],
+)
+def test_damaged_file_is_requested_again(client, media_directory, damage_file):
     media = build_media(b"photo")
     client.store_file(media, b"photo")
     [path] = list_files(media_directory, media)
 
-    path.unlink()
+    damage_file(path)
 
     assert client.send_download(media).status_code == 404
     assert client.push_records(media)["missingFileIds"] == [media["id"]]
@@ -128,13 +138,16 @@ def test_health_follows_the_database(start_server, create_client, unused_databas
 def test_server_reconnects_after_its_connections_are_terminated(client, database_url):
     client.pull_page()
 
-    execute_sql(
-        database_url,
-        """
-        SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity
-        WHERE datname = current_database() AND pid <> pg_backend_pid()
-            AND backend_type = 'client backend'
-        """,
-    )
+    terminate_connections(database_url)
 
     assert client.send_pull().status_code == 200
+
+
+def test_read_only_database_is_reported_as_unavailable(
+    start_server, create_client, unused_database_url
+):
+    client = create_client(start_server(database_url=unused_database_url))
+    statement = SQL("ALTER DATABASE {} SET default_transaction_read_only = on")
+    execute_sql(ADMIN_URL, statement.format(get_database_name(unused_database_url)))
+
+    assert get_error(client.send_push(build_check())) == (503, "unavailable")

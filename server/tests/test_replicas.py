@@ -102,6 +102,17 @@ def test_missing_object_is_requested_again(clients, s3_environment):
     assert clients[1].push_records(media)["missingFileIds"] == [media["id"]]
 
 
+def test_truncated_object_is_requested_again(clients, s3_environment):
+    media = build_media(b"photo")
+    clients[0].store_file(media, b"photo")
+    [path] = list_objects(s3_environment, media)
+
+    create_bucket_store(s3_environment).put(path, b"pho")
+
+    assert clients[1].send_download(media).status_code == 404
+    assert clients[1].push_records(media)["missingFileIds"] == [media["id"]]
+
+
 def test_deleting_the_space_deletes_its_objects(clients, s3_environment):
     media = build_media(b"photo")
     clients[0].store_file(media, b"photo")

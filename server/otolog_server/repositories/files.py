@@ -12,7 +12,7 @@ from otolog_server.tables import StoredFile, SyncSpace
 # LIMIT keeps each subquery a primary key lookup. As a join, the planner scans the
 # whole space while its statistics lag behind a first sync.
 SELECT_LIVE_FILES = text("""
-    SELECT pushed.id, record.file_sha256, stored.size IS NOT NULL
+    SELECT pushed.id, record.file_sha256, stored.size
     FROM unnest(CAST(:record_ids AS uuid[])) AS pushed (id)
     CROSS JOIN LATERAL (
         SELECT file_sha256, deleted FROM sync_record
@@ -31,7 +31,7 @@ SELECT_LIVE_FILES = text("""
 
 class FileStatus(NamedTuple):
     key: FileKey
-    is_stored: bool
+    stored_size: int | None
 
 
 async def list_live_files(
@@ -45,8 +45,8 @@ async def list_live_files(
         SELECT_LIVE_FILES, {"space_id": space_id, "record_ids": record_ids}
     )
     return [
-        FileStatus(FileKey(space_id, record_id, sha256), is_stored)
-        for record_id, sha256, is_stored in result.all()
+        FileStatus(FileKey(space_id, record_id, sha256), stored_size)
+        for record_id, sha256, stored_size in result.all()
     ]
 
 

@@ -26,7 +26,18 @@ AUTHENTICATED_ROUTE_ERRORS = (
     ErrorCode.RATE_LIMITED,
     ErrorCode.UNAVAILABLE,
 )
-JSON_BODY_ERRORS = (ErrorCode.BODY_TOO_LARGE, ErrorCode.INVALID_REQUEST)
+JSON_BODY_ERRORS = (
+    ErrorCode.UPLOAD_INTERRUPTED,
+    ErrorCode.BODY_TOO_LARGE,
+    ErrorCode.INVALID_REQUEST,
+)
+DATABASE_OUTAGE_ERRORS = (
+    sqlalchemy_errors.OperationalError,
+    # A read-only standby during a failover, or an idle transaction timeout.
+    sqlalchemy_errors.InternalError,
+    # No free connection in the pool.
+    sqlalchemy_errors.TimeoutError,
+)
 
 logger = structlog.get_logger()
 
@@ -101,6 +112,6 @@ async def handle_storage_error(_: Request, error: Exception) -> JSONResponse:
 def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(HTTPException)(handle_http_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
-    app.exception_handler(sqlalchemy_errors.OperationalError)(handle_database_error)
-    app.exception_handler(sqlalchemy_errors.TimeoutError)(handle_database_error)
+    for error_type in DATABASE_OUTAGE_ERRORS:
+        app.exception_handler(error_type)(handle_database_error)
     app.exception_handler(StorageError)(handle_storage_error)

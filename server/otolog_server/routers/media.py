@@ -10,7 +10,7 @@ from otolog_server.routers.error_responses import (
     AUTHENTICATED_ROUTE_ERRORS,
     document_errors,
 )
-from otolog_server.routers.request_body import get_content_length, stream_upload
+from otolog_server.routers.request_body import get_content_length, stream_body
 from otolog_server.services import media
 
 BINARY_MEDIA_TYPE = "application/octet-stream"
@@ -47,7 +47,7 @@ async def upload_file(
         context,
         token.space_id,
         record_id,
-        stream_upload(request),
+        stream_body(request),
         get_content_length(request),
     )
 

@@ -9,6 +9,7 @@ from fastapi.routing import APIRoute
 from starlette.requests import ClientDisconnect
 
 from otolog_server.errors import ApiError, ErrorCode
+from otolog_server.routers.dependencies import authenticate_caller, bearer_scheme
 
 
 def get_content_length(request: Request) -> int | None:
@@ -17,7 +18,7 @@ def get_content_length(request: Request) -> int | None:
     return None if header is None else int(header)
 
 
-async def stream_upload(request: Request) -> AsyncIterator[bytes]:
+async def stream_body(request: Request) -> AsyncIterator[bytes]:
     """Yield the body, and raise if the client disconnects or stalls."""
     timeout_seconds = request.state.settings.upload_idle_timeout_seconds
     chunks = request.stream()
@@ -33,7 +34,7 @@ async def stream_upload(request: Request) -> AsyncIterator[bytes]:
 
 
 class JsonRequest(Request):
-    """Enforces `max_json_body_size` with the API's error body.
+    """Enforces the idle timeout, and `max_json_body_size` with the API's error body.
 
     FastAPI's own `max_body_size` answers in plain text.
     """
@@ -41,7 +42,7 @@ class JsonRequest(Request):
     async def stream(self) -> AsyncGenerator[bytes, None]:
         self._validate_size(get_content_length(self) or 0)
         received_size = 0
-        async for chunk in super().stream():
+        async for chunk in stream_body(Request(self.scope, self.receive)):
             received_size += len(chunk)
             self._validate_size(received_size)
             yield chunk
@@ -60,6 +61,8 @@ class JsonRoute(APIRoute):
         handle_request = super().get_route_handler()
 
         async def handle_json_request(request: Request) -> Response:
+            # FastAPI parses the body before it resolves the route's dependencies.
+            await authenticate_caller(request, await bearer_scheme(request))
             return await handle_request(JsonRequest(request.scope, request.receive))
 
         return handle_json_request

@@ -43,4 +43,4 @@ async def unlink_token(
 
     Unlinking the last token deletes the space.
     """
-    await spaces.unlink_token(context, token.space_id, token_id)
+    await spaces.unlink_token(context, token, token_id)

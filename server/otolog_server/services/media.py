@@ -41,7 +41,7 @@ async def upload_file(
         _validate_quota(context.settings, space, record.file_size)
 
     verified_chunks = _verify_chunks(chunks, record)
-    if is_registered and await storage.has_file(key):
+    if is_registered and await storage.has_file(key, record.file_size):
         # A repeated upload is verified, but never replaces the durable file.
         async for _ in verified_chunks:
             pass
@@ -54,7 +54,7 @@ async def upload_file(
 async def open_download(
     context: ServiceContext, space_id: UUID, record_id: UUID
 ) -> Download:
-    session = context.session
+    session, storage = context.session, context.storage
     record = await records.find_unpurged_record(session, space_id, record_id)
     if not isinstance(record, FileRecord):
         raise _create_missing_record_error(record_id)
@@ -63,25 +63,25 @@ async def open_download(
     stored_file = await files.find_stored_file(session, key)
     await session.commit()
 
-    chunks = await context.storage.open_file(key) if stored_file else None
-    if stored_file is None or chunks is None:
+    if stored_file is None or not await storage.has_file(key, stored_file.size):
         raise ApiError(ErrorCode.NOT_FOUND, f"record {record_id} has no stored file")
-    return Download(stored_file.size, chunks)
+    return Download(stored_file.size, storage.read_file(key, stored_file.size))
 
 
 async def _register_file(context: ServiceContext, key: FileKey, size: int) -> None:
     """Make a written file available, repeating the checks under the space's lock."""
-    session = context.session
+    session, storage = context.session, context.storage
     space = await spaces.lock_space(session, key.space_id)
     record = await records.find_unpurged_record(session, key.space_id, key.record_id)
     try:
-        if space is None or record is None:
+        # A purge can delete the written file before a push restores its record.
+        if space is None or record is None or not await storage.has_file(key, size):
             raise _create_missing_record_error(key.record_id)
         if await files.find_stored_file(session, key) is None:
             _validate_quota(context.settings, space, size)
             files.add_stored_file(session, space, key, size)
     except ApiError:
-        await context.storage.delete_record_files(key.space_id, key.record_id)
+        await storage.delete_file(key)
         raise
     await session.commit()
 

@@ -11,7 +11,7 @@ from otolog_server.repositories import (
     records,
     spaces,
 )
-from otolog_server.schemas.records import FileRecord, record_adapter
+from otolog_server.schemas.records import record_adapter
 from otolog_server.services.context import ServiceContext
 from otolog_server.settings import Settings
 from otolog_server.storage import create_media_storage
@@ -63,11 +63,13 @@ async def _purge_batch(
     rows = await records.list_tombstones(session, space_id, cutoff, BATCH_SIZE)
     for row in rows:
         record = record_adapter.validate_json(row.payload)
-        if isinstance(record, FileRecord):
-            await context.storage.delete_record_files(space_id, row.id)
         purged_record = record.model_copy(update=record.PURGED_VALUES)
         row.payload = purged_record.model_dump_json(exclude_none=True)
         row.is_purged = True
+        # Restarts the idle transaction timeout, and raises if the lock was lost.
+        await session.flush()
+        # For every record type, since an earlier version may have had a file.
+        await context.storage.delete_record_files(space_id, row.id)
     await files.delete_stored_files(session, space, [row.id for row in rows])
     await session.commit()
     return len(rows)

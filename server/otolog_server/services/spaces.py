@@ -4,6 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import structlog
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from otolog_server.errors import ApiError, ErrorCode
 from otolog_server.repositories import spaces, tokens
@@ -65,9 +66,12 @@ async def list_linked_tokens(
     ]
 
 
-async def unlink_token(context: ServiceContext, space_id: UUID, token_id: UUID) -> None:
-    await spaces.lock_space(context.session, space_id)
-    if not await tokens.delete_token(context.session, space_id, token_id):
+async def unlink_token(
+    context: ServiceContext, current_token: SpaceToken, token_id: UUID
+) -> None:
+    session, space_id = context.session, current_token.space_id
+    is_linked = await _lock_space_of_token(session, current_token)
+    if not is_linked or not await tokens.delete_token(session, space_id, token_id):
         raise ApiError(ErrorCode.NOT_FOUND, f"this space has no token {token_id}")
     await commit_token_removal(context, space_id)
 
@@ -82,8 +86,15 @@ async def commit_token_removal(context: ServiceContext, locked_space_id: UUID) -
 
 async def delete_caller_space(context: ServiceContext, caller: Caller) -> None:
     token = await tokens.find_token(context.session, caller.token_sha256)
-    if token is not None:
+    if token is not None and await _lock_space_of_token(context.session, token):
         await _delete_space(context, token.space_id)
+
+
+async def _lock_space_of_token(session: AsyncSession, token: SpaceToken) -> bool:
+    """Lock the space, and return whether `token` is still linked to it."""
+    await spaces.lock_space(session, token.space_id)
+    current_token = await tokens.find_token(session, token.token_sha256)
+    return current_token is not None and current_token.space_id == token.space_id
 
 
 async def _delete_space(context: ServiceContext, space_id: UUID) -> None:

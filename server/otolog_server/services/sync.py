@@ -131,8 +131,10 @@ async def _find_missing_file_ids(
     semaphore = asyncio.Semaphore(FILE_CHECK_CONCURRENCY)
 
     async def is_available(status: FileStatus) -> bool:
+        if status.stored_size is None:
+            return False
         async with semaphore:
-            return status.is_stored and await storage.has_file(status.key)
+            return await storage.has_file(status.key, status.stored_size)
 
     results = await asyncio.gather(*map(is_available, file_statuses))
     return [

@@ -61,14 +61,18 @@ class ApiClient(httpx.Client):
         return self.get(f"/media/{record['id']}")
 
     def start_upload(self, record, first_bytes):
-        """Send the headers and `first_bytes` of an upload; return the open socket."""
+        path = f"/media/{record['id']}"
+        return self.start_request("PUT", path, record["fileSize"], first_bytes)
+
+    def start_request(self, method, path, content_length, first_bytes):
+        """Send the headers and `first_bytes` of the body; return the open socket."""
         connection = socket.create_connection((self.base_url.host, self.base_url.port))
         connection.settimeout(60)
         head = (
-            f"PUT /media/{record['id']} HTTP/1.1\r\n"
+            f"{method} {path} HTTP/1.1\r\n"
             f"Host: {self.base_url.host}\r\n"
             f"Authorization: Bearer {self.token}\r\n"
-            f"Content-Length: {record['fileSize']}\r\n\r\n"
+            f"Content-Length: {content_length}\r\n\r\n"
         )
         connection.sendall(head.encode() + first_bytes)
         return connection

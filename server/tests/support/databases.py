@@ -60,3 +60,22 @@ def block_commits(database_url):
     with psycopg.connect(database_url) as connection:
         connection.execute("LOCK TABLE sync_commit IN SHARE MODE")
         yield
+
+
+@contextmanager
+def hold_space_lock(database_url, space_id):
+    """Suspend every writer of the space. They resume in their order of arrival."""
+    with psycopg.connect(database_url) as connection:
+        connection.execute(
+            "SELECT FROM sync_space WHERE id = %s FOR UPDATE", [space_id]
+        )
+        yield
+
+
+def terminate_connections(database_url):
+    statement = """
+        SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity
+        WHERE datname = current_database() AND pid <> pg_backend_pid()
+            AND backend_type = 'client backend'
+    """
+    execute_sql(database_url, statement)

@@ -19,6 +19,7 @@ def start_partial_upload(client, record, media_directory):
     Returns the open socket once the server has started to write the file.
     """
     client.push_records(record)
+    file_count = len(list_files(media_directory, record))
     connection = client.start_upload(record, MULTIPART_CONTENT[:-1])
-    wait_until(lambda: list_files(media_directory, record))
+    wait_until(lambda: len(list_files(media_directory, record)) > file_count)
     return connection

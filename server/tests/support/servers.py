@@ -77,6 +77,11 @@ class ServerProcess(subprocess.Popen):
         if self.poll() is not None:
             raise RuntimeError(f"the server exited: {self.log_path.read_text()}")
 
+    def stop_and_read_log(self):
+        self.terminate()
+        self.wait()
+        return self.log_path.read_text()
+
     def __exit__(self, *exception_info):
         self.kill()
         super().__exit__(*exception_info)
