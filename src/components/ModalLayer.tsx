@@ -1,12 +1,8 @@
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  StyleSheet,
-} from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { overlayColors } from '../theme/palettes';
 import type { JSX, ReactNode } from 'react';
@@ -27,6 +23,7 @@ export function ModalLayer({
   alignment,
   children,
 }: ModalLayerProps): JSX.Element {
+  const { left: paddingLeft, right: paddingRight } = useSafeAreaInsets();
   const content = (
     <GestureHandlerRootView
       style={styles.fill}
@@ -43,9 +40,13 @@ export function ModalLayer({
           style={styles.fill}
         />
       </Animated.View>
+      {/* React Native's own gets no keyboard events in an Android Modal. */}
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.content, { justifyContent: alignment }]}
+        style={[
+          styles.content,
+          { justifyContent: alignment, paddingLeft, paddingRight },
+        ]}
       >
         {children}
       </KeyboardAvoidingView>
