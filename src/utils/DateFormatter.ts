@@ -47,11 +47,13 @@ export class DateFormatter {
   }
 
   formatTime(date: DateInput): string {
-    return this.format(date, {
+    const time = this.format(date, {
       hour: 'numeric',
       minute: '2-digit',
       hourCycle: this.appInfo.uses24HourClock ? 'h23' : 'h12',
     });
+    // Hermes on Android formats `h23` as `h24`, which makes 00:05 "24:05".
+    return time.replace(/^24/, '00');
   }
 
   formatDateTime(date: DateInput, style: DateStyle = 'day'): string {

@@ -38,3 +38,18 @@ it('calls the previous calendar day Yesterday', () => {
     britishFormatter.formatRelativeDate(new Date(2027, 0, 9, 23, 59)),
   ).toBe('Yesterday');
 });
+
+it('shows midnight as 00 when the engine formats h23 as h24', () => {
+  const h24Format = new Intl.DateTimeFormat('en-GB', {
+    hour: 'numeric',
+    minute: '2-digit',
+    hourCycle: 'h24',
+  });
+  jest.spyOn(Intl, 'DateTimeFormat').mockReturnValueOnce(h24Format);
+  const formatter = new DateFormatter({
+    locale: 'en-GB',
+    uses24HourClock: true,
+  });
+
+  expect(formatter.formatTime(new Date(2027, 0, 10, 0, 5))).toBe('00:05');
+});
