@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useMemo, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Video, { ViewType } from 'react-native-video';
+import Video from 'react-native-video';
 import { logHandledError } from '../../utils/logging';
 import type { PlaybackStore } from '../../stores/records/PlaybackStore';
 
@@ -28,11 +28,10 @@ export const VideoPicture = observer(function VideoPicture({
         source={source}
         paused={!playback.isPlaying}
         muted={isMuted}
+        disableFocus={isMuted}
         // On iOS the library would undo the audio category that recording sets.
         disableAudioSessionManagement
         resizeMode="contain"
-        // A SurfaceView ignores the transform that zooming applies.
-        viewType={ViewType.TEXTURE}
         shutterColor="transparent"
         progressUpdateInterval={PROGRESS_INTERVAL_MS}
         onLoad={() => playback.loadFrameRate().catch(logHandledError)}
