@@ -12,14 +12,11 @@ const THUMB_TRAVEL = 20;
 /** Draws a switch. The enclosing row is the control. */
 export function Toggle({ isOn }: { isOn: boolean }): JSX.Element {
   const palette = usePalette();
-  const thumbStyle = useAnimatedStyle(
-    () => ({
-      transform: [
-        { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) },
-      ],
-    }),
-    [isOn],
-  );
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) },
+    ],
+  }));
   return (
     <View
       style={[

@@ -22,7 +22,6 @@ export function useIsZoomed(zoom: SharedValue<Zoom>): boolean {
         scheduleOnRN(setIsZoomed, current);
       }
     },
-    [zoom],
   );
   return isZoomed;
 }
