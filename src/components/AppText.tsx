@@ -1,7 +1,8 @@
+import { Children, type JSX } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { usePalette } from '../hooks/usePalette';
 import { typography, type TextVariant } from '../theme/typography';
-import type { JSX } from 'react';
 
 export type TextTone =
   'text' | 'textMuted' | 'accentText' | 'secondaryText' | 'danger' | 'onAccent';
@@ -26,6 +27,11 @@ export function AppText({
   ...textProps
 }: AppTextProps): JSX.Element {
   const palette = usePalette();
+  // On phones neither prop makes a screen reader speak a `Text`.
+  const isLive = textProps.role === 'alert' || 'aria-live' in textProps;
+  useAnnouncement(
+    isLive ? Children.toArray(textProps.children).join('') : undefined,
+  );
   return (
     <Text
       maxFontSizeMultiplier={2}

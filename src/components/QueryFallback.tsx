@@ -21,7 +21,8 @@ export const QueryFallback = observer(function QueryFallback({
   if (!query.hasFailed) {
     return (
       <ActivityIndicator
-        aria-label={`Loading ${subject}`}
+        accessible
+        accessibilityLabel={`Loading ${subject}`}
         color={palette.textMuted}
         style={styles.spinner}
       />

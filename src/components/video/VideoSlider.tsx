@@ -17,7 +17,8 @@ export const VideoSlider = observer(function VideoSlider({
   const { positionMs, durationMs } = playback;
   return (
     <Slider
-      aria-label="Video position"
+      // On phones the slider ignores `aria-label`.
+      accessibilityLabel="Video position"
       aria-valuemin={0}
       aria-valuemax={durationMs}
       aria-valuenow={Math.round(positionMs)}

@@ -1,8 +1,8 @@
-import { useEffect, type JSX } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { type JSX } from 'react';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { StatusPanel } from '../../../components/StatusPanel';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { describeResult } from '../describeResult';
 import { CheckStepList } from './CheckStepList';
 import { DeviceCard } from './DeviceCard';
@@ -16,9 +16,7 @@ export function CheckResult({
   const { icon, title, message, advice } = describeResult(result);
   const isCompatible = result.kind === 'compatible';
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <>

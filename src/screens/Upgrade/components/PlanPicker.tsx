@@ -26,7 +26,8 @@ export const PlanPicker = observer(function PlanPicker({
     return (
       <Card style={styles.loading}>
         <ActivityIndicator
-          aria-label="Loading prices"
+          accessible
+          accessibilityLabel="Loading prices"
           color={palette.textMuted}
         />
       </Card>

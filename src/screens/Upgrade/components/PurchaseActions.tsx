@@ -5,6 +5,7 @@ import { Card } from '../../../components/Card';
 import { LeaveOtoscopeWifiLink } from '../../../components/LeaveOtoscopeWifiLink';
 import { ListRow } from '../../../components/ListRow';
 import { useSubscriptionStore } from '../../../hooks/storeHooks';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { PURCHASE_NOTICES } from '../purchaseNotices';
 import { PERIOD_LABELS } from './PlanPicker';
 import type { PurchaseStore } from '../../../stores/subscription/PurchaseStore';
@@ -19,6 +20,7 @@ export const PurchaseActions = observer(function PurchaseActions({
   const { isPurchasePending } = useSubscriptionStore();
   const { selectedProduct, runningRequest, hasFailed } = purchaseStore;
   const notice = purchaseStore.notice ?? (isPurchasePending ? 'pending' : null);
+  useAnnouncement(notice ? PURCHASE_NOTICES[notice].title : undefined);
   const buyLabel = selectedProduct
     ? `Subscribe for ${selectedProduct.displayPrice} a ${PERIOD_LABELS[selectedProduct.period].unit}`
     : 'Show prices';
