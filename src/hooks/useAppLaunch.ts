@@ -12,15 +12,28 @@ type LaunchState =
   | { status: 'ready'; stores: AppStores }
   | { status: 'failed'; error: unknown };
 
+/**
+ * Android mounts the app again in the same runtime when it replaces the
+ * Activity, and two sets of stores must never write to one library.
+ */
+const storesByServices = new WeakMap<Services, Promise<AppStores>>();
+
+function getAppStores(services: Services): Promise<AppStores> {
+  const stores = storesByServices.get(services) ?? createAppStores(services);
+  storesByServices.set(services, stores);
+  return stores;
+}
+
 /** Creates the stores, runs them while mounted, and hides the splash screen. */
 export function useAppLaunch(services: Services): LaunchState {
   const [state, setState] = useState<LaunchState>({ status: 'launching' });
 
   useEffect(() => {
-    createAppStores(services).then(
+    getAppStores(services).then(
       (stores) => setState({ status: 'ready', stores }),
       (error: unknown) => {
         logHandledError(error);
+        storesByServices.delete(services);
         setState({ status: 'failed', error });
       },
     );

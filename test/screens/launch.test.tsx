@@ -26,3 +26,18 @@ it('starts normally when a retry succeeds', async () => {
     await screen.findByRole('button', { name: 'I understand' }),
   ).toBeOnTheScreen();
 });
+
+it('opens the library once when Android mounts the app again', async () => {
+  const services = await createTestServices();
+  const query = jest.spyOn(services.sqlDatabase, 'query');
+  await renderApp(services);
+  screen.unmount();
+
+  await renderApp(services);
+  await screen.findByRole('button', { name: 'I understand' });
+
+  const versionReads = query.mock.calls.filter(
+    ([{ sql }]) => sql === 'PRAGMA user_version',
+  );
+  expect(versionReads).toHaveLength(1);
+});
