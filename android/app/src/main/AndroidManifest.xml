@@ -22,16 +22,17 @@
   <uses-feature android:name="android.hardware.location" android:required="false" />
   <uses-feature android:name="android.hardware.microphone" android:required="false" />
 
+  <!-- The interface is in English. A right-to-left layout would also mirror the positions of marks. -->
   <application
     android:name=".MainApplication"
     android:allowBackup="false"
     android:dataExtractionRules="@xml/data_extraction_rules"
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"
-    android:supportsRtl="true"
+    android:supportsRtl="false"
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="${usesCleartextTraffic}"
-    tools:replace="android:allowBackup">
+    tools:replace="android:allowBackup,android:supportsRtl">
 
     <meta-data android:name="app.otolog.SERVER_URL" android:value="${serverUrl}" />
 
