@@ -42,7 +42,8 @@ export const VoiceNoteScrubber = observer(function VoiceNoteScrubber({
 
   return (
     <Slider
-      aria-label="Voice note position"
+      // On phones the slider ignores `aria-label`.
+      accessibilityLabel="Voice note position"
       aria-valuemin={0}
       aria-valuemax={note.durationMs}
       aria-valuenow={Math.round(positionMs)}
