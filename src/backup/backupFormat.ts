@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getFileName } from '../media/library/libraryPaths';
 import { decodeAscii, encodeAscii } from '../otoscope/ascii';
 import {
   backupRecordSchema,
@@ -21,8 +22,6 @@ export const RECORDS_PER_PAGE = 100;
 /** A page of Checks whose every character is escaped stays below this. */
 const MAX_JSON_BYTES = 8_000_000;
 
-const EXTENSIONS = { photo: 'jpg', video: 'mp4', voiceNote: 'm4a' };
-
 export const manifestSchema = z.object({
   createdAt: timestampSchema,
   appVersion: z.string(),
@@ -43,7 +42,7 @@ export function getFileKind(record: BackupFileRecord): MediaType | 'voiceNote' {
 }
 
 export function getEntryName(record: BackupFileRecord): string {
-  return `${record.id}.${EXTENSIONS[getFileKind(record)]}`;
+  return getFileName(getFileKind(record), record.id);
 }
 
 /** Escapes everything outside ASCII, so that reading needs no `TextDecoder`. */

@@ -23,8 +23,7 @@ import { RecordIndex } from './RecordIndex';
 import { scaleProgress } from './scaleProgress';
 import { assertFreeSpace, hasIntactFile } from './storageChecks';
 import type { BackupDependencies } from './BackupDependencies';
-import type { RecordType } from '../database/tables';
-import type { SyncedRecord } from '../types/records';
+import type { ExchangedRecord } from '../database/sync/exchangedRecords';
 import type { TaskOptions } from '../types/tasks';
 
 export interface CreatedBackup {
@@ -65,7 +64,7 @@ class BackupWriter {
         if (records.length === 0) {
           break;
         }
-        await this.writePage(recordType, records);
+        await this.writePage(records);
         afterId = records[records.length - 1].id;
       }
     }
@@ -77,17 +76,11 @@ class BackupWriter {
   }
 
   /** Applies the rules of a restore, which one bad record would fail whole. */
-  private async writePage(
-    recordType: RecordType,
-    candidates: SyncedRecord[],
-  ): Promise<void> {
+  private async writePage(candidates: ExchangedRecord[]): Promise<void> {
     const records: BackupRecord[] = [];
     for (const candidate of candidates) {
       throwIfCancelled(this.options.signal);
-      const record = backupRecordSchema.safeParse({
-        ...candidate,
-        recordType,
-      }).data;
+      const record = backupRecordSchema.safeParse(candidate).data;
       if (record && this.index.canAdd(record) && (await this.addFile(record))) {
         this.index.add(record);
         countRecord(this.counts, record);

@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '../database/statements';
 import { isFileRecord, type BackupRecord } from '../types/backupRecords';
-import { throwIfCancelled } from '../utils/cancellation';
+import { CancelledError, throwIfCancelled } from '../utils/cancellation';
 import { logHandledError } from '../utils/logging';
 import {
   getEntryName,
@@ -25,14 +25,14 @@ export interface RestoreSummary {
   restoredCounts: RecordCounts;
   /** Records that were live in the library and stayed as they were. */
   keptCount: number;
-  /** False when a cancellation or a failure stopped the merge part way. */
-  isComplete: boolean;
+  /** After `cancelled` or `failed`, the restored records stay in the library. */
+  outcome: 'complete' | 'cancelled' | 'failed';
 }
 
 /** Stores the files before their rows, and returns the records that changed. */
 async function mergeBatch(
   { database, mediaFiles }: BackupDependencies,
-  directory: string,
+  { directory, manifest }: ExtractedBackup,
   batch: BackupRecord[],
 ): Promise<BackupRecord[]> {
   const states = await database.backups.listLocalStates(batch);
@@ -43,7 +43,7 @@ async function mergeBatch(
     path: `${directory}${getEntryName(record)}`,
   }));
   await mediaFiles.restoreFiles(files, (storedFilesById) =>
-    database.backups.mergeRecords(records, storedFilesById),
+    database.backups.mergeRecords(records, storedFilesById, manifest.createdAt),
   );
   return records;
 }
@@ -51,20 +51,21 @@ async function mergeBatch(
 /** Rejects only while nothing has changed; later it resolves as incomplete. */
 async function mergeBackup(
   dependencies: BackupDependencies,
-  { directory, manifest: { pages } }: ExtractedBackup,
+  backup: ExtractedBackup,
   { signal, onProgress }: TaskOptions,
 ): Promise<RestoreSummary> {
   const { fileStorage } = dependencies;
+  const { pages } = backup.manifest;
   const restoredCounts = createRecordCounts();
   let keptCount = 0;
   try {
     for (const [pageIndex, { fileName }] of pages.entries()) {
-      const path = `${directory}${fileName}`;
+      const path = `${backup.directory}${fileName}`;
       const page = await readJson(fileStorage, path, pageSchema);
       const batches = splitIntoChunks(page, RECORDS_PER_BATCH);
       for (const [batchIndex, batch] of batches.entries()) {
         throwIfCancelled(signal);
-        const restored = await mergeBatch(dependencies, directory, batch);
+        const restored = await mergeBatch(dependencies, backup, batch);
         restored.forEach((record) => countRecord(restoredCounts, record));
         keptCount += batch.length - restored.length;
         const pageFraction = (batchIndex + 1) / batches.length;
@@ -75,10 +76,13 @@ async function mergeBackup(
     if (Object.values(restoredCounts).every((count) => count === 0)) {
       throw error;
     }
+    if (error instanceof CancelledError) {
+      return { restoredCounts, keptCount, outcome: 'cancelled' };
+    }
     logHandledError(error);
-    return { restoredCounts, keptCount, isComplete: false };
+    return { restoredCounts, keptCount, outcome: 'failed' };
   }
-  return { restoredCounts, keptCount, isComplete: true };
+  return { restoredCounts, keptCount, outcome: 'complete' };
 }
 
 /**

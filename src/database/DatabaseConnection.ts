@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import {
   buildInsert,
   buildUpdate,
+  matchIds,
   type Columns,
   type Condition,
 } from './statements';
@@ -16,7 +17,7 @@ import type { Unsubscribe } from '../types/tasks';
 
 /**
  * `user`: an edit on this device, which sync must push. `sync`: records or
- * files that arrived. `internal`: bookkeeping that no screen shows.
+ * files that arrived. `internal`: state that no screen shows.
  */
 export type ChangeOrigin = 'user' | 'sync' | 'internal';
 
@@ -24,7 +25,7 @@ export type ChangeOrigin = 'user' | 'sync' | 'internal';
 export class Transaction {
   readonly statements: SqlStatement[] = [];
 
-  constructor(private readonly installationId: string) {}
+  constructor(readonly installationId: string) {}
 
   add(...statements: SqlStatement[]): void {
     this.statements.push(...statements);
@@ -56,6 +57,7 @@ export class Transaction {
           updatedBy: this.installationId,
           isPending: true,
           syncError: null,
+          backupCreatedAtMs: null,
         },
         where,
         [
@@ -85,6 +87,19 @@ export class DatabaseConnection {
   async queryNumber(sql: string, parameters?: string[]): Promise<number> {
     const [row] = await this.query(sql, parameters);
     return Number(Object.values(row)[0]);
+  }
+
+  /** Runs `select`, which has no WHERE clause, for each chunk of `ids`. */
+  async queryByIds(
+    select: string,
+    ids: string[],
+    column = 'id',
+  ): Promise<SqlRow[]> {
+    const rows: SqlRow[] = [];
+    for (const { sql, parameters } of matchIds(ids, column)) {
+      rows.push(...(await this.query(`${select} WHERE ${sql}`, parameters)));
+    }
+    return rows;
   }
 
   /**

@@ -2,8 +2,16 @@ import { matchId, narrowCondition, type Condition } from './statements';
 import { RecordNotFoundError, type SyncedTable } from './tables';
 import type { DatabaseConnection, Transaction } from './DatabaseConnection';
 
-/** Names a profile that comes back after its name was purged. */
+/** Names a profile that is restored after its name was purged. */
 const RESTORED_PROFILE_NAME = 'Restored profile';
+
+/** Clears a tombstone. */
+export const LIVE_COLUMNS = {
+  deleted: false,
+  deletionId: null,
+  deletedAt: null,
+  isPurged: false,
+};
 
 /** The parent tables of each table, with the column that refers to each. */
 export const PARENT_REFERENCES: Record<SyncedTable, [SyncedTable, string][]> = {
@@ -47,7 +55,7 @@ export function restoreRecords(
   }
   transaction.updateRecords(
     table,
-    { deleted: false, deletionId: null, deletedAt: null, isPurged: false },
+    LIVE_COLUMNS,
     narrowCondition(where, 'deleted = 1'),
   );
 }

@@ -1,12 +1,14 @@
 import type { SqlStatement, SqlValue } from '../services/SqlDatabase';
 
-export const MAX_PARAMETER_COUNT = 999;
+const MAX_PARAMETER_COUNT = 999;
 
-/** Leaves room for a statement's other parameters. */
+/** Reserves 99 for a statement's other parameters. */
 const MAX_IDS_PER_STATEMENT = 900;
 
 /** Values by column name. `undefined` entries are omitted. */
 export type Columns = Record<string, SqlValue | boolean | number[] | undefined>;
+
+type InsertVerb = 'INSERT' | 'INSERT OR REPLACE' | 'INSERT OR IGNORE';
 
 export interface Condition {
   sql: string;
@@ -19,12 +21,12 @@ export function splitIntoChunks<Item>(items: Item[], size: number): Item[][] {
   );
 }
 
-export function buildPlaceholders(count: number): string {
+function buildPlaceholders(count: number): string {
   return Array(count).fill('?').join(', ');
 }
 
-export function matchId(id: string): Condition {
-  return { sql: 'id = ?', parameters: [id] };
+export function matchId(id: string, column = 'id'): Condition {
+  return { sql: `${column} = ?`, parameters: [id] };
 }
 
 /** Returns one `column IN (...)` condition per chunk of `ids`. */
@@ -55,7 +57,7 @@ function toSqlValue(value: Columns[string]): SqlValue {
 export function buildInserts(
   table: string,
   rows: Columns[],
-  verb: 'INSERT' | 'INSERT OR REPLACE' | 'INSERT OR IGNORE' = 'INSERT',
+  verb: InsertVerb = 'INSERT',
 ): SqlStatement[] {
   if (rows.length === 0) {
     return [];
@@ -72,8 +74,12 @@ export function buildInserts(
   }));
 }
 
-export function buildInsert(table: string, columns: Columns): SqlStatement {
-  return buildInserts(table, [columns])[0];
+export function buildInsert(
+  table: string,
+  columns: Columns,
+  verb?: InsertVerb,
+): SqlStatement {
+  return buildInserts(table, [columns], verb)[0];
 }
 
 /** `computedAssignments` are SQL assignments without parameters. */

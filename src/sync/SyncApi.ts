@@ -3,7 +3,7 @@ import { sendWithTimeout } from './sendWithTimeout';
 import { ServerError, SignedOutError, type ErrorBody } from './syncErrors';
 import type { components, paths } from './generated/api';
 import type { ExchangedRecord } from '../database/sync/exchangedRecords';
-import type { SyncCursor } from '../database/sync/SyncRepository';
+import type { SyncCursor } from '../database/sync/syncCursor';
 import type { Services } from '../services/Services';
 
 type Schemas = components['schemas'];
@@ -14,6 +14,8 @@ export type SyncServices = Pick<
   Services,
   'cloudIdentity' | 'fileTransfer' | 'syncServer'
 >;
+
+type SpaceVersion = Pick<SyncCursor, 'spaceId' | 'checkpoint'>;
 
 interface ApiResult<Data> {
   data?: Data;
@@ -38,7 +40,7 @@ function parseErrorBody(text: string): ErrorBody | undefined {
   }
 }
 
-function getSpaceQuery({ spaceId, checkpoint }: SyncCursor): {
+function getSpaceQuery({ spaceId, checkpoint }: SpaceVersion): {
   spaceId?: string;
   checkpoint?: string;
 } {
@@ -74,7 +76,7 @@ export class SyncApi {
   }
 
   pushRecords(
-    cursor: SyncCursor,
+    cursor: SpaceVersion,
     records: ExchangedRecord[],
   ): Promise<Schemas['PushResponse']> {
     const params = { query: getSpaceQuery(cursor) };
@@ -125,7 +127,9 @@ export class SyncApi {
     );
   }
 
-  async deleteSpace(): Promise<void> {
+  /** Rejects with `spaceChanged` if the token now reaches another space. */
+  async deleteSpace({ spaceId }: SyncCursor): Promise<void> {
+    await this.pushRecords({ spaceId, checkpoint: null }, []);
     await this.send((signal) => this.client.DELETE('/space', { signal }));
   }
 

@@ -61,8 +61,9 @@ export class SyncEngine {
   private isPaused = false;
   private refusedToken: string | null = null;
   private failureCount = 0;
+  private exclusiveOperationCount = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
-  private currentSync: AbortController | undefined;
+  private abortController: AbortController | undefined;
 
   constructor(
     private readonly dependencies: SyncDependencies,
@@ -95,7 +96,7 @@ export class SyncEngine {
     this.isStarted = false;
     this.removeListeners.forEach((removeListener) => removeListener());
     this.cancelTimer();
-    this.currentSync?.abort();
+    this.abortController?.abort();
   }
 
   /** Syncs now, even with a token that the server refused. */
@@ -107,10 +108,12 @@ export class SyncEngine {
 
   /** Aborts the running sync, runs `operation` alone, then syncs again. */
   async runExclusively(operation: () => Promise<void>): Promise<void> {
-    this.currentSync?.abort();
+    this.exclusiveOperationCount++;
+    this.abortController?.abort();
     try {
       await this.queue(operation);
     } finally {
+      this.exclusiveOperationCount--;
       this.retry();
     }
   }
@@ -135,13 +138,13 @@ export class SyncEngine {
 
   private async syncAndReport(): Promise<void> {
     this.isRequested = false;
-    if (!this.isStarted) {
+    if (!this.isStarted || this.exclusiveOperationCount > 0) {
       return;
     }
     this.isPaused = false;
-    this.currentSync = new AbortController();
-    const { signal } = this.currentSync;
-    const outcome = await this.sync(signal).catch((error: unknown) =>
+    this.abortController = new AbortController();
+    const { signal } = this.abortController;
+    const outcome = await this.connectAndSync(signal).catch((error: unknown) =>
       error instanceof CancelledError ? null : getFailureOutcome(error),
     );
     if (outcome === null || signal.aborted || this.isRequested) {
@@ -161,7 +164,7 @@ export class SyncEngine {
     this.onStatus({ kind: outcome });
   }
 
-  private async sync(signal: AbortSignal): Promise<SyncOutcome> {
+  private async connectAndSync(signal: AbortSignal): Promise<SyncOutcome> {
     this.onStatus({ kind: 'syncing' });
     const api = await connectSyncApi(this.dependencies, signal);
     if (api.token === this.refusedToken) {

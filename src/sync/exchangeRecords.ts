@@ -1,9 +1,7 @@
 import { hasErrorCode } from './syncErrors';
 import type { SyncApi } from './SyncApi';
-import type {
-  PendingChange,
-  SyncRepository,
-} from '../database/sync/SyncRepository';
+import type { PendingChange } from '../database/sync/pendingChanges';
+import type { SyncRepository } from '../database/sync/SyncRepository';
 
 const MAX_PUSH_SIZE = 500;
 

@@ -25,7 +25,7 @@ export async function sendWithTimeout<Result>(
     clearTimeout(timeout);
     timeout = setTimeout(abort, REQUEST_TIMEOUT_MS);
   };
-  const abortion = new Promise<never>((_resolve, reject) =>
+  const abortPromise = new Promise<never>((_resolve, reject) =>
     controller.signal.addEventListener('abort', () =>
       reject(new Error(`No progress for ${REQUEST_TIMEOUT_MS} ms`)),
     ),
@@ -33,7 +33,7 @@ export async function sendWithTimeout<Result>(
   signal?.addEventListener('abort', abort);
   try {
     return await Promise.race([
-      abortion,
+      abortPromise,
       send({ signal: controller.signal, onProgress }),
     ]);
   } catch (cause) {

@@ -17,7 +17,12 @@ import type { TestLibrary } from '../builders/createTestLibrary';
 
 const ZIP_OPTIONS = { useWebWorkers: false };
 const PICKED_PATH = '/cache/picked.zip';
-const SYNC_COLUMNS = ['updatedAtMs', 'updatedBy', 'changeCount'];
+const SYNC_COLUMNS = [
+  'updatedAtMs',
+  'updatedBy',
+  'changeCount',
+  'backupCreatedAtMs',
+];
 
 export type ArchiveFiles = Record<string, Uint8Array>;
 

@@ -29,7 +29,7 @@ describe('restoreBackup', () => {
         annotationCount: 1,
       },
       keptCount: 0,
-      isComplete: true,
+      outcome: 'complete',
     });
   });
 

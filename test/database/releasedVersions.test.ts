@@ -80,7 +80,7 @@ describe.each(VERSIONS)('a database file of version %i', (version) => {
       checkpoint: '2027-01-10T09:02:00.000Z',
     });
     expect(await sync.listPendingChanges(10)).toMatchObject([
-      { record: { title: 'Mistake', deleted: true } },
+      { record: { recordType: 'check', deleted: true } },
     ]);
     expect(await transfers.listPending()).toMatchObject([{ kind: 'photo' }]);
     expect(await pendingRecordings.listAll()).toMatchObject([

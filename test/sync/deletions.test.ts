@@ -125,3 +125,13 @@ it('lists nothing as recently deleted on a device that never had it', async () =
   expect(await deviceC.database.deletions.list()).toEqual([]);
   expect(deviceC.fileStorage.listFilePaths()).toEqual([]);
 });
+
+it('uploads no text of a record that was deleted before it was synced', async () => {
+  const { space, deviceA } = await createSyncedPair();
+  const { id } = await deviceA.addCheck({ title: 'Private' });
+  await deviceA.database.deletions.deleteCheck(id);
+
+  await deviceA.sync();
+
+  expect(space.entries.get(id)?.record).toMatchObject({ title: '' });
+});

@@ -155,3 +155,48 @@ it('keeps no file of an item that was permanently deleted during its download', 
 
   expect(deviceB.fileStorage.listFilePaths()).toEqual([]);
 });
+
+it('pushes the tombstone of an item that was permanently deleted during its upload', async () => {
+  const { server, deviceA, deviceB, photo } = await createPairWithNewPhoto();
+  server.interceptNext('PUT', async () => {
+    await deviceA.mediaFiles.deleteNow([
+      await deviceA.database.deletions.deleteMedia([photo.id]),
+    ]);
+    throw new TypeError('The file is missing');
+  });
+
+  await syncInOrder(deviceA, deviceA, deviceB);
+
+  expect(await deviceB.database.media.get(photo.id)).toBeNull();
+  expect(await deviceA.database.transfers.listFailedItems()).toEqual([]);
+});
+
+it('pushes an edit that was made during a refused upload', async () => {
+  const { server, deviceA, deviceB, check, photo } =
+    await createPairWithNewPhoto();
+  server.interceptNext('PUT', async () => {
+    await deviceA.database.checks.swapSides(check.id);
+    return createErrorResponse(413, 'fileTooLarge');
+  });
+
+  await syncInOrder(deviceA, deviceA, deviceB);
+
+  expect(await deviceB.database.media.get(photo.id)).toMatchObject({
+    side: 'left',
+  });
+});
+
+it('leaves no file without a row when a download cannot be recorded', async () => {
+  const { deviceA, deviceB, check } = await createPairWithNewPhoto();
+  await deviceA.sync();
+  jest
+    .spyOn(deviceB.database.files, 'setFile')
+    .mockRejectedValueOnce(new Error('Terminated'));
+  await expect(deviceB.sync()).rejects.toThrow('Terminated');
+
+  await deviceB.mediaFiles.deleteNow([
+    await deviceB.database.deletions.deleteCheck(check.id),
+  ]);
+
+  expect(deviceB.fileStorage.listFilePaths()).toEqual([]);
+});

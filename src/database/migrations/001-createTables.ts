@@ -1,3 +1,5 @@
+const SIDES = ['left', 'right', 'other'];
+
 const SYNC_COLUMNS = `
   id TEXT PRIMARY KEY NOT NULL,
   updatedAtMs INTEGER NOT NULL,
@@ -9,7 +11,8 @@ const SYNC_COLUMNS = `
   changeCount INTEGER NOT NULL DEFAULT 0,
   isPending INTEGER NOT NULL DEFAULT 0,
   isOnServer INTEGER NOT NULL DEFAULT 0,
-  syncError TEXT`;
+  syncError TEXT,
+  backupCreatedAtMs INTEGER`;
 
 const FILE_COLUMNS = `
   filePath TEXT,
@@ -28,7 +31,10 @@ const TABLES = [
     title TEXT NOT NULL,
     checkedAt TEXT NOT NULL,
     notes TEXT NOT NULL,
-    details TEXT NOT NULL)`,
+    details TEXT NOT NULL,
+    leftCount INTEGER NOT NULL DEFAULT 0,
+    rightCount INTEGER NOT NULL DEFAULT 0,
+    otherCount INTEGER NOT NULL DEFAULT 0)`,
   `CREATE TABLE media (${SYNC_COLUMNS}, ${FILE_COLUMNS},
     checkId TEXT NOT NULL,
     side TEXT NOT NULL,
@@ -97,6 +103,11 @@ const INDEXES = [
       WHERE filePath IS NULL AND deleted = 0`,
   ]),
   'CREATE INDEX check_by_profile ON check_record (profileId, deleted, checkedAt, id)',
+  ...SIDES.map(
+    (side) =>
+      `CREATE INDEX check_with_${side} ON check_record (profileId, deleted, checkedAt, id)
+      WHERE ${side}Count > 0`,
+  ),
   'CREATE INDEX media_by_check ON media (checkId, side, type, capturedAt, id)',
   `CREATE INDEX media_by_profile ON media (liveProfileId, side, type, capturedAt, id)
     WHERE liveProfileId IS NOT NULL`,
@@ -114,7 +125,11 @@ const INDEXES = [
  * that profile are all present and live, otherwise NULL. It lets one index
  * serve the Library's profile filter and its visibility rule.
  */
-function buildTrigger(name: string, event: string, condition: string): string {
+function buildProfileTrigger(
+  name: string,
+  event: string,
+  condition: string,
+): string {
   return `CREATE TRIGGER ${name} AFTER ${event} BEGIN
     UPDATE media SET liveProfileId = (
       SELECT profile.id FROM check_record
@@ -128,21 +143,64 @@ function buildTrigger(name: string, event: string, condition: string): string {
 const IN_PROFILE =
   'checkId IN (SELECT id FROM check_record WHERE profileId = NEW.id)';
 
-const TRIGGERS = [
-  buildTrigger('media_inserted', 'INSERT ON media', 'id = NEW.id'),
-  buildTrigger(
+const PROFILE_TRIGGERS = [
+  buildProfileTrigger('media_inserted', 'INSERT ON media', 'id = NEW.id'),
+  buildProfileTrigger(
     'media_updated',
     'UPDATE OF checkId, deleted ON media',
     'id = NEW.id',
   ),
-  buildTrigger('check_inserted', 'INSERT ON check_record', 'checkId = NEW.id'),
-  buildTrigger(
+  buildProfileTrigger(
+    'check_inserted',
+    'INSERT ON check_record',
+    'checkId = NEW.id',
+  ),
+  buildProfileTrigger(
     'check_updated',
     'UPDATE OF profileId, deleted ON check_record',
     'checkId = NEW.id',
   ),
-  buildTrigger('profile_inserted', 'INSERT ON profile', IN_PROFILE),
-  buildTrigger('profile_updated', 'UPDATE OF deleted ON profile', IN_PROFILE),
+  buildProfileTrigger('profile_inserted', 'INSERT ON profile', IN_PROFILE),
+  buildProfileTrigger(
+    'profile_updated',
+    'UPDATE OF deleted ON profile',
+    IN_PROFILE,
+  ),
 ];
 
-export const CREATE_TABLES = [...TABLES, ...INDEXES, ...TRIGGERS];
+/** Adds the media row `NEW` to its Check's counts, or subtracts `OLD`. */
+function buildCountUpdate(row: 'NEW' | 'OLD'): string {
+  const operator = row === 'NEW' ? '+' : '-';
+  const assignments = SIDES.map(
+    (side) =>
+      `${side}Count = ${side}Count ${operator} (${row}.side = '${side}')`,
+  );
+  return `UPDATE check_record SET ${assignments.join(', ')}
+    WHERE id = ${row}.checkId AND ${row}.deleted = 0;`;
+}
+
+const RECOUNT_ASSIGNMENTS = SIDES.map(
+  (side) => `${side}Count = (SELECT count(*) FROM media
+      WHERE checkId = NEW.id AND side = '${side}' AND media.deleted = 0)`,
+);
+
+/** `check_record.<side>Count` is the number of live media on that side. */
+const COUNT_TRIGGERS = [
+  `CREATE TRIGGER count_inserted_media AFTER INSERT ON media BEGIN
+    ${buildCountUpdate('NEW')}
+  END`,
+  `CREATE TRIGGER count_updated_media AFTER UPDATE OF checkId, side, deleted ON media BEGIN
+    ${buildCountUpdate('OLD')}
+    ${buildCountUpdate('NEW')}
+  END`,
+  `CREATE TRIGGER count_earlier_media AFTER INSERT ON check_record BEGIN
+    UPDATE check_record SET ${RECOUNT_ASSIGNMENTS.join(', ')} WHERE id = NEW.id;
+  END`,
+];
+
+export const CREATE_TABLES = [
+  ...TABLES,
+  ...INDEXES,
+  ...PROFILE_TRIGGERS,
+  ...COUNT_TRIGGERS,
+];

@@ -2,7 +2,7 @@ import {
   annotationDraftSchema,
   type AnnotationDraft,
 } from '../../types/schemas';
-import { ensureLiveParent } from '../ancestors';
+import { ensureLiveParent, LIVE_COLUMNS } from '../ancestors';
 import { readAnnotation } from '../rows';
 import { matchId, matchIds } from '../statements';
 import type { Annotation } from '../../types/records';
@@ -64,10 +64,7 @@ export class AnnotationRepository {
             {
               ...draft,
               order,
-              deleted: false,
-              deletionId: null,
-              deletedAt: null,
-              isPurged: false,
+              ...LIVE_COLUMNS,
             },
             matchId(draft.id),
           );

@@ -1,36 +1,17 @@
 import { isFileRecord, type BackupRecord } from '../../types/backupRecords';
+import { LIVE_COLUMNS } from '../ancestors';
+import { buildUpdate, matchId } from '../statements';
+import { readExchangedRecord } from '../sync/exchangedRecords';
+import { TABLE_BY_RECORD_TYPE, type RecordType } from '../tables';
 import {
-  readAnnotation,
-  readCheck,
-  readMedia,
-  readProfile,
-  readVoiceNote,
-} from '../rows';
-import { buildDelete, buildUpdate, matchId, matchIds } from '../statements';
-import {
-  TABLE_BY_RECORD_TYPE,
-  type FileTable,
-  type RecordType,
-} from '../tables';
-import type { StoredFile } from './FileRepository';
+  buildObsoletePathDeletes,
+  listStoredPaths,
+  type StoredFile,
+} from './FileRepository';
 import type { SqlRow } from '../../services/SqlDatabase';
-import type { SyncedRecord } from '../../types/records';
+import type { Timestamp } from '../../types/records';
 import type { DatabaseConnection } from '../DatabaseConnection';
-
-const ROW_READERS: Record<RecordType, (row: SqlRow) => SyncedRecord> = {
-  profile: readProfile,
-  check: readCheck,
-  media: readMedia,
-  annotation: readAnnotation,
-  voiceNote: readVoiceNote,
-};
-
-const LIVE_COLUMNS = {
-  deleted: false,
-  deletionId: null,
-  deletedAt: null,
-  isPurged: false,
-};
+import type { ExchangedRecord } from '../sync/exchangedRecords';
 
 /** `needsFile` is a live record whose file sync has not downloaded yet. */
 export type LocalState = 'missing' | 'deleted' | 'needsFile' | 'live';
@@ -58,26 +39,24 @@ export class BackupRepository {
     recordType: RecordType,
     afterId: string,
     limit: number,
-  ): Promise<SyncedRecord[]> {
+  ): Promise<ExchangedRecord[]> {
     const rows = await this.connection.query(
       `SELECT * FROM ${TABLE_BY_RECORD_TYPE[recordType]}
       WHERE id > ? AND deleted = 0 ORDER BY id LIMIT ${limit}`,
       [afterId],
     );
-    return rows.map(ROW_READERS[recordType]);
+    return rows.map((row) => readExchangedRecord(recordType, row));
   }
 
   /** Returns the state of each of `records` in the library, in their order. */
   async listLocalStates(records: BackupRecord[]): Promise<LocalState[]> {
     const rowsByKey = new Map<string, SqlRow>();
     for (const type of new Set(records.map(({ recordType }) => recordType))) {
-      for (const where of matchIds(records.map(({ id }) => id))) {
-        const rows = await this.connection.query(
-          `SELECT * FROM ${TABLE_BY_RECORD_TYPE[type]} WHERE ${where.sql}`,
-          where.parameters,
-        );
-        rows.forEach((row) => rowsByKey.set(`${type}:${row.id}`, row));
-      }
+      const rows = await this.connection.queryByIds(
+        `SELECT * FROM ${TABLE_BY_RECORD_TYPE[type]}`,
+        records.map(({ id }) => id),
+      );
+      rows.forEach((row) => rowsByKey.set(`${type}:${row.id}`, row));
     }
     return records.map((record) =>
       getLocalState(record, rowsByKey.get(`${record.recordType}:${record.id}`)),
@@ -85,31 +64,16 @@ export class BackupRepository {
   }
 
   /**
-   * Marks the paths that a record is about to use as obsolete, unless it uses
-   * them already, so that files without a row are deleted at the next launch.
-   */
-  async reservePaths(
-    reservations: { table: FileTable; id: string; path: string }[],
-  ): Promise<void> {
-    const statements = reservations.map(({ table, id, path }) => ({
-      sql: `INSERT OR IGNORE INTO obsolete_file (path) SELECT ? WHERE NOT EXISTS (
-        SELECT 1 FROM ${table} WHERE id = ? AND filePath IS NOT NULL)`,
-      parameters: [path, id],
-    }));
-    await this.connection.write(
-      (transaction) => transaction.add(...statements),
-      'internal',
-    );
-  }
-
-  /**
    * In one transaction, inserts the missing records and overwrites the deleted
-   * ones, both restamped and pending. A live record only gains its file.
+   * ones, both restamped and pending. A live record only gains its file, and
+   * is pending so that its push reveals whether the server lacks that file.
    */
   mergeRecords(
     records: BackupRecord[],
     storedFilesById: Map<string, StoredFile>,
+    backupCreatedAt: Timestamp,
   ): Promise<void> {
+    const backupCreatedAtMs = Date.parse(backupCreatedAt);
     return this.connection.write(async (transaction) => {
       const states = await this.listLocalStates(records);
       records.forEach((record, index) => {
@@ -117,23 +81,26 @@ export class BackupRepository {
         const table = TABLE_BY_RECORD_TYPE[recordType];
         const stored = isFileRecord(record) && storedFilesById.get(id);
         if (states[index] === 'missing') {
-          transaction.insertRecord(table, { id, ...fields, ...stored });
+          transaction.insertRecord(table, {
+            id,
+            ...fields,
+            ...stored,
+            backupCreatedAtMs,
+          });
         } else if (states[index] === 'deleted') {
           const columns = { ...fields, ...stored, ...LIVE_COLUMNS };
           transaction.updateRecords(table, columns, matchId(id));
         } else if (stored) {
-          transaction.add(buildUpdate(table, { ...stored }, matchId(id)));
+          const columns = { ...stored, isPending: true };
+          transaction.add(
+            buildUpdate(table, columns, matchId(id), [
+              'changeCount = changeCount + 1',
+            ]),
+          );
         }
       });
-      const paths = [...storedFilesById.values()].flatMap((stored) => [
-        stored.filePath,
-        stored.thumbPath ?? '',
-      ]);
-      transaction.add(
-        ...matchIds(paths, 'path').map((where) =>
-          buildDelete('obsolete_file', where),
-        ),
-      );
+      const paths = [...storedFilesById.values()].flatMap(listStoredPaths);
+      transaction.add(...buildObsoletePathDeletes(paths));
     });
   }
 }

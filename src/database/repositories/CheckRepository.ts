@@ -46,24 +46,20 @@ export interface CheckPageRequest extends PageRequest {
 const IS_VISIBLE = `deleted = 0 AND EXISTS (
   SELECT 1 FROM profile WHERE profile.id = profileId AND profile.deleted = 0)`;
 
-const LIVE_MEDIA = `FROM media INDEXED BY media_by_check
-  WHERE checkId = check_record.id AND media.deleted = 0`;
-
 /** Its one parameter is the side whose thumbnail is preferred, or ''. */
-const SUMMARY_COLUMNS = `*,
-  (SELECT count(*) ${LIVE_MEDIA}) AS mediaCount,
-  (SELECT group_concat(DISTINCT side) ${LIVE_MEDIA}) AS sides,
-  (SELECT thumbPath ${LIVE_MEDIA} AND thumbPath IS NOT NULL
-    ORDER BY side = ? DESC, capturedAt DESC LIMIT 1) AS thumbPath`;
+const SUMMARY_COLUMNS = `*, (
+  SELECT thumbPath FROM media INDEXED BY media_by_check
+  WHERE checkId = check_record.id AND media.deleted = 0 AND thumbPath IS NOT NULL
+  ORDER BY side = ? DESC, capturedAt DESC LIMIT 1) AS thumbPath`;
 
 const editedFieldsSchema = checkFieldsSchema.partial();
 
 function readSummary(row: SqlRow): CheckSummary {
-  const sides = String(row.sides).split(',');
+  const getCount = (side: Side): number => Number(row[`${side}Count`]);
   return {
     ...readCheck(row),
-    mediaCount: Number(row.mediaCount),
-    sides: SIDES.filter((side) => sides.includes(side)),
+    mediaCount: SIDES.reduce((sum, side) => sum + getCount(side), 0),
+    sides: SIDES.filter((side) => getCount(side) > 0),
     thumbPath: readOptionalText(row.thumbPath),
   };
 }
@@ -95,13 +91,15 @@ export class CheckRepository {
         sql: `profileId = ? AND ${IS_VISIBLE}`,
         parameters: [request.profileId],
       },
-      matchOptional(`EXISTS (SELECT 1 ${LIVE_MEDIA} AND side = ?)`, side),
+      side && { sql: `${side}Count > 0`, parameters: [] },
       matchOptional('checkedAt >= ?', request.checkedFrom),
       matchOptional('checkedAt < ?', request.checkedBefore),
       cursor ? matchAfterCursor('checkedAt', cursor) : undefined,
     ]);
+    const indexName = side ? `check_with_${side}` : 'check_by_profile';
     const rows = await this.connection.query(
-      `SELECT ${SUMMARY_COLUMNS} FROM check_record WHERE ${where.sql}
+      `SELECT ${SUMMARY_COLUMNS} FROM check_record INDEXED BY ${indexName}
+      WHERE ${where.sql}
       ORDER BY checkedAt DESC, id DESC ${buildLimitClause(limit)}`,
       [side ?? '', ...where.parameters],
     );

@@ -1,69 +1,18 @@
-import { v4 as createUuid } from 'uuid';
 import { DELETED_RETENTION_DAYS } from '../../types/limits';
-import { PARENT_REFERENCES, restoreRecords } from '../ancestors';
-import {
-  buildUpdate,
-  matchIds,
-  narrowCondition,
-  type Columns,
-  type Condition,
-} from '../statements';
-import { BLANK_TEXT } from '../sync/exchangedRecords';
+import { purgeRecords } from '../purgeRecords';
+import { matchIds, narrowCondition, type Condition } from '../statements';
 import { SYNCED_TABLES, type SyncedTable } from '../tables';
-import { IS_RESTORABLE, listDeletionSummaries } from './listDeletionSummaries';
+import {
+  createTombstone,
+  deleteRecords,
+  IS_RESTORABLE,
+  restoreDeletion,
+} from '../tombstones';
+import { listDeletionSummaries } from './listDeletionSummaries';
 import type { DeletionSummary } from '../../types/summaries';
-import type { DatabaseConnection, Transaction } from '../DatabaseConnection';
+import type { DatabaseConnection } from '../DatabaseConnection';
 
 const RETENTION_MS = DELETED_RETENTION_DAYS * 24 * 60 * 60 * 1000;
-
-/** What a purge clears in each table. The tombstone itself stays. */
-const PURGED_COLUMNS: Record<SyncedTable, Columns> = {
-  profile: BLANK_TEXT.profile,
-  check_record: BLANK_TEXT.check,
-  media: { filePath: null, thumbPath: null, needsUpload: false },
-  annotation: BLANK_TEXT.annotation,
-  voice_note: { filePath: null, needsUpload: false },
-};
-
-/** Writes `tombstone` to the matching live records and their descendants. */
-function deleteRecords(
-  transaction: Transaction,
-  table: SyncedTable,
-  where: Condition,
-  tombstone: Columns,
-): void {
-  const live = narrowCondition(where, 'deleted = 0');
-  for (const childTable of SYNCED_TABLES) {
-    for (const [parentTable, column] of PARENT_REFERENCES[childTable]) {
-      if (parentTable === table) {
-        const sql = `${column} IN (SELECT id FROM ${table} WHERE ${live.sql})`;
-        deleteRecords(transaction, childTable, { ...live, sql }, tombstone);
-      }
-    }
-  }
-  transaction.updateRecords(table, tombstone, live);
-}
-
-/** Clears text and queues files in `obsolete_file` for `MediaFiles`. */
-function purgeRecords(
-  transaction: Transaction,
-  table: SyncedTable,
-  where: Condition,
-): void {
-  const columns = PURGED_COLUMNS[table];
-  for (const column of ['filePath', 'thumbPath'].filter(
-    (name) => name in columns,
-  )) {
-    transaction.add({
-      sql: `INSERT OR IGNORE INTO obsolete_file (path)
-        SELECT ${column} FROM ${table} WHERE ${where.sql} AND ${column} IS NOT NULL`,
-      parameters: where.parameters,
-    });
-  }
-  transaction.add(
-    buildUpdate(table, { ...columns, isPurged: true, syncError: null }, where),
-  );
-}
 
 /** Each delete method cascades in one transaction and returns a deletion id. */
 export class DeletionRepository {
@@ -91,15 +40,9 @@ export class DeletionRepository {
   }
 
   /** Restores what one action deleted, and any deleted ancestor of it. */
-  async restore(deletionId: string): Promise<void> {
-    const where = {
-      sql: `deletionId = ? AND ${IS_RESTORABLE}`,
-      parameters: [deletionId],
-    };
-    await this.connection.write((transaction) =>
-      SYNCED_TABLES.forEach((table) =>
-        restoreRecords(transaction, table, where),
-      ),
+  restore(deletionId: string): Promise<void> {
+    return this.connection.write((transaction) =>
+      restoreDeletion(transaction, deletionId),
     );
   }
 
@@ -135,17 +78,12 @@ export class DeletionRepository {
     table: SyncedTable,
     ids: string[],
   ): Promise<string> {
-    const deletionId = createUuid();
-    const tombstone = {
-      deleted: true,
-      deletionId,
-      deletedAt: new Date().toISOString(),
-    };
+    const tombstone = createTombstone();
     await this.connection.write((transaction) =>
       matchIds(ids).forEach((where) =>
         deleteRecords(transaction, table, where, tombstone),
       ),
     );
-    return deletionId;
+    return tombstone.deletionId;
   }
 }

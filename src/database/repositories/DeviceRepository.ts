@@ -1,4 +1,4 @@
-import { buildInserts } from '../statements';
+import { buildInsert } from '../statements';
 import type { Device } from '../../types/records';
 import type { DatabaseConnection } from '../DatabaseConnection';
 
@@ -32,9 +32,7 @@ export class DeviceRepository {
   }: Device): Promise<void> {
     const columns = { id, model, firmware, ssid, lastSeen, compatible };
     await this.connection.write((transaction) =>
-      transaction.add(
-        ...buildInserts('device', [columns], 'INSERT OR REPLACE'),
-      ),
+      transaction.add(buildInsert('device', columns, 'INSERT OR REPLACE')),
     );
   }
 }

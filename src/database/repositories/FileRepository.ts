@@ -1,53 +1,35 @@
-import { ensureLiveParent } from '../ancestors';
 import { MEDIA_COLUMNS, readMedia, readVoiceNote } from '../rows';
 import {
   buildDelete,
+  buildInsert,
   buildInserts,
   buildUpdate,
   matchId,
   matchIds,
-  type Columns,
 } from '../statements';
-import { insertCheck, type NewCheck } from './CheckRepository';
+import {
+  insertIncomingRecord,
+  type IncomingFile,
+} from './insertIncomingRecord';
+import type { SqlStatement } from '../../services/SqlDatabase';
 import type { Media, VoiceNote } from '../../types/records';
-import type { DatabaseConnection, Transaction } from '../DatabaseConnection';
+import type { DatabaseConnection } from '../DatabaseConnection';
 import type { FileTable } from '../tables';
-
-export type MediaFields = Pick<
-  Media,
-  | 'checkId'
-  | 'side'
-  | 'type'
-  | 'width'
-  | 'height'
-  | 'durationMs'
-  | 'capturedAt'
-  | 'source'
-  | 'isMirrored'
->;
-
-export type VoiceNoteFields = Pick<
-  VoiceNote,
-  'mediaId' | 'checkId' | 'durationMs' | 'createdAt'
->;
-
-/** What is needed to finish storing a file after an interruption. */
-export type IncomingFile = {
-  id: string;
-  /** Absolute path of the file before its rename into the library. */
-  sourcePath: string;
-  /** Relative to the media directory. */
-  filePath: string;
-  fileSize: number;
-} & (
-  | { table: 'media'; fields: MediaFields; newCheck?: NewCheck }
-  | { table: 'voice_note'; fields: VoiceNoteFields }
-);
 
 export interface StoredFile {
   filePath: string;
   /** Media only. */
   thumbPath?: string | null;
+}
+
+export function listStoredPaths({ filePath, thumbPath }: StoredFile): string[] {
+  return thumbPath ? [filePath, thumbPath] : [filePath];
+}
+
+export function buildObsoletePathDeletes(paths: string[]): SqlStatement[] {
+  return matchIds(paths, 'path').map((where) =>
+    buildDelete('obsolete_file', where),
+  );
 }
 
 /** The rows that keep the media directory and the records consistent. */
@@ -59,7 +41,7 @@ export class FileRepository {
     await this.connection.write(
       (transaction) =>
         transaction.add(
-          ...buildInserts('incoming_file', [columns], 'INSERT OR REPLACE'),
+          buildInsert('incoming_file', columns, 'INSERT OR REPLACE'),
         ),
       'internal',
     );
@@ -85,26 +67,34 @@ export class FileRepository {
     file: IncomingFile,
     stored: StoredFile & { fileSha256: string },
   ): Promise<void> {
-    const { id, table, fields, fileSize } = file;
     await this.connection.write(async (transaction) => {
-      const overrides =
-        file.table === 'media'
-          ? await this.prepareMediaParent(
-              transaction,
-              id,
-              file.fields,
-              file.newCheck,
-            )
-          : await this.prepareVoiceNoteParent(transaction, file.fields);
-      transaction.insertRecord(table, {
-        id,
-        fileSize,
-        ...fields,
-        ...stored,
-        ...overrides,
-      });
-      transaction.add(buildDelete('incoming_file', matchId(id)));
+      const fileColumns = { ...stored, fileSize: file.fileSize };
+      await insertIncomingRecord(
+        this.connection,
+        transaction,
+        file,
+        fileColumns,
+      );
+      transaction.add(buildDelete('incoming_file', matchId(file.id)));
     });
+  }
+
+  /**
+   * Marks the paths that a record is about to use as obsolete, unless it uses
+   * them already, so that files without a row are deleted at the next launch.
+   */
+  async reservePaths(
+    reservations: { table: FileTable; id: string; path: string }[],
+  ): Promise<void> {
+    const statements = reservations.map(({ table, id, path }) => ({
+      sql: `INSERT OR IGNORE INTO obsolete_file (path) SELECT ? WHERE NOT EXISTS (
+        SELECT 1 FROM ${table} WHERE id = ? AND filePath IS NOT NULL)`,
+      parameters: [path, id],
+    }));
+    await this.connection.write(
+      (transaction) => transaction.add(...statements),
+      'internal',
+    );
   }
 
   /**
@@ -116,9 +106,7 @@ export class FileRepository {
     id: string,
     stored: StoredFile,
   ): Promise<void> {
-    const paths = [stored.filePath, stored.thumbPath].flatMap(
-      (path) => path ?? [],
-    );
+    const paths = listStoredPaths(stored);
     await this.connection.write(async (transaction) => {
       const [row] = await this.connection.query(
         `SELECT isPurged FROM ${table} WHERE id = ?`,
@@ -135,7 +123,7 @@ export class FileRepository {
       } else {
         transaction.add(
           buildUpdate(table, { ...stored }, matchId(id)),
-          buildDelete('obsolete_file', matchIds(paths, 'path')[0]),
+          ...buildObsoletePathDeletes(paths),
         );
       }
     }, 'sync');
@@ -173,76 +161,8 @@ export class FileRepository {
 
   async removeObsoletePaths(paths: string[]): Promise<void> {
     await this.connection.write(
-      (transaction) =>
-        transaction.add(
-          ...matchIds(paths, 'path').map((where) =>
-            buildDelete('obsolete_file', where),
-          ),
-        ),
+      (transaction) => transaction.add(...buildObsoletePathDeletes(paths)),
       'internal',
     );
-  }
-
-  /**
-   * Returns the columns that override `fields`. A pending recording supplies
-   * its current side, and joins its Check in Recently deleted if the user
-   * deleted that Check on this device. Any other deleted Check is restored.
-   */
-  private async prepareMediaParent(
-    transaction: Transaction,
-    mediaId: string,
-    { checkId }: MediaFields,
-    newCheck?: NewCheck,
-  ): Promise<Columns> {
-    const [check] = await this.connection.query(
-      `SELECT check_record.*, pending_recording.side AS pendingSide FROM check_record
-      LEFT JOIN pending_recording ON pending_recording.mediaId = ? WHERE check_record.id = ?`,
-      [mediaId, checkId],
-    );
-    if (!check && newCheck) {
-      await insertCheck(this.connection, transaction, checkId, newCheck);
-      return {};
-    }
-    const overrides = check?.pendingSide ? { side: check.pendingSide } : {};
-    if (check?.pendingSide) {
-      transaction.add(
-        buildDelete('pending_recording', {
-          sql: 'mediaId = ?',
-          parameters: [mediaId],
-        }),
-      );
-      if (
-        check.deleted &&
-        !check.isPurged &&
-        check.updatedBy === this.connection.installationId
-      ) {
-        return {
-          ...overrides,
-          deleted: true,
-          deletionId: check.deletionId,
-          deletedAt: check.deletedAt,
-        };
-      }
-    }
-    await ensureLiveParent(
-      this.connection,
-      transaction,
-      'check_record',
-      checkId,
-    );
-    return overrides;
-  }
-
-  private async prepareVoiceNoteParent(
-    transaction: Transaction,
-    { mediaId, checkId }: VoiceNoteFields,
-  ): Promise<Columns> {
-    await ensureLiveParent(
-      this.connection,
-      transaction,
-      mediaId ? 'media' : 'check_record',
-      mediaId ?? String(checkId),
-    );
-    return {};
   }
 }

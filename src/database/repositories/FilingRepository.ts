@@ -1,9 +1,9 @@
 import { v4 as createUuid } from 'uuid';
 import { ensureLiveParent, restoreRecords } from '../ancestors';
-import { matchId, matchIds, narrowCondition } from '../statements';
-import { SYNCED_TABLES } from '../tables';
+import { matchId, narrowCondition } from '../statements';
+import { createTombstone, restoreDeletion } from '../tombstones';
 import { insertCheck, type NewCheck } from './CheckRepository';
-import { IS_RESTORABLE } from './listDeletionSummaries';
+import { moveMedia } from './MediaRepository';
 import type { Media, Side } from '../../types/records';
 import type { DatabaseConnection } from '../DatabaseConnection';
 
@@ -27,13 +27,7 @@ export class FilingRepository {
     const checkId = createUuid();
     await this.connection.write(async (transaction) => {
       await insertCheck(this.connection, transaction, checkId, newCheck);
-      for (const where of matchIds(mediaIds)) {
-        transaction.updateRecords(
-          'media',
-          { checkId, side },
-          narrowCondition(where, 'deleted = 0'),
-        );
-      }
+      moveMedia(transaction, mediaIds, { checkId, side });
     });
     return checkId;
   }
@@ -50,23 +44,14 @@ export class FilingRepository {
         );
       }
       for (const { id, checkId, side } of locations) {
-        transaction.updateRecords(
-          'media',
-          { checkId, side },
-          narrowCondition(matchId(id), 'deleted = 0'),
-        );
+        moveMedia(transaction, [id], { checkId, side });
       }
     });
   }
 
   /** Deletes a Check that holds nothing, bypassing Recently deleted. */
   async discardEmptyCheck(checkId: string): Promise<void> {
-    const tombstone = {
-      deleted: true,
-      deletionId: createUuid(),
-      deletedAt: new Date().toISOString(),
-      isPurged: true,
-    };
+    const tombstone = { ...createTombstone(), isPurged: true };
     await this.connection.write((transaction) =>
       transaction.updateRecords(
         'check_record',
@@ -84,13 +69,7 @@ export class FilingRepository {
         [checkId],
       );
       for (const { deletionId } of rows) {
-        const where = {
-          sql: `deletionId = ? AND ${IS_RESTORABLE}`,
-          parameters: [String(deletionId)],
-        };
-        SYNCED_TABLES.forEach((table) =>
-          restoreRecords(transaction, table, where),
-        );
+        restoreDeletion(transaction, String(deletionId));
       }
       restoreRecords(transaction, 'check_record', matchId(checkId));
     });

@@ -21,7 +21,7 @@ import type {
   MediaSummary,
   StorageUsage,
 } from '../../types/summaries';
-import type { DatabaseConnection } from '../DatabaseConnection';
+import type { DatabaseConnection, Transaction } from '../DatabaseConnection';
 
 export interface MediaDestination {
   checkId: string;
@@ -84,6 +84,20 @@ function selectSortKeys(filter: MediaFilter, after?: Condition): Condition {
   };
 }
 
+export function moveMedia(
+  transaction: Transaction,
+  ids: string[],
+  { checkId, side }: MediaDestination,
+): void {
+  for (const where of matchIds(ids)) {
+    transaction.updateRecords(
+      'media',
+      { checkId, side },
+      narrowCondition(where, 'deleted = 0'),
+    );
+  }
+}
+
 /** Rows are inserted through `MediaFiles`, which stores their files first. */
 export class MediaRepository {
   constructor(private readonly connection: DatabaseConnection) {}
@@ -136,14 +150,14 @@ export class MediaRepository {
 
   /** Keeps the order of `ids` and omits those that are not live. */
   async getByIds(ids: string[]): Promise<MediaSummary[]> {
-    const mediaById = new Map<string, MediaSummary>();
-    for (const where of matchIds(ids, 'media.id')) {
-      const rows = await this.connection.query(
-        `${SELECT_SUMMARIES} WHERE ${where.sql}`,
-        where.parameters,
-      );
-      rows.map(readSummary).forEach((media) => mediaById.set(media.id, media));
-    }
+    const rows = await this.connection.queryByIds(
+      SELECT_SUMMARIES,
+      ids,
+      'media.id',
+    );
+    const mediaById = new Map(
+      rows.map(readSummary).map((media) => [media.id, media]),
+    );
     return ids.flatMap((id) => mediaById.get(id) ?? []);
   }
 
@@ -159,13 +173,7 @@ export class MediaRepository {
         'check_record',
         checkId,
       );
-      for (const where of matchIds(ids)) {
-        transaction.updateRecords(
-          'media',
-          { checkId, side },
-          narrowCondition(where, 'deleted = 0'),
-        );
-      }
+      moveMedia(transaction, ids, { checkId, side });
     });
   }
 

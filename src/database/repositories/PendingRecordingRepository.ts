@@ -1,5 +1,5 @@
 import { ensureLiveParent } from '../ancestors';
-import { buildDelete, buildInsert } from '../statements';
+import { buildDelete, buildInsert, matchId } from '../statements';
 import { insertCheck, type NewCheck } from './CheckRepository';
 import type { SqlRow } from '../../services/SqlDatabase';
 import type { PendingRecording, Side } from '../../types/records';
@@ -16,7 +16,7 @@ function readPendingRecording(row: SqlRow): PendingRecording {
   };
 }
 
-/** Rows outlive their Check's deletion; `MediaFiles.addVideo` replaces them. */
+/** `MediaFiles.addVideo` replaces a row. Only a purge of its Check removes it earlier. */
 export class PendingRecordingRepository {
   constructor(private readonly connection: DatabaseConnection) {}
 
@@ -79,10 +79,7 @@ export class PendingRecordingRepository {
   async remove(mediaId: string): Promise<void> {
     await this.connection.write((transaction) =>
       transaction.add(
-        buildDelete('pending_recording', {
-          sql: 'mediaId = ?',
-          parameters: [mediaId],
-        }),
+        buildDelete('pending_recording', matchId(mediaId, 'mediaId')),
       ),
     );
   }

@@ -54,18 +54,16 @@ export class ProfileRepository {
   }
 
   async getCounts(id: string): Promise<ProfileCounts> {
-    const checkIds =
-      'SELECT id FROM check_record WHERE profileId = profile.id AND deleted = 0';
-    const mediaIds = 'SELECT id FROM media WHERE liveProfileId = profile.id';
-    const mediaCount =
-      'SELECT count(*) FROM media WHERE liveProfileId = profile.id';
+    const fromChecks =
+      'FROM check_record WHERE profileId = profile.id AND deleted = 0';
+    const fromMedia = 'FROM media WHERE liveProfileId = profile.id';
     const [row] = await this.connection.query(
       `SELECT
-        (SELECT count(*) FROM check_record WHERE profileId = profile.id AND deleted = 0) AS checkCount,
-        (${mediaCount} AND type = 'photo') AS photoCount,
-        (${mediaCount} AND type = 'video') AS videoCount,
+        (SELECT count(*) ${fromChecks}) AS checkCount,
+        (SELECT count(*) ${fromMedia} AND type = 'photo') AS photoCount,
+        (SELECT count(*) ${fromMedia} AND type = 'video') AS videoCount,
         (SELECT count(*) FROM voice_note WHERE deleted = 0
-          AND (checkId IN (${checkIds}) OR mediaId IN (${mediaIds}))) AS voiceNoteCount
+          AND (checkId IN (SELECT id ${fromChecks}) OR mediaId IN (SELECT id ${fromMedia}))) AS voiceNoteCount
       FROM (SELECT ? AS id) AS profile`,
       [id],
     );

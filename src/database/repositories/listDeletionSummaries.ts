@@ -1,9 +1,8 @@
 import { readOptionalText } from '../rows';
+import { IS_RESTORABLE } from '../tombstones';
 import type { SqlRow } from '../../services/SqlDatabase';
 import type { DeletionSummary } from '../../types/summaries';
 import type { DatabaseConnection } from '../DatabaseConnection';
-
-export const IS_RESTORABLE = 'deleted = 1 AND isPurged = 0';
 
 const STORED_BYTES = 'CASE WHEN filePath IS NULL THEN 0 ELSE fileSize END';
 

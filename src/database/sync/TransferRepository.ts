@@ -1,5 +1,10 @@
 import { readOptionalText } from '../rows';
-import { buildUpdate, matchId, type Columns } from '../statements';
+import {
+  buildUpdate,
+  matchId,
+  narrowCondition,
+  type Columns,
+} from '../statements';
 import {
   getFileTable,
   RECORD_TYPES,
@@ -37,7 +42,7 @@ function selectTransfers(condition: string): string {
     SELECT ${columns}, 'voiceNote', createdAt FROM voice_note WHERE ${condition}`;
 }
 
-/** The files that sync has yet to move, and the items on which it gave up. */
+/** The pending file transfers, and the records that have a `syncError`. */
 export class TransferRepository {
   constructor(private readonly connection: DatabaseConnection) {}
 
@@ -116,14 +121,16 @@ export class TransferRepository {
     );
   }
 
+  /** Skips a record that was deleted while its file was being transferred. */
   private updateRow(
     { kind, id }: Transfer,
     columns: Columns,
     origin: 'sync' | 'internal',
   ): Promise<void> {
+    const where = narrowCondition(matchId(id), 'deleted = 0');
     return this.connection.write(
       (transaction) =>
-        transaction.add(buildUpdate(getFileTable(kind), columns, matchId(id))),
+        transaction.add(buildUpdate(getFileTable(kind), columns, where)),
       origin,
     );
   }

@@ -2,7 +2,6 @@ import {
   buildInserts,
   buildUpdate,
   matchId,
-  matchIds,
   type Columns,
 } from '../statements';
 import {
@@ -28,6 +27,18 @@ function isNewer(record: ExchangedRecord, row: SqlRow): boolean {
   );
 }
 
+/**
+ * True when the row is an unedited, unpushed copy from a backup that predates
+ * `record`. The row's stamp is then the time of the restore, not of its content.
+ */
+function isEditedSinceBackup(record: ExchangedRecord, row: SqlRow): boolean {
+  return (
+    row.backupCreatedAtMs !== null &&
+    !record.deleted &&
+    Date.parse(record.updatedAt) > Number(row.backupCreatedAtMs)
+  );
+}
+
 /** A tombstone of a record that this device never had is not restorable. */
 function getInsertedColumns(record: ExchangedRecord): Columns {
   return {
@@ -44,6 +55,7 @@ function getUpdatedColumns(record: ExchangedRecord, row: SqlRow): Columns {
     id: undefined,
     isOnServer: true,
     syncError: null,
+    backupCreatedAtMs: null,
   };
   if (record.deleted) {
     // The tombstone's text may be purged; the local text stays restorable.
@@ -72,16 +84,12 @@ async function readLocalVersions(
 ): Promise<Map<string, SqlRow>> {
   const table = TABLE_BY_RECORD_TYPE[recordType];
   const fileColumn = hasFile(table) ? ', filePath' : '';
-  const rowsById = new Map<string, SqlRow>();
-  for (const where of matchIds(ids)) {
-    const rows = await connection.query(
-      `SELECT id, updatedAtMs, updatedBy, deletedAt, isOnServer${fileColumn}
-      FROM ${table} WHERE ${where.sql}`,
-      where.parameters,
-    );
-    rows.forEach((row) => rowsById.set(String(row.id), row));
-  }
-  return rowsById;
+  const rows = await connection.queryByIds(
+    `SELECT id, updatedAtMs, updatedBy, deletedAt, isOnServer, backupCreatedAtMs${fileColumn}
+    FROM ${table}`,
+    ids,
+  );
+  return new Map(rows.map((row) => [String(row.id), row]));
 }
 
 /** Adds the writes that keep the greater version of each record. */
@@ -105,7 +113,7 @@ export async function mergePulledRecords(
       const row = rowsById.get(record.id);
       if (!row) {
         insertedRows.push(getInsertedColumns(record));
-      } else if (isNewer(record, row)) {
+      } else if (isNewer(record, row) || isEditedSinceBackup(record, row)) {
         transaction.add(
           buildUpdate(
             table,

@@ -1,9 +1,7 @@
 import { logHandledError } from '../../utils/logging';
 import type { LibraryDirectory } from './LibraryDirectory';
-import type {
-  FileRepository,
-  IncomingFile,
-} from '../../database/repositories/FileRepository';
+import type { FileRepository } from '../../database/repositories/FileRepository';
+import type { IncomingFile } from '../../database/repositories/insertIncomingRecord';
 import type { FileStorage } from '../../services/FileStorage';
 
 /**
@@ -17,14 +15,14 @@ export class IncomingFileJournal {
     private readonly directory: LibraryDirectory,
   ) {}
 
-  /** With `content`, first writes its bytes to `file.sourcePath`. */
+  /** With `content`, first writes its bytes under a temporary name. */
   async store(
     file: IncomingFile,
     content?: { bytes: Uint8Array; thumbnail: Uint8Array },
   ): Promise<void> {
     await this.repository.addIncoming(file);
     if (content) {
-      await this.fileStorage.writeFile(file.sourcePath, content.bytes);
+      await this.fileStorage.writeFile(this.getSourcePath(file), content.bytes);
     }
     await this.moveAndCommit(file, content?.thumbnail);
   }
@@ -36,17 +34,22 @@ export class IncomingFileJournal {
     }
   }
 
+  /** The default is not stored, because iOS can move the media directory. */
+  private getSourcePath({ sourcePath, filePath }: IncomingFile): string {
+    return sourcePath ?? this.directory.getPath(`${filePath}.partial`);
+  }
+
   private async resume(file: IncomingFile): Promise<void> {
     const { fileStorage } = this;
     const isComplete = async (path: string): Promise<boolean> =>
       (await fileStorage.hasFile(path)) &&
       (await fileStorage.getFileSize(path)) === file.fileSize;
-    if (await isComplete(file.sourcePath)) {
+    if (await isComplete(this.getSourcePath(file))) {
       await this.moveAndCommit(file);
     } else if (await isComplete(this.directory.getPath(file.filePath))) {
       await this.commit(file);
     } else {
-      await fileStorage.deletePath(file.sourcePath);
+      await fileStorage.deletePath(this.getSourcePath(file));
       await this.repository.removeIncoming(file.id);
     }
   }
@@ -57,11 +60,11 @@ export class IncomingFileJournal {
     thumbnail?: Uint8Array,
   ): Promise<void> {
     const libraryPath = this.directory.getPath(file.filePath);
-    await this.fileStorage.moveFile(file.sourcePath, libraryPath);
+    await this.fileStorage.moveFile(this.getSourcePath(file), libraryPath);
     try {
       await this.commit(file, thumbnail);
     } catch (error) {
-      await this.fileStorage.moveFile(libraryPath, file.sourcePath);
+      await this.fileStorage.moveFile(libraryPath, this.getSourcePath(file));
       throw error;
     }
   }

@@ -1,7 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { logHandledError } from '../../utils/logging';
-import { createThumbnail } from '../images/createThumbnail';
-import { withDecodedImage } from '../images/skiaImages';
+import { createThumbnail } from './createThumbnail';
 import { getLibraryPath, LIBRARY_DIRECTORIES } from './libraryPaths';
 import type { StoredFile } from '../../database/repositories/FileRepository';
 import type { StoredFileKind } from '../../database/tables';
@@ -62,7 +61,7 @@ export class LibraryDirectory {
     try {
       const bytes =
         thumbnail ??
-        withDecodedImage(await this.readStillImage(type, id), createThumbnail);
+        createThumbnail(await this.readStillImage(type, id)).thumbnail;
       await this.fileStorage.writeFile(this.getPath(thumbPath), bytes);
       return thumbPath;
     } catch (error) {

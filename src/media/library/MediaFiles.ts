@@ -6,11 +6,10 @@ import {
   type StoredFileKind,
 } from '../../database/tables';
 import { logHandledError } from '../../utils/logging';
-import { createThumbnail } from '../images/createThumbnail';
-import { getImageSize, withDecodedImage } from '../images/skiaImages';
+import { createThumbnail } from './createThumbnail';
 import { IncomingFileJournal } from './IncomingFileJournal';
 import { LibraryDirectory } from './LibraryDirectory';
-import { getLibraryPath } from './libraryPaths';
+import { getLibraryPath, listLibraryPaths } from './libraryPaths';
 import {
   describeMedia,
   describeVoiceNote,
@@ -30,6 +29,12 @@ interface Dependencies {
   database: Database;
   fileStorage: FileStorage;
   videoCodec: Pick<VideoCodec, 'extractFrame' | 'readMetadata'>;
+}
+
+interface VerifiedFile {
+  kind: StoredFileKind;
+  id: string;
+  path: string;
 }
 
 /** The only way that files enter and leave the library. */
@@ -64,18 +69,17 @@ export class MediaFiles {
 
   /** Stores `bytes`, an upright JPEG, unchanged. */
   async addPhoto(photo: NewMedia & { bytes: Uint8Array }): Promise<Media> {
-    const { size, thumbnail } = withDecodedImage(photo.bytes, (image) => ({
-      size: getImageSize(image),
-      thumbnail: createThumbnail(image),
-    }));
+    const { thumbnail, originalSize } = createThumbnail(photo.bytes);
     const id = createUuid();
-    const filePath = getLibraryPath('photo', id);
     const file = {
       id,
-      filePath,
-      sourcePath: this.getPath(`${filePath}.partial`),
+      filePath: getLibraryPath('photo', id),
       fileSize: photo.bytes.byteLength,
-      ...describeMedia(photo, { type: 'photo', durationMs: null, ...size }),
+      ...describeMedia(photo, {
+        type: 'photo',
+        durationMs: null,
+        ...originalSize,
+      }),
     };
     await this.journal.store(file, { bytes: photo.bytes, thumbnail });
     return this.getStoredMedia(id);
@@ -96,6 +100,7 @@ export class MediaFiles {
       filePath: getLibraryPath('video', id),
       sourcePath: path,
       fileSize: await fileStorage.getFileSize(path),
+      isRecording: video.id !== undefined,
       ...describeMedia(video, {
         type: 'video',
         width,
@@ -104,6 +109,8 @@ export class MediaFiles {
       }),
     };
     await this.journal.store(file);
+    // The video is obsolete already if its Check was purged during encoding.
+    await this.deleteObsoleteFiles().catch(logHandledError);
     return this.getStoredMedia(id);
   }
 
@@ -130,10 +137,11 @@ export class MediaFiles {
     id: string,
     path: string,
   ): Promise<void> {
-    const { database } = this.dependencies;
+    const { files } = this.dependencies.database;
     await this.existingRecordQueue(async () => {
+      await this.reservePaths([{ kind, id, path }]);
       const stored = await this.directory.moveIntoLibrary(kind, id, path);
-      await database.files.setFile(getFileTable(kind), id, stored);
+      await files.setFile(getFileTable(kind), id, stored);
     });
     await this.deleteObsoleteFiles();
   }
@@ -143,16 +151,11 @@ export class MediaFiles {
    * never succeeds, `recover` deletes the files.
    */
   restoreFiles(
-    files: { kind: StoredFileKind; id: string; path: string }[],
+    files: VerifiedFile[],
     commit: (storedFilesById: Map<string, StoredFile>) => Promise<void>,
   ): Promise<void> {
-    const reservations = files.flatMap(({ kind, id }) =>
-      [getLibraryPath(kind, id), getLibraryPath('thumbnail', id)].map(
-        (path) => ({ table: getFileTable(kind), id, path }),
-      ),
-    );
     return this.existingRecordQueue(async () => {
-      await this.dependencies.database.backups.reservePaths(reservations);
+      await this.reservePaths(files);
       const storedFilesById = new Map<string, StoredFile>();
       for (const { kind, id, path } of files) {
         storedFilesById.set(
@@ -196,6 +199,18 @@ export class MediaFiles {
         this.purgeExpired().catch(logHandledError);
       }
     });
+  }
+
+  private reservePaths(files: VerifiedFile[]): Promise<void> {
+    return this.dependencies.database.files.reservePaths(
+      files.flatMap(({ kind, id }) =>
+        listLibraryPaths(kind, id).map((path) => ({
+          table: getFileTable(kind),
+          id,
+          path,
+        })),
+      ),
+    );
   }
 
   private async getStoredMedia(id: string): Promise<Media> {

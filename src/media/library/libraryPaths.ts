@@ -14,8 +14,19 @@ export const LIBRARY_DIRECTORIES = Object.values(LOCATIONS).map(
   ({ directory }) => directory,
 );
 
+export function getFileName(kind: FileKind, id: string): string {
+  return `${id}.${LOCATIONS[kind].extension}`;
+}
+
 /** Returns a path relative to the media directory. */
 export function getLibraryPath(kind: FileKind, id: string): string {
-  const { directory, extension } = LOCATIONS[kind];
-  return `${directory}/${id}.${extension}`;
+  return `${LOCATIONS[kind].directory}/${getFileName(kind, id)}`;
+}
+
+/** Returns the paths of a record's file and, if it has one, its thumbnail. */
+export function listLibraryPaths(kind: StoredFileKind, id: string): string[] {
+  const filePath = getLibraryPath(kind, id);
+  return kind === 'voiceNote'
+    ? [filePath]
+    : [filePath, getLibraryPath('thumbnail', id)];
 }

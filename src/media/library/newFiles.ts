@@ -2,9 +2,10 @@ import { MAX_VOICE_NOTE_DURATION_MS } from '../../types/limits';
 import { timestampSchema } from '../../types/schemas';
 import type { NewCheck } from '../../database/repositories/CheckRepository';
 import type {
+  IncomingMedia,
+  IncomingVoiceNote,
   MediaFields,
-  VoiceNoteFields,
-} from '../../database/repositories/FileRepository';
+} from '../../database/repositories/insertIncomingRecord';
 import type { VoiceNoteOwner } from '../../database/repositories/VoiceNoteRepository';
 import type { MediaSource, Side, Timestamp } from '../../types/records';
 
@@ -36,7 +37,7 @@ export interface NewVoiceNote {
 export function describeMedia(
   media: NewMedia,
   content: Pick<MediaFields, 'type' | 'width' | 'height' | 'durationMs'>,
-): { table: 'media'; fields: MediaFields; newCheck?: NewCheck } {
+): IncomingMedia {
   const { checkId, side, source, isMirrored = false, newCheck } = media;
   const capturedAt = timestampSchema.parse(
     media.capturedAt ?? new Date().toISOString(),
@@ -51,10 +52,10 @@ export function describeMedia(
   };
 }
 
-export function describeVoiceNote({ owner, durationMs }: NewVoiceNote): {
-  table: 'voice_note';
-  fields: VoiceNoteFields;
-} {
+export function describeVoiceNote({
+  owner,
+  durationMs,
+}: NewVoiceNote): IncomingVoiceNote {
   return {
     table: 'voice_note',
     fields: {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DRAFT_DIRECTORY } from '../../database/purgeRecords';
 import type { FileStorage } from '../../services/FileStorage';
 
 const checkTextsSchema = z
@@ -19,7 +20,7 @@ export class CheckDraftFile {
     private readonly fileStorage: FileStorage,
     checkId: string,
   ) {
-    this.directoryPath = `${fileStorage.mediaDirectory}/drafts`;
+    this.directoryPath = `${fileStorage.mediaDirectory}/${DRAFT_DIRECTORY}`;
     this.path = `${this.directoryPath}/${checkId}.txt`;
   }
 

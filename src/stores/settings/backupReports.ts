@@ -51,13 +51,20 @@ export function describeCreatedBackup({
 export function describeRestore({
   restoredCounts,
   keptCount,
-  isComplete,
+  outcome,
 }: RestoreSummary): BackupReport {
   const restoredText = formatRecordCounts(restoredCounts);
-  if (!isComplete) {
+  const partialText = `Already restored and kept on this phone: ${restoredText}.`;
+  if (outcome === 'cancelled') {
+    return {
+      title: 'Restore cancelled',
+      message: `${partialText} Restore the same file again to finish.`,
+    };
+  }
+  if (outcome === 'failed') {
     return {
       title: 'Restore stopped early',
-      message: `Brought back so far: ${restoredText}. Restore the same file again to finish.`,
+      message: `${partialText} Check your free storage, then restore the same file again to finish.`,
     };
   }
   if (restoredText === '') {

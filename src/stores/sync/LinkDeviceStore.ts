@@ -10,6 +10,7 @@ import type { Services } from '../../services/Services';
 import type { Unsubscribe } from '../../types/tasks';
 import type { SnackbarStore } from '../SnackbarStore';
 import type { SyncStore } from './SyncStore';
+import type { SubscriptionStore } from '../subscription/SubscriptionStore';
 
 export const CODE_LIFETIME_MS = 10 * 60 * 1000;
 export const LINK_POLL_INTERVAL_MS = 3000;
@@ -24,6 +25,7 @@ const pairingCodeSchema = z
 
 interface Dependencies extends SyncServices, Pick<Services, 'appInfo'> {
   snackbarStore: SnackbarStore;
+  subscriptionStore: SubscriptionStore;
   syncStore: SyncStore;
 }
 
@@ -66,6 +68,7 @@ export class LinkDeviceStore {
 
   async createCode(): Promise<void> {
     await this.codeRequest.run(async () => {
+      this.dependencies.subscriptionStore.assertAllowed('sync');
       const api = await connectSyncApi(this.dependencies);
       const expiresAtMs = Date.now() + CODE_LIFETIME_MS;
       const { code } = await api.createPairingCode(
@@ -122,7 +125,7 @@ export class LinkDeviceStore {
     if (this.shownCode && Date.now() >= this.shownCode.expiresAtMs) {
       this.shownCode = null;
       this.hasCodeExpired = true;
-    } else if (this.shownCode) {
+    } else if (this.shownCode && this.dependencies.syncStore.canPollServer) {
       void this.loadTokens();
     }
   }

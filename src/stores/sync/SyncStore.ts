@@ -1,6 +1,7 @@
 import { makeAutoObservable, observableRef, reaction } from 'mobx';
 import { connectSyncApi } from '../../sync/SyncApi';
 import { SyncEngine, type SyncDependencies } from '../../sync/SyncEngine';
+import { logHandledError } from '../../utils/logging';
 import { LiveQuery } from '../queries/LiveQuery';
 import type { FailedItem } from '../../database/sync/TransferRepository';
 import type { Services } from '../../services/Services';
@@ -67,6 +68,11 @@ export class SyncStore {
     );
   }
 
+  /** False while sync is off, lapsed or refused. */
+  get canPollServer(): boolean {
+    return this.isActive && this.engineStatus.kind !== 'signedOut';
+  }
+
   get status(): DisplayedSyncStatus {
     if (this.isActive) {
       return this.engineStatus;
@@ -76,13 +82,22 @@ export class SyncStore {
 
   /** Runs the engine whenever sync is active, except during Live View. */
   start(): Unsubscribe {
-    const disposeReaction = reaction(
+    const disposeEngineReaction = reaction(
       () => this.isActive && !this.dependencies.liveActivityStore.isFeedActive,
       (shouldRun) => (shouldRun ? this.engine.start() : this.engine.stop()),
       { fireImmediately: true },
     );
+    const disposeRepairReaction = reaction(
+      () => this.isActive,
+      (isActive) => {
+        if (!isActive) {
+          this.repairIncompletePull().catch(logHandledError);
+        }
+      },
+    );
     return () => {
-      disposeReaction();
+      disposeEngineReaction();
+      disposeRepairReaction();
       this.engine.stop();
     };
   }
@@ -131,10 +146,17 @@ export class SyncStore {
     return this.engine.runExclusively(async () => {
       const { database } = this.dependencies;
       const api = await connectSyncApi(this.dependencies);
-      await api.deleteSpace();
+      await api.deleteSpace(await database.sync.getCursor());
       await this.disable();
       await database.sync.reset(null);
     });
+  }
+
+  /** An incomplete pull can hide this device's records under a deleted parent. */
+  private repairIncompletePull(): Promise<void> {
+    return this.engine.runExclusively(() =>
+      this.dependencies.database.sync.restoreAncestorsOfOwnRecords(),
+    );
   }
 
   private setEngineStatus(status: SyncStatus): void {

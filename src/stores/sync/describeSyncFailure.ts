@@ -3,6 +3,7 @@ import {
   SignedOutError,
   UnreachableError,
 } from '../../sync/syncErrors';
+import { FeatureLockedError } from '../subscription/tiers';
 
 export const SIGNED_OUT_MESSAGE =
   "Sign in to your device's cloud account to sync";
@@ -17,6 +18,12 @@ export function describeSyncFailure(error: unknown): string {
   }
   if (hasErrorCode(error, 'invalidPairingCode')) {
     return 'That code is wrong, used or expired. Check it, or get a new one on the other device.';
+  }
+  if (hasErrorCode(error, 'spaceChanged')) {
+    return 'Nothing was deleted. The data this device synced with is already gone, or belongs to another cloud account or device.';
+  }
+  if (error instanceof FeatureLockedError) {
+    return 'Otolog Plus has ended. Renew it to link a device.';
   }
   if (hasErrorCode(error, 'rateLimited')) {
     return 'Too many attempts. Try again in an hour.';

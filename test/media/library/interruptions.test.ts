@@ -118,3 +118,20 @@ it('changes nothing when a move or a delete is terminated', async () => {
   expect(await relaunched.database.media.get(photo.id)).toMatchObject(photo);
   await expectFilesToMatchRows(relaunched);
 });
+
+it('recovers a photo after the system moved the media directory', async () => {
+  const library = await createTestLibrary();
+  const { id: checkId } = await library.addCheck();
+  terminateAtStep(library, 3);
+  await expect(library.addPhoto({ checkId })).rejects.toThrow('Terminated');
+  jest.restoreAllMocks();
+  const { fileStorage } = library;
+  const [partialPath] = fileStorage.listFilePaths('/media');
+  await fileStorage.createDirectory('/moved/media/photos');
+  await fileStorage.moveFile(partialPath, `/moved${partialPath}`);
+  Object.assign(fileStorage, { mediaDirectory: '/moved/media' });
+
+  const { database } = await relaunch(library);
+
+  expect(await database.media.count({})).toBe(1);
+});

@@ -104,3 +104,16 @@ it('pauses a device that was unlinked', async () => {
   expect(showingStore.tokens).toMatchObject([{ isCurrent: true }]);
   expect(second.syncStore.status.kind).toBe('spaceChanged');
 });
+
+it('makes no call for a code after a lapse', async () => {
+  const { syncServer, first, showingStore } = await createDevices();
+  first.configure({ subscription: 'expired' });
+  await first.subscriptionStore.refresh();
+  syncServer.calls.length = 0;
+
+  await advanceTime(LINK_POLL_INTERVAL_MS);
+  await showingStore.createCode();
+
+  expect(syncServer.calls).toEqual([]);
+  expect(showingStore.codeRequest.errorMessage).toMatch('Plus has ended');
+});
