@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { RecordNotFoundError } from '../../src/database/tables';
 import { createTestLibrary } from '../builders/createTestLibrary';
+import type { Side } from '../../src/types/records';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -153,4 +154,48 @@ it('moves a Check with its content to another profile', async () => {
     voiceNoteCount: 2,
   });
   expect(await database.media.count({ profileId })).toBe(0);
+});
+
+describe("a Check's sides", () => {
+  async function createLibraryWithLeftPhoto() {
+    const library = await createTestLibrary();
+    const { id: checkId, profileId } = await library.addCheck();
+    const photo = await library.addPhoto({ checkId, side: 'left' });
+    async function listCheckIds(side: Side) {
+      const { items } = await library.database.checks.listSummaries({
+        profileId,
+        side,
+        cursor: null,
+        limit: 10,
+      });
+      return items.map(({ id }) => id);
+    }
+    return { ...library, checkId, photo, listCheckIds };
+  }
+
+  it('follow a move to another Check and side', async () => {
+    const { database, addCheck, photo, listCheckIds } =
+      await createLibraryWithLeftPhoto();
+    const { id: checkId } = await addCheck();
+
+    await database.media.move([photo.id], { checkId, side: 'other' });
+
+    expect(await listCheckIds('left')).toEqual([]);
+    expect(await listCheckIds('other')).toEqual([checkId]);
+  });
+
+  it('follow a deletion, a swap and a restore', async () => {
+    const { database, checkId, photo, listCheckIds } =
+      await createLibraryWithLeftPhoto();
+    const deletionId = await database.deletions.deleteMedia([photo.id]);
+    await database.checks.swapSides(checkId);
+    expect(await listCheckIds('right')).toEqual([]);
+
+    await database.deletions.restore(deletionId);
+
+    expect(await database.checks.getSummary(checkId)).toMatchObject({
+      sides: ['right'],
+      mediaCount: 1,
+    });
+  });
 });

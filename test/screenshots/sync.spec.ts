@@ -78,6 +78,32 @@ test('sync statuses', async ({ app, page, syncServer }) => {
   await captureState(app, 'sync-lapsed');
 });
 
+test('sync failures', async ({
+  app,
+  page,
+  secondApp,
+  syncServer: _startedServer,
+}) => {
+  await secondApp.open({ data: 'demo' });
+  await turnOnSync(secondApp);
+  await expectSyncStatus(secondApp, 'Up to date');
+  await app.open({ tier: 'paid', settings: { freeBytes: 300_000_000 } });
+  await turnOnSync(app);
+  await expectSyncStatus(app, 'This device is almost full');
+  await captureState(app, 'sync-device-full');
+
+  await app.configure({ isFailingDatabaseWrites: true });
+  await returnToForeground(app);
+  await expectSyncStatus(app, 'Couldn’t save to this device');
+  await captureState(app, 'sync-local-failure');
+
+  await app.configure({ isFailingDatabaseWrites: false });
+  await page.route('**/sync/*', (route) => route.fulfill({ status: 503 }));
+  await returnToForeground(app);
+  await expectSyncStatus(app, 'server is unavailable');
+  await captureState(app, 'sync-server-unavailable');
+});
+
 test('link another device', async ({
   app,
   page,

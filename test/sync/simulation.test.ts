@@ -26,7 +26,7 @@ interface StepContext {
   text: string;
 }
 
-function syncUnlessCut({ device }: StepContext) {
+function syncIgnoringNetworkErrors({ device }: StepContext) {
   return device
     .sync()
     .catch((error) => expect(error).toBeInstanceOf(UnreachableError));
@@ -35,7 +35,7 @@ function syncUnlessCut({ device }: StepContext) {
 function createLossySync(callPrefix: string) {
   return (context: StepContext) => {
     context.server.loseNextResponse(callPrefix);
-    return syncUnlessCut(context);
+    return syncIgnoringNetworkErrors(context);
   };
 }
 
@@ -69,7 +69,7 @@ const ACTIONS: Record<string, (context: StepContext) => unknown> = {
   restore: ({ device, deletionId }) =>
     deletionId && device.database.deletions.restore(deletionId),
   purgeServer: ({ server }) => server.spaces[0]?.purgeDeleted(),
-  sync: syncUnlessCut,
+  sync: syncIgnoringNetworkErrors,
   losePull: createLossySync('POST /sync/pull'),
   losePush: createLossySync('POST /sync/push'),
   loseUpload: createLossySync('PUT'),

@@ -1,3 +1,4 @@
+import { createBackedUpLibrary } from '../../backup/backupHelpers';
 import { createTestStores } from '../../support/createTestStores';
 
 beforeEach(() => {
@@ -33,6 +34,26 @@ describe('BackupStore', () => {
     await backupStore.shareBackup();
 
     expect(backupStore.report?.message).toContain('40 MB more free storage');
+  });
+
+  it('says what a cancelled restore kept', async () => {
+    const { backupStore, taskStore, documentPicker, fileStorage, database } =
+      await createTestStores();
+    const path = '/cache/backup.zip';
+    await fileStorage.writeFile(path, (await createBackedUpLibrary()).bytes);
+    documentPicker.pickDocument.mockResolvedValueOnce({
+      path,
+      fileName: 'backup.zip',
+    });
+    database.addChangeListener(taskStore.cancel);
+
+    await backupStore.pickAndRestoreBackup();
+
+    expect(backupStore.report).toEqual({
+      title: 'Restore cancelled',
+      message:
+        'Already restored and kept on this phone: 1 profile. Restore the same file again to finish.',
+    });
   });
 
   it('removes the picked copy of a refused file', async () => {
