@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
 import { getAppPath } from '../app/launchOptions';
+import { DEFAULT_SIMULATOR_SETTINGS } from '../simulator/simulatorSettings';
 import { Section, SelectField } from './fields';
+import { PhoneFrame } from './PhoneFrame';
 import { SCREEN_SIZES } from './screenSizes';
 import { StandInPanel } from './StandInPanel';
 import { usePreviewSnapshot } from './usePreviewSnapshot';
@@ -15,9 +17,9 @@ const LAUNCH_OPTIONS = {
 };
 
 const RESETS: Record<string, ResetOptions> = {
-  'Load demo data': { data: 'demo', settings: { subscription: 'active' } },
-  'Load 2,000 photos': { data: 'onboarded', mediaCount: 2000 },
-  Reset: { data: 'fresh' },
+  'Demo data': { data: 'demo', settings: { subscription: 'active' } },
+  '2,000 photos': { data: 'onboarded', mediaCount: 2000 },
+  'First run': { data: 'fresh' },
 };
 
 /** The app in a phone frame, beside the controls of its stand-ins. */
@@ -31,16 +33,24 @@ export function DevelopmentPage(): JSX.Element {
     frameRef.current?.contentWindow?.location.replace(path);
   }
 
+  async function resetApp(reset: ResetOptions): Promise<void> {
+    const preview = frameRef.current?.contentWindow?.preview;
+    await preview?.relayClient.configureSimulator(DEFAULT_SIMULATOR_SETTINGS);
+    launchApp(reset);
+  }
+
   return (
     <>
-      <iframe
+      <PhoneFrame
         ref={frameRef}
-        title="Otolog"
         src={getAppPath(LAUNCH_OPTIONS)}
         {...SCREEN_SIZES[sizeName]}
       />
       <aside>
-        <h1>Otolog preview</h1>
+        <h1>
+          Otolog preview{' '}
+          <small role="status">{!snapshot?.isRunning && 'Starting…'}</small>
+        </h1>
         <Section title="App" isOpen>
           <SelectField
             label="Screen"
@@ -48,12 +58,13 @@ export function DevelopmentPage(): JSX.Element {
             options={Object.keys(SCREEN_SIZES) as SizeName[]}
             onChange={setSizeName}
           />
+          <button onClick={() => launchApp()}>Restart the app</button>
+          <p>Erase data and switches, and start with:</p>
           {Object.entries(RESETS).map(([label, reset]) => (
-            <button key={label} onClick={() => launchApp(reset)}>
+            <button key={label} onClick={() => resetApp(reset)}>
               {label}
             </button>
           ))}
-          <button onClick={() => launchApp()}>Restart</button>
         </Section>
         {snapshot && <StandInPanel {...snapshot} />}
       </aside>

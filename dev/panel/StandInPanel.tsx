@@ -12,6 +12,7 @@ import type { JSX } from 'react';
 export function StandInPanel({
   preview,
   simulatorSettings,
+  isRunning,
   refresh,
 }: PreviewSnapshot): JSX.Element {
   const { relayClient, services } = preview;
@@ -39,11 +40,11 @@ export function StandInPanel({
   );
 
   return (
-    <>
+    <fieldset disabled={!isRunning}>
       <Section title="Otoscope" isOpen>
         <FieldList fields={OTOSCOPE_FIELDS} {...simulator} />
         <button onClick={() => relayClient.pressButton()}>
-          Press its button
+          Press the otoscope’s button
         </button>
       </Section>
       <Section title="Otoscope faults">
@@ -57,13 +58,15 @@ export function StandInPanel({
         <button onClick={() => systemControls.deliverUrl('otolog://live')}>
           Open otolog://live
         </button>
-        <button onClick={() => audioRecorder.interrupt()}>Incoming call</button>
+        <button onClick={() => audioRecorder.interrupt()}>
+          Interrupt the microphone
+        </button>
       </Section>
       {Object.entries(SETTING_SECTIONS).map(([title, fields]) => (
         <Section key={title} title={title}>
           <FieldList fields={fields} {...settings} />
         </Section>
       ))}
-    </>
+    </fieldset>
   );
 }

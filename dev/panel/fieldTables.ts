@@ -39,6 +39,7 @@ export const WIFI_FIELDS: FieldTable<WifiSwitches> = {
     ['scanned', 'permissionDenied', 'locationOff', 'wifiOff'],
   ],
   localNetworkAccess: ['Local network access', ['granted', 'denied']],
+  isSsidKnown: ['Network name readable'],
   isVpnBlocking: ['Blocking VPN'],
 };
 
@@ -50,13 +51,16 @@ export const PHONE_FIELDS: FieldTable<StandInSettings> = {
 };
 
 export const SETTING_SECTIONS: Record<string, FieldTable<StandInSettings>> = {
-  Store: {
+  'Otolog Plus': {
     subscription: [
       'Subscription',
       ['none', 'pending', 'active', 'expired', 'restorable'],
     ],
-    purchaseOutcome: ['Purchase', ['succeed', 'cancel', 'fail', 'pending']],
-    storeStatus: ['Status', ['online', 'offline', 'failing']],
+    purchaseOutcome: [
+      'Next purchase',
+      ['succeed', 'cancel', 'fail', 'pending'],
+    ],
+    storeStatus: ['App store', ['online', 'offline', 'failing']],
   },
   Sync: {
     cloudAccount: [

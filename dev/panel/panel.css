@@ -9,6 +9,8 @@ body {
 }
 
 main {
+  /* The unscaled height of the iframe must not make the page scroll. */
+  overflow-y: clip;
   display: flex;
   align-items: flex-start;
   justify-content: safe center;
@@ -16,25 +18,52 @@ main {
   padding: 20px;
 }
 
-iframe {
+figure {
+  position: sticky;
+  top: 20px;
   flex: none;
-  border: 8px solid #191614;
+  margin: 0;
+}
+
+iframe {
+  position: absolute;
+  border: solid #191614;
   border-radius: 44px;
-  background: #191614;
+  background: #f8f2e8;
   box-shadow: 0 12px 32px #0004;
+  transform-origin: top left;
 }
 
 aside {
   flex: none;
-  width: 280px;
+  width: 300px;
   padding: 16px 16px 4px;
   border-radius: 14px;
   background: #fffbf4;
 }
 
+p {
+  margin: 8px 0 4px;
+  color: #66584a;
+}
+
 h1 {
   margin: 0 0 12px;
   font: 18px 'Bitter-Bold';
+}
+
+small {
+  font: 13px 'Segoe UI';
+}
+
+fieldset {
+  margin: 0;
+  padding: 0;
+  border: 0;
+
+  &:disabled {
+    opacity: 0.5;
+  }
 }
 
 details {
@@ -71,5 +100,5 @@ button {
 }
 
 select {
-  width: 136px;
+  width: 156px;
 }

@@ -9,6 +9,8 @@ const POLL_INTERVAL_MS = 500;
 export interface PreviewSnapshot {
   preview: Preview;
   simulatorSettings: SimulatorSettings;
+  /** False while the app page reloads; `preview` is then the previous one. */
+  isRunning: boolean;
   refresh(): Promise<void>;
 }
 
@@ -20,12 +22,12 @@ export function usePreviewSnapshot(
 
   const refresh = useCallback(async () => {
     const preview = frameRef.current?.contentWindow?.preview;
-    if (preview) {
-      const simulatorSettings = await preview.relayClient.configureSimulator(
-        {},
-      );
-      setState({ preview, simulatorSettings });
+    if (!preview) {
+      setState((previous) => previous && { ...previous, isRunning: false });
+      return;
     }
+    const simulatorSettings = await preview.relayClient.configureSimulator({});
+    setState({ preview, simulatorSettings, isRunning: true });
   }, [frameRef]);
 
   useEffect(() => {
