@@ -7,6 +7,7 @@ import {
   RELAY_PORT,
   SYNC_SERVER_PORTS,
 } from './tooling/addresses';
+import { reportFailure } from './tooling/commandLine';
 import {
   DEVELOPMENT_POSTGRESQL_URL,
   getSyncServerEnvironment,
@@ -19,7 +20,10 @@ It needs its packages (poetry -C server install) and PostgreSQL at DATABASE_URL.
 
 async function startDevelopment(): Promise<void> {
   const simulator = await startSimulator({});
-  const relay = await startRelay(simulator, RELAY_PORT);
+  const relay = await startRelay(simulator, RELAY_PORT).catch(async (error) => {
+    await simulator.close();
+    throw new Error(`${error.message}. Set PREVIEW_PORT to use other ports.`);
+  });
   const { commands, result } = concurrently([
     {
       name: 'preview',
@@ -54,4 +58,4 @@ async function startDevelopment(): Promise<void> {
   await simulator.close();
 }
 
-void startDevelopment();
+startDevelopment().catch(reportFailure);

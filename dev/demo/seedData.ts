@@ -1,8 +1,7 @@
 import { openDatabase } from '../../src/database/Database';
 import { MediaFiles } from '../../src/media/library/MediaFiles';
 import { PreferenceStore } from '../../src/stores/PreferenceStore';
-import { DEFAULT_WIFI_SWITCHES } from '../relay/wifiSwitches';
-import { FIRMWARES } from '../simulator/firmwares';
+import { FIRMWARES, SIMULATED_SSID } from '../simulator/firmwares';
 import { addDemoData } from './addDemoData';
 import { addLargeLibrary } from './addLargeLibrary';
 import type { Database } from '../../src/database/Database';
@@ -33,7 +32,7 @@ export async function seedData(
       id: 'c8:47:8c:10:4f:21',
       model: FIRMWARES.HKV41B.model,
       firmware: 'HKV41B',
-      ssid: DEFAULT_WIFI_SWITCHES.otoscopeSsid,
+      ssid: SIMULATED_SSID,
       lastSeen: new Date().toISOString(),
       compatible: true,
     });

@@ -18,10 +18,9 @@ const HOME_SSID = 'Home Wi-Fi';
 
 /** A phone's Wi-Fi behavior, set by switches, over any transport. */
 export class StandInWifiNetwork implements WifiNetwork {
-  /** `switches` reports every change; `network` only joins and leaves. */
-  readonly events = new EventEmitter<'switches' | 'network'>();
   switches: WifiSwitches;
   wifiSettingsOpenCount = 0;
+  private readonly events = new EventEmitter<'network'>();
   private readonly openSockets = new Set<TransportSocket>();
 
   constructor(
@@ -51,7 +50,6 @@ export class StandInWifiNetwork implements WifiNetwork {
   configure(changes: Partial<WifiSwitches>): void {
     const previous = this.switches;
     this.switches = { ...previous, ...changes };
-    this.events.emit('switches');
     if (this.switches.network !== previous.network) {
       this.events.emit('network');
     }

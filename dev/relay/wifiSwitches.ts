@@ -1,3 +1,4 @@
+import { SIMULATED_SSID } from '../simulator/firmwares';
 import type {
   WifiJoinOutcome,
   WifiScanResult,
@@ -20,7 +21,7 @@ export interface WifiSwitches {
 
 export const DEFAULT_WIFI_SWITCHES: WifiSwitches = {
   network: 'otoscope',
-  otoscopeSsid: 'Soulear-4F21',
+  otoscopeSsid: SIMULATED_SSID,
   isSsidKnown: true,
   isInternetStatusKnown: true,
   platform: 'android',

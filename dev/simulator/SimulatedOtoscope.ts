@@ -6,6 +6,7 @@ import {
   simulatorSettingsSchema,
 } from './simulatorSettings';
 import {
+  COMMANDS,
   decodeRequest,
   detectStartForm,
   encodeAccelerometer,
@@ -94,10 +95,10 @@ export class SimulatedOtoscope {
     if (!request || !this.isAnswering) {
       return undefined;
     }
-    if (request.command === 0x01) {
+    if (request.command === COMMANDS.identity) {
       return encodeReply(request, encodeIdentity(this.settings));
     }
-    if (request.command === 0x0a && request.payload[0] === 0x11) {
+    if (request.command === COMMANDS.light && request.payload[0] === 0x11) {
       this.isLightOn = request.payload[1] === 1;
       return encodeReply(request, request.payload);
     }

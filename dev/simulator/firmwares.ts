@@ -1,3 +1,5 @@
+export const SIMULATED_SSID = 'Soulear-4F21';
+
 export interface Firmware {
   model: string;
   /** The only start request that makes this firmware stream. */

@@ -2,15 +2,22 @@
  * The device's side of the protocol. It shares no code with src/otoscope, so
  * that an encoding error on either side fails the tests.
  */
-import { FIRMWARES } from './firmwares';
+import { FIRMWARES, SIMULATED_SSID } from './firmwares';
 import type { Firmware } from './firmwares';
 import type { SimulatorSettings } from './simulatorSettings';
 
-export const SIMULATED_SSID = 'Soulear-4F21';
 const MAC_ADDRESS = Buffer.from('c8478c104f21', 'hex');
 const MAGIC = 0xffeeffee;
 const MAX_PACKET_COUNT = 255;
 const GRAVITY = 128;
+
+export const COMMANDS = {
+  identity: 0x01,
+  startVideo: 0x04,
+  status: 0x09,
+  light: 0x0a,
+  startVideoAlternative: 0x16,
+} as const;
 
 export interface Request {
   id: number;
@@ -37,13 +44,22 @@ export function detectStartForm({
   declaredLength,
   payload,
 }: Request): Firmware['startForm'] | undefined {
-  if (command === 0x04 && declaredLength === 2 && payload.length === 4) {
+  if (
+    command === COMMANDS.startVideo &&
+    declaredLength === 2 &&
+    payload.length === 4
+  ) {
     return 'A';
   }
   if (declaredLength !== 0 || payload.length !== 2) {
     return undefined;
   }
-  return ({ 0x04: 'B', 0x16: 'C' } as const)[command];
+  return (
+    {
+      [COMMANDS.startVideo]: 'B',
+      [COMMANDS.startVideoAlternative]: 'C',
+    } as const
+  )[command];
 }
 
 export function encodeReply(
@@ -77,7 +93,7 @@ export function encodeIdentity(settings: SimulatorSettings): Buffer {
 export function encodeStatusMessage(pressCount: number): Buffer {
   const payload = Buffer.alloc(17);
   payload.writeUInt8(pressCount % 16, 5);
-  const message = encodeReply({ id: 0, command: 0x09 }, payload);
+  const message = encodeReply({ id: 0, command: COMMANDS.status }, payload);
   message.writeUInt8(0, 8);
   return message;
 }

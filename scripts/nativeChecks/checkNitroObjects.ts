@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import {
-  findAll,
+  findMatches,
   listFiles,
   MODULE_DIRECTORY,
   readText,
@@ -47,7 +47,7 @@ function findUnimplementedMembers(name: string, language: Language): string[] {
   }
   const source = normalizeCode(readText(sourcePath));
   const spec = readText(`${generatedDirectory}/Hybrid${name}Spec.${extension}`);
-  return [`: Hybrid${name}Spec`, ...findAll(spec, language.specMembers)]
+  return [`: Hybrid${name}Spec`, ...findMatches(spec, language.specMembers)]
     .map((member) => member.replace(/^(var|val) /, ''))
     .filter((member) => !source.includes(normalizeCode(member)))
     .map((member) => `${sourcePath} lacks "${member}"`);
@@ -56,7 +56,7 @@ function findUnimplementedMembers(name: string, language: Language): string[] {
 /** Objects that only other objects create need no registration. */
 function listCreatedObjects(): string[] {
   return listFiles('src/platform', '.ts').flatMap((filePath) =>
-    findAll(readText(filePath), /createHybridObject<\w+>\(\s*'(\w+)'/g),
+    findMatches(readText(filePath), /createHybridObject<\w+>\(\s*'(\w+)'/g),
   );
 }
 
@@ -70,7 +70,7 @@ export function checkNitroObjects(): string[] {
   return listFiles(`${MODULE_DIRECTORY}/src`, '.nitro.ts').flatMap(
     (specPath) => {
       const name = path.basename(specPath, '.nitro.ts');
-      const [platforms] = findAll(
+      const [platforms] = findMatches(
         readText(specPath),
         /HybridObject<\{([^}]*)\}>/g,
       );

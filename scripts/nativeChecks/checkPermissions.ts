@@ -1,5 +1,5 @@
 import {
-  findAll,
+  findMatches,
   listFiles,
   MODULE_DIRECTORY,
   readPlist,
@@ -28,7 +28,7 @@ const ANDROID_REQUIREMENTS = {
   'react-native-haptic-feedback': 'VIBRATE',
 };
 
-function listRequired(
+function listRequirements(
   requirements: Record<string, string>,
   sources: string,
 ): string[] {
@@ -42,15 +42,15 @@ function checkIos(sources: string): string[] {
     ...readPlist('ios/Otolog/Info.plist'),
     ...readPlist('ios/Otolog/Otolog.entitlements'),
   };
-  const podHandlers = findAll(
+  const podHandlers = findMatches(
     readText('ios/Podfile'),
     /setup_permissions\((.*)\)/g,
   )[0].toUpperCase();
   return [
-    ...listRequired(IOS_REQUIREMENTS, sources)
+    ...listRequirements(IOS_REQUIREMENTS, sources)
       .filter((key) => !declarations[key])
       .map((key) => `iOS does not declare ${key}`),
-    ...findAll(sources, /PERMISSIONS\.IOS\.(\w+)/g)
+    ...findMatches(sources, /PERMISSIONS\.IOS\.(\w+)/g)
       .filter(
         (name) =>
           !(`IOS.${name}` in IOS_REQUIREMENTS) ||
@@ -61,13 +61,13 @@ function checkIos(sources: string): string[] {
 }
 
 function checkAndroid(sources: string): string[] {
-  const declared = findAll(
+  const declared = findMatches(
     readText('android/app/src/main/AndroidManifest.xml'),
     /<uses-permission android:name="android\.permission\.(\w+)" \/>/g,
   );
   const required = [
-    ...new Set(findAll(sources, /PERMISSIONS\.ANDROID\.(\w+)/g)),
-    ...listRequired(ANDROID_REQUIREMENTS, sources),
+    ...new Set(findMatches(sources, /PERMISSIONS\.ANDROID\.(\w+)/g)),
+    ...listRequirements(ANDROID_REQUIREMENTS, sources),
   ];
   return [
     ...required

@@ -5,7 +5,7 @@ import { OUTPUT_DIRECTORY, readText, runCommand } from './projectFiles';
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'
 }/hermesc`;
-const DEVELOPMENT_ONLY =
+const DEVELOPMENT_PATH_PATTERN =
   /^(benchmarks|dev|scripts|test|node_modules\/react-(dom|native-web))\//;
 
 /** Bundles the app, compiles it to Hermes bytecode and inspects its sources. */
@@ -40,6 +40,6 @@ export function checkReleaseBundle(platform: 'ios' | 'android'): string[] {
     return ['The source map does not name index.js'];
   }
   return sourcePaths
-    .filter((sourcePath) => DEVELOPMENT_ONLY.test(sourcePath))
+    .filter((sourcePath) => DEVELOPMENT_PATH_PATTERN.test(sourcePath))
     .map((sourcePath) => `The bundle contains ${sourcePath}`);
 }

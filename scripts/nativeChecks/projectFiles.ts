@@ -23,13 +23,16 @@ export function listFiles(directory: string, extension: string): string[] {
 }
 
 /** Returns the first group of each match of the global `pattern`. */
-export function findAll(text: string, pattern: RegExp): string[] {
+export function findMatches(text: string, pattern: RegExp): string[] {
   return Array.from(text.matchAll(pattern), (match) => match[1]);
 }
 
 /** Returns the standard output. A failure throws, with the standard error. */
-export function runCommand(command: string, parameters: string[]): string {
-  return execFileSync(command, parameters, {
+export function runCommand(
+  command: string,
+  commandArguments: string[],
+): string {
+  return execFileSync(command, commandArguments, {
     encoding: 'utf8',
     maxBuffer: 64 * 1024 * 1024,
     stdio: 'pipe',

@@ -77,7 +77,14 @@ it('prints one JSON line and writes byte-exact numbered files', async () => {
 it('requires --host', async () => {
   await expect(runCommand({ 'frame-count': 1 })).rejects.toMatchObject({
     code: 2,
-    stderr: expect.stringContaining('--host is required'),
+    stderr: expect.stringContaining("required option '--host <address>'"),
+  });
+});
+
+it('refuses an empty --frame-count', async () => {
+  await expect(runCommand({ 'frame-count': '' })).rejects.toMatchObject({
+    code: 2,
+    stderr: expect.stringMatching(/--frame-count.*Expected a number/),
   });
 });
 

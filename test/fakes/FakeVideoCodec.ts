@@ -1,5 +1,5 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
-import { checkEncoderOptions } from '../../dev/standIns/checkEncoderOptions';
+import { validateEncoderOptions } from '../../dev/standIns/validateEncoderOptions';
 import type { StandInSettings } from '../../dev/standIns/standInSettings';
 import type { FileStorage } from '../../src/services/FileStorage';
 import type {
@@ -41,7 +41,7 @@ export class FakeVideoCodec implements VideoCodec {
   ) {}
 
   async createEncoder(options: VideoEncoderOptions): Promise<VideoEncoder> {
-    checkEncoderOptions(options, this.settings);
+    validateEncoderOptions(options, this.settings);
     const { width, height, outputPath } = options;
     const encoding: RecordedEncoding = {
       ...options,

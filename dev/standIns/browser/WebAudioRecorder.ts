@@ -36,12 +36,12 @@ export class WebAudioRecorder implements AudioRecorder {
     const analyser = context.createAnalyser();
     context.createMediaStreamSource(stream).connect(analyser);
     const output = createMp4Output();
-    output.addAudioTrack(
-      new MediaStreamAudioTrackSource(track, {
-        codec: 'opus',
-        quality: QUALITY_MEDIUM,
-      }),
-    );
+    const source = new MediaStreamAudioTrackSource(track, {
+      codec: 'opus',
+      quality: QUALITY_MEDIUM,
+    });
+    source.errorPromise.catch(console.error);
+    output.addAudioTrack(source);
     await output.start();
 
     const startedAtMs = Date.now();

@@ -4,7 +4,7 @@ import {
   EncodedPacketSink,
   EncodedVideoPacketSource,
 } from 'mediabunny';
-import { checkEncoderOptions } from '../checkEncoderOptions';
+import { validateEncoderOptions } from '../validateEncoderOptions';
 import { createWebVideoEncoder } from './createWebVideoEncoder';
 import { createMp4Output, finalizeMp4, openMediaInput } from './mp4Files';
 import type { FileStorage } from '../../../src/services/FileStorage';
@@ -47,7 +47,7 @@ export class WebVideoCodec implements VideoCodec {
   ) {}
 
   async createEncoder(options: VideoEncoderOptions): Promise<VideoEncoder> {
-    checkEncoderOptions(options, this.settings);
+    validateEncoderOptions(options, this.settings);
     return createWebVideoEncoder(this.fileStorage, options);
   }
 

@@ -2,7 +2,7 @@ import type { StandInSettings } from './standInSettings';
 import type { VideoEncoderOptions } from '../../src/services/VideoCodec';
 
 /** Throws where a phone's encoder would refuse to start. */
-export function checkEncoderOptions(
+export function validateEncoderOptions(
   { width, height }: VideoEncoderOptions,
   settings: StandInSettings,
 ): void {
