@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { useProfileStore } from '../../hooks/storeHooks';
+import { useCurrentDay } from '../../hooks/useCurrentDay';
 import { CheckList } from './components/CheckList';
 import { HomeActions } from './components/HomeActions';
 import { HomeHeader } from './components/HomeHeader';
@@ -10,6 +11,7 @@ import type { JSX } from 'react';
 
 export const HomeScreen = observer(function HomeScreen(): JSX.Element | null {
   const profileId = useProfileStore().selectedProfile?.id;
+  const currentDayMs = useCurrentDay();
   useLaunchLink();
 
   // The navigator replaces this screen after the last profile is deleted.
@@ -18,13 +20,13 @@ export const HomeScreen = observer(function HomeScreen(): JSX.Element | null {
   }
   return (
     <ScreenLayout
-      header={<HomeHeader />}
+      header={<HomeHeader currentDayMs={currentDayMs} />}
       footer={<HomeActions key={profileId} profileId={profileId} />}
       footerVariant="bar"
       isScrollable={false}
     >
       <ProfileSwitcher />
-      <CheckList key={profileId} profileId={profileId} />
+      <CheckList key={`${profileId}:${currentDayMs}`} profileId={profileId} />
     </ScreenLayout>
   );
 });

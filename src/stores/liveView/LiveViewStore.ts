@@ -104,6 +104,7 @@ export class LiveViewStore {
 
   private resume(): void {
     this.dependencies.systemControls.setKeepAwake(true);
+    this.target.refresh();
     this.feed.open();
     this.reportDeferredEnding();
   }

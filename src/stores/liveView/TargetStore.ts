@@ -108,6 +108,11 @@ export class TargetStore {
     this.changeCheck(profileId, null);
   }
 
+  /** An automatic Check can expire without a database write. */
+  refresh(): void {
+    this.query.reload();
+  }
+
   /** Runs `save` with the target as it is now, and returns the Check's id. */
   saveCapture(
     save: (destination: Destination) => Promise<unknown>,

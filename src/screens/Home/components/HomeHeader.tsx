@@ -11,7 +11,11 @@ import {
 } from '../../../theme/metrics';
 import type { JSX } from 'react';
 
-export function HomeHeader(): JSX.Element {
+export function HomeHeader({
+  currentDayMs,
+}: {
+  currentDayMs: number;
+}): JSX.Element {
   const navigation = useNavigation();
   const dateFormatter = useDateFormatter();
   return (
@@ -31,7 +35,7 @@ export function HomeHeader(): JSX.Element {
           tone="textMuted"
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         >
-          {dateFormatter.formatDate(Date.now(), 'weekday')}
+          {dateFormatter.formatDate(currentDayMs, 'weekday')}
         </AppText>
       </View>
       <IconButton
