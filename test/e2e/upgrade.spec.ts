@@ -25,7 +25,6 @@ test('buying the monthly plan unlocks Add profile', async ({ app, page }) => {
     .getByRole('button', { name: 'Subscribe for £2.99 a month' })
     .click();
   await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('button', { name: 'Add profile' }).click();
 
   await expect(page.getByRole('textbox', { name: 'Name' })).toBeVisible();
 });

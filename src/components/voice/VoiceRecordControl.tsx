@@ -22,7 +22,9 @@ export const VoiceRecordControl = observer(function VoiceRecordControl({
 }): JSX.Element {
   const { status, isRefused, stop } = useMicrophoneStore();
   const { record } = useVoiceRecorderStore();
-  const plusProps = usePlusFeature('voiceNote', () => record(owner));
+  const plusProps = usePlusFeature('voiceNote', () => record(owner), {
+    resumesAfterUpgrade: false,
+  });
 
   if (status === 'recording' || status === 'stopping') {
     return (

@@ -24,7 +24,7 @@ import {
 } from './subscriptionHooks';
 import type { ScreenProps } from '../../navigation/routes';
 
-/** In a shorter window, relative to the text size, the actions scroll too. */
+/** In a shorter window, relative to the text size, the actions come first. */
 const MIN_HEIGHT_FOR_FOOTER = 640;
 
 export const UpgradeScreen = observer(function UpgradeScreen({
@@ -95,6 +95,7 @@ export const UpgradeScreen = observer(function UpgradeScreen({
           subtitle={isPaid ? statusText : 'Follow every ear in the family.'}
           leading={<OtologLogo size={52} />}
         />
+        {!hasFooter && actions}
         {tier === 'lapsed' && (
           <ListGroup>
             <ListRow {...PURCHASE_NOTICES.lapsed} />
@@ -104,7 +105,6 @@ export const UpgradeScreen = observer(function UpgradeScreen({
           highlightedFeature={route.params.feature}
           isUnlocked={isPaid}
         />
-        {!hasFooter && actions}
       </View>
     </ScreenLayout>
   );

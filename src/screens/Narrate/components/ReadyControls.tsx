@@ -25,7 +25,9 @@ export const ReadyControls = observer(function ReadyControls({
   store: NarrationStore;
 }): JSX.Element {
   const { status, isRefused } = useMicrophoneStore();
-  const plusProps = usePlusFeature('narration', store.record);
+  const plusProps = usePlusFeature('narration', store.record, {
+    resumesAfterUpgrade: false,
+  });
   return (
     <>
       {isRefused ? (
