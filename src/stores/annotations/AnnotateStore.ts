@@ -69,14 +69,12 @@ export class AnnotateStore {
       !hasChanges ||
       (await snackbarStore.runOrReport(
         'Couldn’t save. Your marks are still here: free some storage and try again.',
-        async () => {
-          await database.annotations.replaceForMedia(
+        () =>
+          database.annotations.replaceForMedia(
             this.mediaId,
             state,
             initialState,
-          );
-          snackbarStore.showMessage('Marks saved');
-        },
+          ),
       ));
     runInAction(() => {
       this.saveStatus = isSaved ? 'saved' : 'unsaved';

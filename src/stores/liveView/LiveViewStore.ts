@@ -78,8 +78,10 @@ export class LiveViewStore {
 
   /** Runs while the screen is focused. */
   start(): Unsubscribe {
-    const { systemControls } = this.dependencies;
+    const { snackbarStore, systemControls } = this.dependencies;
     const { feed, recorder, captureTimer } = this;
+    // An earlier screen's Undo would sit directly above the record button.
+    snackbarStore.dismiss();
     const stopCallbacks = [
       systemControls.addForegroundListener((isForeground) =>
         isForeground ? this.resume() : this.suspend('background'),
@@ -97,8 +99,9 @@ export class LiveViewStore {
     this.resume();
     return () => {
       stopCallbacks.forEach((stop) => stop());
+      // The user leaves from the disconnect banner, which shows the ending.
+      this.clearDeferredEnding();
       this.suspend('leave');
-      this.reportDeferredEnding();
     };
   }
 
@@ -143,8 +146,12 @@ export class LiveViewStore {
   private reportDeferredEnding(): void {
     if (this.deferredEnding) {
       this.reportEnding(this.deferredEnding);
-      this.deferredEnding = null;
+      this.clearDeferredEnding();
     }
+  }
+
+  private clearDeferredEnding(): void {
+    this.deferredEnding = null;
   }
 
   private reportEnding(ending: RecordingEnding): void {

@@ -9,6 +9,7 @@ import { radius, space } from '../../../theme/metrics';
 import { formatCount } from '../../../utils/formatting';
 import { getCheckTitle } from '../../../utils/labels';
 import type { TargetStore } from '../../../stores/liveView/TargetStore';
+import type { Side } from '../../../types/records';
 import type { JSX } from 'react';
 
 export const SIDE_BUTTON_SIZE = 54;
@@ -22,18 +23,20 @@ export const LastCapture = observer(function LastCapture({
   const navigation = useNavigation();
   const palette = usePalette();
   const { count, newest } = captures;
+
+  /** Returns to the Check that opened Live View, so the stack does not grow. */
+  function openCheck(checkId: string, side: Side): void {
+    const pop = navigation.getState()?.routes.at(-2)?.name === 'CheckDetail';
+    navigation.navigate('CheckDetail', { checkId, side }, { pop });
+  }
+
   if (!check || !newest) {
     return <View style={[styles.button, styles.placeholder]} />;
   }
   return (
     <PressTarget
       label={`Open ${getCheckTitle(check)}, ${formatCount(count, 'capture')}`}
-      onPress={() =>
-        navigation.navigate('CheckDetail', {
-          checkId: check.id,
-          side: newest.side,
-        })
-      }
+      onPress={() => openCheck(check.id, newest.side)}
       style={styles.button}
     >
       <Thumbnail
