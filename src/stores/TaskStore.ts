@@ -11,6 +11,8 @@ export class TaskStore {
   visibleTitle: string | null = null;
   fraction = 0;
   isCancelling = false;
+  /** False for a task that reports no progress and cannot be cancelled. */
+  isCancellable = true;
   private abortController: AbortController | null = null;
 
   constructor() {
@@ -51,6 +53,17 @@ export class TaskStore {
     }
   }
 
+  /** Runs a single transaction, whose dialog has no Cancel. */
+  runAtomic<Result>(
+    title: string,
+    task: () => Promise<Result>,
+  ): Promise<Result> {
+    return this.run(title, () => {
+      this.isCancellable = false;
+      return task();
+    });
+  }
+
   cancel(): void {
     this.isCancelling = true;
     this.abortController?.abort();
@@ -66,5 +79,6 @@ export class TaskStore {
     this.visibleTitle = null;
     this.fraction = 0;
     this.isCancelling = false;
+    this.isCancellable = true;
   }
 }

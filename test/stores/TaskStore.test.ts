@@ -48,3 +48,13 @@ it('does not start a second task while one runs', async () => {
 
   expect(secondTask).not.toHaveBeenCalled();
 });
+
+it('offers no Cancel while an atomic task runs', async () => {
+  const taskStore = new TaskStore();
+
+  const result = taskStore.runAtomic('Moving…', async () => {});
+
+  expect(taskStore.isCancellable).toBe(false);
+  await result;
+  expect(taskStore.isCancellable).toBe(true);
+});

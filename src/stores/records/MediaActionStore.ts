@@ -84,8 +84,9 @@ export class MediaActionStore {
     await snackbarStore.runOrReport(
       'Couldn’t delete. Nothing was changed.',
       async () => {
-        const deletionId = await taskStore.run(`Deleting ${itemCount}`, () =>
-          database.deletions.deleteMedia(ids),
+        const deletionId = await taskStore.runAtomic(
+          `Deleting ${itemCount}`,
+          () => database.deletions.deleteMedia(ids),
         );
         showUndoMessage(snackbarStore, `Deleted ${itemCount}`, () =>
           database.deletions.restore(deletionId),

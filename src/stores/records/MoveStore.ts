@@ -1,11 +1,15 @@
 import { makeAutoObservable } from 'mobx';
-import { formatCount } from '../../utils/formatting';
+import { formatCount, isolateText } from '../../utils/formatting';
+import { SIDE_TITLES } from '../../utils/labels';
 import { showUndoMessage } from './showUndoMessage';
 import type { Side } from '../../types/records';
 import type { MediaSummary } from '../../types/summaries';
 import type { AppStores } from '../createAppStores';
 
-type Dependencies = Pick<AppStores, 'database' | 'snackbarStore' | 'taskStore'>;
+type Dependencies = Pick<
+  AppStores,
+  'database' | 'profileStore' | 'snackbarStore' | 'taskStore'
+>;
 
 /** Returns the value that all of `values` share, if there is one. */
 function findCommonValue<Value>(values: Value[]): Value | undefined {
@@ -70,18 +74,37 @@ export class MoveStore {
     return snackbarStore.runOrReport(
       'Couldn’t move. Nothing was changed.',
       async () => {
-        const newCheckId = await taskStore.run(
+        const newCheckId = await taskStore.runAtomic(
           `Moving ${itemCount}`,
           this.writeMove,
         );
-        showUndoMessage(snackbarStore, `Moved ${itemCount}`, async () => {
-          await database.filing.restoreLocations(this.items);
-          if (newCheckId !== undefined) {
-            await database.filing.discardEmptyCheck(newCheckId);
-          }
-        });
+        showUndoMessage(
+          snackbarStore,
+          `Moved ${itemCount} to ${this.describeDestination()}`,
+          async () => {
+            await database.filing.restoreLocations(this.items);
+            if (newCheckId !== undefined) {
+              await database.filing.discardEmptyCheck(newCheckId);
+            }
+          },
+        );
       },
     );
+  }
+
+  private describeDestination(): string {
+    const { profileId, checkId, side } = this;
+    const profile = this.dependencies.profileStore.findProfile(profileId);
+    return [
+      profileId !== this.items[0].profileId &&
+        profile &&
+        isolateText(profile.name),
+      checkId !== this.sourceCheckId &&
+        (checkId ? 'another Check' : 'a new Check'),
+      side && SIDE_TITLES[side],
+    ]
+      .filter(Boolean)
+      .join(' · ');
   }
 
   /** Returns the id of the Check that it created, if any. */

@@ -106,3 +106,12 @@ it('changes nothing when the move is interrupted', async () => {
   expect(await move.readItems()).toEqual(originalItems);
   expect(await move.listLeoChecks()).toEqual([]);
 });
+
+it('names the destination in its message', async () => {
+  const { store, stores } = await setUpMove();
+  store.selectSide('right');
+
+  await store.move();
+
+  expect(stores.snackbarStore.message?.text).toBe('Moved 2 items to Right ear');
+});
