@@ -8,12 +8,13 @@ export function createNativeShareSheet(): ShareSheet {
       const [{ mimeType }] = files;
       const hasOneType = files.every((file) => file.mimeType === mimeType);
       const urls = files.map((file) => convertPathToUri(file.path));
-      await Share.open({
+      const { success } = await Share.open({
         // For `urls`, Android omits the apps that accept only one file.
         ...(urls.length === 1 ? { url: urls[0] } : { urls }),
         type: hasOneType ? mimeType : '*/*',
         failOnCancel: false,
       });
+      return success ? 'shared' : 'cancelled';
     },
   };
 }

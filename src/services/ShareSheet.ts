@@ -5,6 +5,6 @@ export interface OutgoingFile {
 }
 
 export interface ShareSheet {
-  /** Resolves on cancel too. The receiving app may read the files later. */
-  shareFiles(files: OutgoingFile[]): Promise<void>;
+  /** `shared` means that a target was chosen, which may read the files later. */
+  shareFiles(files: OutgoingFile[]): Promise<'shared' | 'cancelled'>;
 }

@@ -25,8 +25,11 @@ export function createFakeFileExchange(fileStorage: FileStorage) {
   return {
     shareSheet: {
       receivedFiles: sharedFiles,
-      shareFiles: jest.fn((files: OutgoingFile[]) =>
-        copyFiles(files, sharedFiles),
+      shareFiles: jest.fn(
+        async (files: OutgoingFile[]): Promise<'shared' | 'cancelled'> => {
+          await copyFiles(files, sharedFiles);
+          return 'shared';
+        },
       ),
     },
     documentPicker: {

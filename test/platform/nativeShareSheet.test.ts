@@ -1,7 +1,9 @@
 import Share from 'react-native-share';
 import { createNativeShareSheet } from '../../src/platform/nativeShareSheet';
 
-jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-share', () => ({
+  open: jest.fn(async () => ({ success: true })),
+}));
 
 const PHOTO = { path: '/cache/left ear.jpg', mimeType: 'image/jpeg' };
 const VIDEO = { path: '/cache/right.mp4', mimeType: 'video/mp4' };
@@ -25,4 +27,12 @@ it('shares files of different types with the wildcard type', async () => {
     type: '*/*',
     failOnCancel: false,
   });
+});
+
+it('reports a dismissed sheet as cancelled', async () => {
+  jest
+    .mocked(Share.open)
+    .mockResolvedValueOnce({ success: false, message: '' });
+
+  expect(await shareSheet.shareFiles([PHOTO])).toBe('cancelled');
 });

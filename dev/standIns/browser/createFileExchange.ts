@@ -69,7 +69,11 @@ export function createFileExchange(
     shareSheet: {
       async shareFiles(files) {
         const links = await Promise.all(files.map(createLink));
-        await showDialog('Share sheet', links, ['Done']);
+        const label = await showDialog('Share sheet', links, [
+          'Done',
+          'Cancel',
+        ]);
+        return label === 'Done' ? 'shared' : 'cancelled';
       },
     },
     documentPicker: {

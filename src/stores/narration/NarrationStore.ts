@@ -144,8 +144,7 @@ export class NarrationStore {
       { fileName, mimeType: 'video/mp4', sourcePath: preview.videoPath },
     ]);
     runInAction(() => {
-      // A share sheet does not report whether the file was sent.
-      this.isSent ||= isSent && method !== 'share';
+      this.isSent ||= isSent;
     });
   }
 

@@ -39,8 +39,13 @@ export class ExportStore {
     }
     return snackbarStore.runOrReport(
       `Couldn’t share. ${FAILURE_ADVICE}`,
-      // The copies stay, because the receiving app may read them later.
-      async () => shareSheet.shareFiles((await this.stage(files)).files),
+      async () => {
+        // The copies stay, because the receiving app may read them later.
+        const staged = await this.stage(files);
+        if ((await shareSheet.shareFiles(staged.files)) === 'cancelled') {
+          throw new CancelledError();
+        }
+      },
     );
   }
 

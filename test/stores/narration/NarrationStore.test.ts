@@ -180,18 +180,23 @@ describe('video', () => {
     expect(context.listTemporaryFiles()).toEqual([]);
   });
 
-  it.each([
-    ['share', true],
-    ['saveToFiles', false],
-  ] as const)(
-    'after %s, hasUnsentNarration is %s',
-    async (method, expected) => {
+  it.each(['share', 'saveToFiles'] as const)(
+    'counts as sent after %s',
+    async (method) => {
       const { store, narrate } = await setUpNarration('video');
       await narrate(2000);
       await store.send(method);
-      expect(store.hasUnsentNarration).toBe(expected);
+      expect(store.hasUnsentNarration).toBe(false);
     },
   );
+
+  it('stays unsent after a cancelled share sheet', async () => {
+    const { store, narrate, shareSheet } = await setUpNarration('video');
+    await narrate(2000);
+    shareSheet.shareFiles.mockResolvedValueOnce('cancelled');
+    await store.send('share');
+    expect(store.hasUnsentNarration).toBe(true);
+  });
 });
 
 describe('tier', () => {

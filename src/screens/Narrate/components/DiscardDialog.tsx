@@ -10,7 +10,7 @@ export function DiscardDialog(props: DiscardDialogProps): JSX.Element {
   return (
     <ConfirmDialog
       title="Discard this narration?"
-      message="Unless you shared or exported it, it will be lost. Your photos and videos don’t change."
+      message="It hasn’t been shared or exported, so it will be lost. Your photos and videos don’t change."
       confirmLabel="Discard narration"
       cancelLabel="Keep it"
       isDanger
