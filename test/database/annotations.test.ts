@@ -77,3 +77,19 @@ it('refuses points outside the photo and keeps the stored list', async () => {
 
   expect(await annotations.listByMedia(mediaId)).toEqual(stored);
 });
+
+it('keeps every saved mark when the photo was deleted during the edit', async () => {
+  const { database, addCheck, addPhoto } = await createTestLibrary();
+  const { id: checkId } = await addCheck();
+  const { id: mediaId } = await addPhoto({ checkId });
+  const baseline = [buildAnnotation(), buildAnnotation()];
+  await database.annotations.replaceForMedia(mediaId, baseline);
+  await database.deletions.deleteCheck(checkId);
+  const drafts = [...baseline, buildAnnotation()];
+
+  await database.annotations.replaceForMedia(mediaId, drafts, baseline);
+
+  expect(await database.annotations.listByMedia(mediaId)).toMatchObject(
+    drafts.map(({ id }) => ({ id })),
+  );
+});

@@ -17,6 +17,15 @@ function serializeContent({
   return JSON.stringify([kind, points, color, text]);
 }
 
+function isEdited(draft: AnnotationDraft, original?: AnnotationDraft): boolean {
+  return !original || serializeContent(original) !== serializeContent(draft);
+}
+
+/** An annotation that the editor removes gets no `deletionId`. */
+function isDeletedWithPhoto(annotation: Annotation): boolean {
+  return annotation.deletionId !== null;
+}
+
 export class AnnotationRepository {
   constructor(private readonly connection: DatabaseConnection) {}
 
@@ -32,7 +41,8 @@ export class AnnotationRepository {
   /**
    * Stores `drafts` as the photo's annotations, writing only what differs.
    * `baseline` is the list that the editor opened with: only differences from
-   * it are written, so what sync changed in the meantime is kept.
+   * it are written, so what sync changed in the meantime is kept. A photo that
+   * was deleted in the meantime is restored with all of `drafts`.
    */
   async replaceForMedia(
     mediaId: string,
@@ -55,19 +65,9 @@ export class AnnotationRepository {
         const original = previous.find(({ id }) => id === draft.id);
         if (!stored) {
           transaction.insertRecord('annotation', { ...draft, mediaId, order });
-        } else if (
-          !original ||
-          serializeContent(original) !== serializeContent(draft)
-        ) {
-          transaction.updateRecords(
-            'annotation',
-            {
-              ...draft,
-              order,
-              ...LIVE_COLUMNS,
-            },
-            matchId(draft.id),
-          );
+        } else if (isEdited(draft, original) || isDeletedWithPhoto(stored)) {
+          const columns = { ...draft, order, ...LIVE_COLUMNS };
+          transaction.updateRecords('annotation', columns, matchId(draft.id));
         } else if (!stored.deleted && stored.order !== order) {
           transaction.updateRecords('annotation', { order }, matchId(draft.id));
         }
