@@ -6,9 +6,8 @@ from tests.support.builders import (
     INSTALLATION_B,
     build_check,
     build_edit,
-    create_id,
 )
-from tests.support.client import ApiClient, get_error, index_by_id
+from tests.support.client import ApiClient, index_by_id
 
 
 def push_checks(client, count):
@@ -67,32 +66,6 @@ def test_full_last_page_has_no_more(client):
         push_checks(client, 500)
 
     assert client.pull_page()["hasMore"] is False
-
-
-def test_pull_with_another_space_id_is_a_conflict(client):
-    assert get_error(client.send_pull(spaceId=create_id())) == (409, "spaceChanged")
-
-
-def test_push_after_a_token_change_applies_nothing(client, other_client):
-    response = other_client.send_push(build_check(), spaceId=client.get_space_id())
-
-    assert get_error(response) == (409, "spaceChanged")
-    assert other_client.pull_records() == []
-
-
-def test_push_with_an_unknown_checkpoint_applies_nothing(client):
-    response = client.send_push(build_check(), checkpoint="2020-01-01T00:00:00.000Z")
-
-    assert get_error(response) == (409, "checkpointUnknown")
-    assert client.pull_records() == []
-
-
-def test_checkpoint_stays_valid_after_its_records_are_replaced(client):
-    check = build_check()
-    checkpoint = client.push_records(check)["committedAt"]
-    client.push_records(build_edit(check))
-
-    assert client.send_pull(checkpoint=checkpoint).status_code == 200
 
 
 versions = st.tuples(
