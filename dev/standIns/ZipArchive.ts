@@ -15,7 +15,8 @@ import type {
 import type { FileStorage } from '../../src/services/FileStorage';
 import type { FileEntry, ZipReaderGetEntriesOptions } from '@zip.js/zip.js';
 
-const ZIP_OPTIONS = { useWebWorkers: false };
+/** Level 0 stores the files, since media is compressed already. */
+const ZIP_OPTIONS = { level: 0, useWebWorkers: false };
 
 export class ZipArchive implements Archive {
   constructor(private readonly fileStorage: FileStorage) {}
