@@ -1,6 +1,7 @@
 import { openDatabase, type Database } from '../database/Database';
 import { MediaFiles } from '../media/library/MediaFiles';
 import { DateFormatter } from '../utils/DateFormatter';
+import { logHandledError } from '../utils/logging';
 import { ConnectionStore } from './connection/ConnectionStore';
 import { LaunchLinkStore } from './LaunchLinkStore';
 import { LiveActivityStore } from './liveView/LiveActivityStore';
@@ -69,6 +70,7 @@ export async function createAppStores(services: Services): Promise<AppStores> {
     stores.subscriptionStore.load(),
     stores.profileStore.load(),
     stores.connectionStore.load(),
+    stores.voiceRecorderStore.recoverUnsaved().catch(logHandledError),
   ]);
   return stores;
 }

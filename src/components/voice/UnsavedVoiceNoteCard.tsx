@@ -22,7 +22,7 @@ export function UnsavedVoiceNoteCard({
         Voice note not saved yet · {formatDuration(note.durationMs)}
       </AppText>
       <AppText variant="caption" tone="textMuted">
-        Free some storage, then save it before you close Otolog.
+        Free some storage, then save it again.
       </AppText>
       <View style={styles.buttons}>
         <TextButton

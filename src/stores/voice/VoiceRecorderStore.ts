@@ -6,6 +6,7 @@ import {
   RECORDING_FAILURE_TEXT,
   TOO_SHORT_TEXT,
 } from './audioEndings';
+import { UnsavedVoiceFiles } from './UnsavedVoiceFiles';
 import type { VoiceNoteOwner } from '../../database/repositories/VoiceNoteRepository';
 import type { AppStores } from '../createAppStores';
 import type { AudioRecording } from './MicrophoneStore';
@@ -24,13 +25,22 @@ type Dependencies = Pick<
 /** Records and saves voice notes. It outlives screens, so leaving loses none. */
 export class VoiceRecorderStore {
   private unsavedNotes: UnsavedVoiceNote[] = [];
+  private readonly unsavedFiles: UnsavedVoiceFiles;
 
   constructor(private readonly dependencies: Dependencies) {
-    makeAutoObservable<this, 'dependencies' | 'unsavedNotes'>(
+    this.unsavedFiles = new UnsavedVoiceFiles(dependencies.fileStorage);
+    makeAutoObservable<this, 'dependencies' | 'unsavedFiles' | 'unsavedNotes'>(
       this,
-      { dependencies: false, unsavedNotes: observableRef },
+      { dependencies: false, unsavedFiles: false, unsavedNotes: observableRef },
       { autoBind: true },
     );
+  }
+
+  /** Runs at launch, and saves the recordings that an earlier run could not. */
+  async recoverUnsaved(): Promise<void> {
+    for (const note of await this.unsavedFiles.list()) {
+      await this.save({ ...note, endReason: 'stopped' });
+    }
   }
 
   /** Lists the recordings of `owner` whose save failed. */
@@ -82,10 +92,12 @@ export class VoiceRecorderStore {
       );
     } catch (error) {
       logHandledError(error);
-      this.addUnsaved(note);
+      const path = await this.unsavedFiles.add(note).catch(logHandledError);
+      const unsavedNote = { ...note, path: path ?? note.path };
+      this.addUnsaved(unsavedNote);
       snackbarStore.showError('Couldn’t save the voice note.', {
         label: 'Retry',
-        onPress: () => this.retrySave(note),
+        onPress: () => this.retrySave(unsavedNote),
       });
     }
   }

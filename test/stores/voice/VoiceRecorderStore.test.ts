@@ -1,5 +1,6 @@
 import { when } from 'mobx';
 import { FeatureLockedError } from '../../../src/stores/subscription/tiers';
+import { VoiceRecorderStore } from '../../../src/stores/voice/VoiceRecorderStore';
 import { createVoiceTest, spyOnWarnings } from './createVoiceTest';
 
 async function setUpRecorder() {
@@ -139,11 +140,17 @@ describe('after a failed save', () => {
     expect(voiceRecorderStore.listUnsaved(owner)).toEqual([]);
   });
 
+  it('saves the recording at the next launch, even without the cache', async () => {
+    const { stores, fileStorage, listDurations } = await setUpFailedSave();
+    await fileStorage.deletePath(`${fileStorage.cacheDirectory}/temporary`);
+    await new VoiceRecorderStore(stores).recoverUnsaved();
+    expect(await listDurations()).toEqual([3000]);
+  });
+
   it('deletes the file of a discarded recording', async () => {
-    const { voiceRecorderStore, note, listTemporaryFiles } =
-      await setUpFailedSave();
+    const { voiceRecorderStore, note, fileStorage } = await setUpFailedSave();
     await voiceRecorderStore.discard(note);
-    expect(listTemporaryFiles()).toEqual([]);
+    expect(await fileStorage.hasFile(note.path)).toBe(false);
   });
 });
 
