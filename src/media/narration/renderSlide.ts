@@ -1,5 +1,5 @@
-import { Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 import { drawAnnotations } from '../annotations/flattenAnnotations';
+import { layOutLegendBand } from '../annotations/legendBand';
 import { layOutText } from '../annotations/shapeText';
 import {
   drawScaledImage,
@@ -8,13 +8,16 @@ import {
 } from '../images/skiaImages';
 import type { SystemFonts } from '../../services/SystemFonts';
 import type { AnnotationDraft } from '../../types/schemas';
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
 const PICTURE_EDGE = 720;
+/** A taller legend is scaled down, so that the photo stays large. */
+const MAX_LEGEND_HEIGHT = 260;
 const CAPTION_HEIGHT = 80;
 const CAPTION_SCALE = 1.5;
 const JPEG_QUALITY = 95;
 
-/** A square picture above its caption. Both edges are multiples of 16. */
+/** A photo and its legend in a square, above the caption. Both edges are multiples of 16. */
 export const SLIDE_SIZE = {
   width: PICTURE_EDGE,
   height: PICTURE_EDGE + CAPTION_HEIGHT,
@@ -27,18 +30,41 @@ export interface Slide {
   caption: string;
 }
 
+/** Clears the canvas, draws the pins' notes and returns the height they use. */
+function drawLegend(
+  canvas: SkCanvas,
+  { annotations }: Slide,
+  systemFonts: SystemFonts,
+): number {
+  const square = { width: PICTURE_EDGE, height: PICTURE_EDGE };
+  const legend = layOutLegendBand(annotations, square, systemFonts);
+  const scale = Math.min(1, MAX_LEGEND_HEIGHT / legend.height);
+  const height = legend.height * scale;
+  canvas.save();
+  canvas.translate((PICTURE_EDGE * (1 - scale)) / 2, PICTURE_EDGE - height);
+  canvas.scale(scale, scale);
+  canvas.translate(0, -square.height);
+  legend.draw(canvas);
+  canvas.restore();
+  return height;
+}
+
 function drawPicture(
   canvas: SkCanvas,
   photo: SkImage,
   { annotations }: Slide,
+  maxHeight: number,
   systemFonts: SystemFonts,
 ): void {
-  const scale = PICTURE_EDGE / Math.max(photo.width(), photo.height());
+  const scale = Math.min(
+    PICTURE_EDGE / photo.width(),
+    maxHeight / photo.height(),
+  );
   const size = { width: photo.width() * scale, height: photo.height() * scale };
   canvas.save();
   canvas.translate(
     (PICTURE_EDGE - size.width) / 2,
-    (PICTURE_EDGE - size.height) / 2,
+    (maxHeight - size.height) / 2,
   );
   drawScaledImage(canvas, photo, size);
   drawAnnotations(canvas, annotations, size, systemFonts);
@@ -69,8 +95,8 @@ export function renderSlide(
 ): Uint8Array {
   return withDecodedImage(photoBytes, (photo) =>
     renderJpeg(SLIDE_SIZE, JPEG_QUALITY, (canvas) => {
-      canvas.clear(Skia.Color('black'));
-      drawPicture(canvas, photo, slide, systemFonts);
+      const maxHeight = PICTURE_EDGE - drawLegend(canvas, slide, systemFonts);
+      drawPicture(canvas, photo, slide, maxHeight, systemFonts);
       drawCaption(canvas, slide.caption, systemFonts);
     }),
   );
