@@ -12,6 +12,7 @@ import { ReportBuilder } from './components/ReportBuilder';
 import { ReportFailureDialog } from './components/ReportFailureDialog';
 import { ReportFooter } from './components/ReportFooter';
 import { ReportPreview } from './components/ReportPreview';
+import { SizeWarningDialog } from './components/SizeWarningDialog';
 import type { ScreenProps } from '../../navigation/routes';
 
 export const ReportScreen = observer(function ReportScreen({
@@ -62,6 +63,7 @@ export const ReportScreen = observer(function ReportScreen({
         <ReportBuilder store={store} />
       )}
       <ReportFailureDialog store={store} />
+      {store.sizeWarning && <SizeWarningDialog {...store.sizeWarning} />}
     </ScreenLayout>
   );
 });

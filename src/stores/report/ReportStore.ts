@@ -1,6 +1,10 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import { buildFileName } from '../../media/export/fileNames';
-import { createPdf, type PdfDependencies } from '../../reports/createPdf';
+import {
+  createPdf,
+  MAX_PDF_BYTE_COUNT,
+  type PdfDependencies,
+} from '../../reports/createPdf';
 import { UnreadableMediaError } from '../../reports/encodeImages';
 import { layOutReport } from '../../reports/layOutReport';
 import { getDefaultPaper, type Paper } from '../../reports/paper';
@@ -33,10 +37,17 @@ export interface ReportFailure {
   media: Media | null;
 }
 
+/** A PDF that is still above the size limit, waiting for the user's choice. */
+export interface SizeWarning {
+  byteCount: number;
+  resolve: (shouldShare: boolean) => void;
+}
+
 /** Previews, creates and shares the report that `selection` describes. */
 export class ReportStore {
   readonly selection: ReportSelectionStore;
   failure: ReportFailure | null = null;
+  sizeWarning: SizeWarning | null = null;
 
   constructor(
     private readonly dependencies: Dependencies,
@@ -45,7 +56,12 @@ export class ReportStore {
     this.selection = new ReportSelectionStore(dependencies, checkId);
     makeAutoObservable<this, 'dependencies'>(
       this,
-      { dependencies: false, selection: false, failure: observableRef },
+      {
+        dependencies: false,
+        selection: false,
+        failure: observableRef,
+        sizeWarning: observableRef,
+      },
       { autoBind: true },
     );
   }
@@ -91,6 +107,7 @@ export class ReportStore {
         const document = await this.buildDocument(request, this.paper);
         await createPdf(this.dependencies, document, sourcePath, options);
       });
+      await this.confirmSize(await fileStorage.getFileSize(sourcePath));
       const fileName = buildFileName({
         profileName: request.profileName,
         subject: 'report',
@@ -116,6 +133,22 @@ export class ReportStore {
 
   dismissFailure(): void {
     this.failure = null;
+  }
+
+  /** Rejects with `CancelledError` when the user declines an oversized PDF. */
+  private async confirmSize(byteCount: number): Promise<void> {
+    if (byteCount <= MAX_PDF_BYTE_COUNT) {
+      return;
+    }
+    const shouldShare = await new Promise<boolean>((resolve) => {
+      this.sizeWarning = { byteCount, resolve };
+    });
+    runInAction(() => {
+      this.sizeWarning = null;
+    });
+    if (!shouldShare) {
+      throw new CancelledError();
+    }
   }
 
   private async buildDocument(

@@ -138,6 +138,25 @@ describe('size', () => {
     expect(await getSharedByteCount()).toBeLessThanOrEqual(MAX_PDF_BYTE_COUNT);
     expect(stores.pdfRenderer.renderPdf.mock.calls.length).toBeGreaterThan(1);
   }, 60_000);
+
+  it.each([
+    [true, 1],
+    [false, 0],
+  ])(
+    'asks before sharing a PDF that stays too large (answer: %s)',
+    async (shouldShare, expectedCount) => {
+      renderWithOverhead(MAX_PDF_BYTE_COUNT);
+      const store = await openNewReport();
+      const completion = store.share();
+      await when(() => store.sizeWarning !== null);
+
+      store.sizeWarning!.resolve(shouldShare);
+      await completion;
+
+      expect(stores.shareSheet.shareFiles).toHaveBeenCalledTimes(expectedCount);
+    },
+    60_000,
+  );
 });
 
 describe('interruptions', () => {
