@@ -5,6 +5,7 @@ import {
   MAX_REPORT_IMAGE_COUNT,
   type ReportRequest,
 } from '../../reports/reportContent';
+import { SIDES, type Side } from '../../types/records';
 import { createRecentRange, type DateRange } from '../../utils/dateRanges';
 import { LiveQuery } from '../queries/LiveQuery';
 import { readReportSource, type ReportSource } from './readReportSource';
@@ -63,6 +64,22 @@ export class ReportSelectionStore {
     const { chosenIds, availableIds } = this;
     const ids = availableIds.filter((id) => chosenIds?.has(id) ?? true);
     return new Set(ids.slice(-MAX_REPORT_IMAGE_COUNT));
+  }
+
+  get availableSides(): Side[] {
+    return SIDES.filter((side) => this.listAvailableIds(side).length > 0);
+  }
+
+  /** The side whose images, and no others, are selected. */
+  get selectedSide(): Side | undefined {
+    const { selectedIds } = this;
+    return this.availableSides.find((side) => {
+      const ids = this.listAvailableIds(side).slice(-MAX_REPORT_IMAGE_COUNT);
+      return (
+        ids.length === selectedIds.size &&
+        ids.every((id) => selectedIds.has(id))
+      );
+    });
   }
 
   /** Whether no further image can be selected. */
@@ -134,5 +151,17 @@ export class ReportSelectionStore {
 
   selectNone(): void {
     this.chosenIds = new Set();
+  }
+
+  /** Selects only the images of `side`, or all again when they already are. */
+  toggleSide(side: Side): void {
+    this.chosenIds =
+      side === this.selectedSide ? null : new Set(this.listAvailableIds(side));
+  }
+
+  private listAvailableIds(side: Side): string[] {
+    return this.media
+      .filter((media) => media.side === side && isDownloaded(media))
+      .map(({ id }) => id);
   }
 }

@@ -107,3 +107,30 @@ describe('the chosen images', () => {
     expect(selection.request).toBeNull();
   });
 });
+
+describe('one side', () => {
+  async function openBothSides() {
+    const { checkId, photoIds } = await addCheck(stores, { photoCount: 3 });
+    await stores.database.media.move([photoIds[0]], { checkId, side: 'left' });
+    const { selection } = await openReport(stores, checkId);
+    return { selection, photoIds };
+  }
+
+  it('selects only the images of that side', async () => {
+    const { selection, photoIds } = await openBothSides();
+
+    selection.toggleSide('right');
+
+    expect([...selection.selectedIds]).toEqual(photoIds.slice(1));
+    expect(selection.selectedSide).toBe('right');
+  });
+
+  it('selects every image again on a second press', async () => {
+    const { selection, photoIds } = await openBothSides();
+    selection.toggleSide('right');
+
+    selection.toggleSide('right');
+
+    expect([...selection.selectedIds]).toEqual(photoIds);
+  });
+});

@@ -13,6 +13,7 @@ import { EmptySource } from './EmptySource';
 import { ReportOptions } from './ReportOptions';
 import { ScopePicker } from './ScopePicker';
 import { SelectionSummary } from './SelectionSummary';
+import { SideChips } from './SideChips';
 import type { CheckWithMedia } from '../../../reports/reportContent';
 import type { ReportStore } from '../../../stores/report/ReportStore';
 import type { MediaSummary } from '../../../types/summaries';
@@ -87,7 +88,10 @@ export const ReportBuilder = observer(function ReportBuilder({
             <ScopePicker selection={selection} />
             {isLong && options}
             {source && checks.length > 0 ? (
-              <SelectionSummary selection={selection} source={source} />
+              <>
+                <SelectionSummary selection={selection} source={source} />
+                <SideChips selection={selection} />
+              </>
             ) : (
               <View style={styles.empty}>
                 <EmptySource selection={selection} />
