@@ -1,7 +1,8 @@
 import type { Database } from '../../database/Database';
 import type { MediaFilter, MediaSummary } from '../../types/summaries';
 
-const NEIGHBOR_COUNT = 3;
+/** More items than a user can swipe through during one reload. */
+const NEIGHBOR_COUNT = 12;
 
 export type MediaAnchor = Pick<MediaSummary, 'id' | 'capturedAt'>;
 

@@ -29,7 +29,7 @@ it('holds only the neighbors of an item deep in the list', async () => {
 
   expect(store.position).toBe(301);
   expect(store.window.value?.items.map(({ id }) => id)).toEqual(
-    ids.slice(297, 304),
+    ids.slice(288, 313),
   );
 });
 
