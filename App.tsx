@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppLauncher } from './src/navigation/AppLauncher';
-import { PaletteProvider } from './src/theme/PaletteProvider';
+import { PaletteContext } from './src/theme/PaletteContext';
 import { getPalette } from './src/theme/palettes';
 import type { Services } from './src/services/Services';
 
@@ -15,13 +15,13 @@ export function App({ services }: { services: Services }): JSX.Element {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <PaletteProvider palette={systemPalette}>
+          <PaletteContext value={systemPalette}>
             <AppLauncher
               key={launchCount}
               services={services}
               onRetry={() => setLaunchCount(launchCount + 1)}
             />
-          </PaletteProvider>
+          </PaletteContext>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -10,7 +10,7 @@ import {
   SCREEN_MARGIN,
   space,
 } from '../theme/metrics';
-import { PaletteContext } from '../theme/PaletteProvider';
+import { PaletteContext } from '../theme/PaletteContext';
 import { darkPalette } from '../theme/palettes';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';

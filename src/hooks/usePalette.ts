@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import { PaletteContext } from '../theme/PaletteProvider';
+import { PaletteContext } from '../theme/PaletteContext';
 import type { Palette } from '../theme/palettes';
 
 export function usePalette(): Palette {

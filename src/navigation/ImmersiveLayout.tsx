@@ -1,4 +1,4 @@
-import { PaletteProvider } from '../theme/PaletteProvider';
+import { PaletteContext } from '../theme/PaletteContext';
 import { immersivePalette } from '../theme/palettes';
 import type { JSX, ReactNode } from 'react';
 
@@ -8,7 +8,5 @@ export function ImmersiveLayout({
 }: {
   children: ReactNode;
 }): JSX.Element {
-  return (
-    <PaletteProvider palette={immersivePalette}>{children}</PaletteProvider>
-  );
+  return <PaletteContext value={immersivePalette}>{children}</PaletteContext>;
 }

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { observer } from 'mobx-react-lite';
 import { useReducedMotion } from 'react-native-reanimated';
 import { usePreferenceStore, useProfileStore } from '../hooks/storeHooks';
+import { usePalette } from '../hooks/usePalette';
 import { AnnotateScreen } from '../screens/Annotate/AnnotateScreen';
 import { CheckDetailScreen } from '../screens/CheckDetail/CheckDetailScreen';
 import { CompareScreen } from '../screens/Compare/CompareScreen';
@@ -27,15 +28,21 @@ import type { JSX } from 'react';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
+/** From iOS 26 a drag anywhere goes back, which takes over sliders and pans. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 /** Only the first-run screens exist until the notice and a profile do. */
 export const MainStack = observer(function MainStack(): JSX.Element {
   const hasAcceptedNotice =
     usePreferenceStore().values.disclaimerAcceptedAt !== null;
   const hasProfile = useProfileStore().profiles.length > 0;
   const animation = useReducedMotion() ? 'fade' : 'default';
+  const statusBarStyle = usePalette().isDark ? 'light' : 'dark';
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation, statusBarStyle }}
+    >
       {!hasAcceptedNotice && (
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
       )}
@@ -45,11 +52,19 @@ export const MainStack = observer(function MainStack(): JSX.Element {
       {hasAcceptedNotice && hasProfile && (
         <>
           <Stack.Screen name="Home" component={HomeScreen} />
-          <Stack.Screen name="CheckDetail" component={CheckDetailScreen} />
+          <Stack.Screen
+            name="CheckDetail"
+            component={CheckDetailScreen}
+            options={EDGE_SWIPE_OPTIONS}
+          />
           <Stack.Screen name="Library" component={LibraryScreen} />
           <Stack.Screen name="LinkDevice" component={LinkDeviceScreen} />
           <Stack.Screen name="Connect" component={ConnectScreen} />
-          <Stack.Screen name="Report" component={ReportScreen} />
+          <Stack.Screen
+            name="Report"
+            component={ReportScreen}
+            options={EDGE_SWIPE_OPTIONS}
+          />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Profiles" component={ProfilesScreen} />
           <Stack.Screen
@@ -58,22 +73,13 @@ export const MainStack = observer(function MainStack(): JSX.Element {
           />
           <Stack.Screen name="Upgrade" component={UpgradeScreen} />
           <Stack.Screen name="Legal" component={LegalScreen} />
-          <Stack.Group screenLayout={ImmersiveLayout}>
-            <Stack.Screen
-              name="Annotate"
-              component={AnnotateScreen}
-              options={{ fullScreenGestureEnabled: false }}
-            />
-            <Stack.Screen
-              name="Compare"
-              component={CompareScreen}
-              options={{ fullScreenGestureEnabled: false }}
-            />
-            <Stack.Screen
-              name="MediaViewer"
-              component={MediaViewerScreen}
-              options={{ fullScreenGestureEnabled: false }}
-            />
+          <Stack.Group
+            screenLayout={ImmersiveLayout}
+            screenOptions={{ ...EDGE_SWIPE_OPTIONS, statusBarStyle: 'light' }}
+          >
+            <Stack.Screen name="Annotate" component={AnnotateScreen} />
+            <Stack.Screen name="Compare" component={CompareScreen} />
+            <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
             <Stack.Screen
               name="LiveView"
               component={LiveViewScreen}

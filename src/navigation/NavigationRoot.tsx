@@ -6,7 +6,7 @@ import { Snackbar } from '../components/Snackbar';
 import { TaskDialog } from '../components/TaskDialog';
 import { usePreferenceStore } from '../hooks/storeHooks';
 import { BackupReportDialog } from '../screens/Settings/components/BackupReportDialog';
-import { PaletteProvider } from '../theme/PaletteProvider';
+import { PaletteContext } from '../theme/PaletteContext';
 import { getPalette } from '../theme/palettes';
 import { MainStack } from './MainStack';
 
@@ -30,13 +30,13 @@ export const NavigationRoot = observer(function NavigationRoot(): JSX.Element {
   );
 
   return (
-    <PaletteProvider palette={palette}>
+    <PaletteContext value={palette}>
       <NavigationContainer theme={navigationTheme}>
         <MainStack />
       </NavigationContainer>
       <Snackbar />
       <TaskDialog />
       <BackupReportDialog />
-    </PaletteProvider>
+    </PaletteContext>
   );
 });

@@ -1,7 +1,7 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useState, type JSX } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useScreenStore } from '../../hooks/useScreenStore';
 import { LiveViewStore } from '../../stores/liveView/LiveViewStore';
 import { overlayColors } from '../../theme/palettes';
@@ -13,19 +13,23 @@ import { TimerSheet } from './components/TimerSheet';
 import type { ScreenProps } from '../../navigation/routes';
 
 export const LiveViewScreen = observer(function LiveViewScreen({
+  navigation,
   route,
 }: ScreenProps<'LiveView'>): JSX.Element {
   const store = useScreenStore(
     (stores) => new LiveViewStore(stores, route.params),
   );
-  const isFocused = useIsFocused();
+  const { areControlsVisible } = store;
   const [openSheet, setOpenSheet] = useState<'target' | 'timer' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   useFocusEffect(store.start);
+  useEffect(
+    () => navigation.setOptions({ statusBarHidden: !areControlsVisible }),
+    [navigation, areControlsVisible],
+  );
 
   return (
     <View style={styles.screen}>
-      {isFocused && !store.areControlsVisible && <StatusBar hidden animated />}
       <LivePicture store={store} />
       <ShutterFlash shutter={store.shutter} />
       <LiveOverlay
