@@ -33,8 +33,9 @@ export const CenterNotice = observer(function CenterNotice({
   }
   if (captureTimer.phase?.kind === 'countdown') {
     return (
-      <View role="timer" aria-live="assertive" style={styles.countdown}>
+      <View role="timer" style={styles.countdown}>
         <AppText
+          aria-live="assertive"
           variant="display"
           color={overlayColors.foreground}
           isTabular

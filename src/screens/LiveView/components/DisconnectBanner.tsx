@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type JSX } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { TextButton } from '../../../components/TextButton';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { usePalette } from '../../../hooks/usePalette';
 import { describeVideo } from '../../../stores/liveView/recordingEndings';
 import { MAX_CONTROL_FONT_SCALE, radius, space } from '../../../theme/metrics';
@@ -27,7 +28,7 @@ export const DisconnectBanner = observer(function DisconnectBanner({
     ? describeVideo(deferredEnding)
     : 'Check that it’s switched on and that your phone is on its Wi-Fi.';
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(TITLE), []);
+  useAnnouncement(TITLE);
 
   useEffect(() => {
     if (!isRetrying) {

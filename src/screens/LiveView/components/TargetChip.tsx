@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     backgroundColor: overlayColors.control,
   },
   name: { flexShrink: 0, maxWidth: '50%' },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexShrink: 1, marginRight: 'auto' },
 });

@@ -33,5 +33,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     alignSelf: 'center',
     justifyContent: 'center',
+    // On Android, the picture's gestures take a tap on a view without a fill.
+    backgroundColor: 'rgba(0, 0, 0, 0.01)',
   },
 });
