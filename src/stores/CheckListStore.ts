@@ -1,6 +1,7 @@
 import { findLatestComparison, type Comparison } from './compare/findPairs';
 import { LiveQuery } from './queries/LiveQuery';
 import { PagedQuery } from './queries/PagedQuery';
+import type { AppStores } from './createAppStores';
 import type { Database } from '../database/Database';
 import type { Check } from '../types/records';
 import type { CheckSummary } from '../types/summaries';
@@ -15,12 +16,19 @@ export class CheckListStore {
   private readonly database: Database;
 
   constructor(
-    { database }: { database: Database },
+    {
+      database,
+      preferenceStore,
+    }: Pick<AppStores, 'database' | 'preferenceStore'>,
     private readonly profileId: string,
   ) {
     this.database = database;
     this.latestComparison = new LiveQuery(database, () =>
-      findLatestComparison(database, profileId),
+      findLatestComparison(
+        database,
+        profileId,
+        preferenceStore.values.defaultSide,
+      ),
     );
     this.checks = new PagedQuery(
       database,

@@ -111,7 +111,7 @@ export function describeResult(result: ConnectionResult): ResultDescription {
         advice: [
           {
             title: 'Use its own app for pictures',
-            subtitle: 'You can import them into a check here.',
+            subtitle: 'You can import them into a Check here.',
           },
           {
             title: 'Or try another otoscope',

@@ -29,17 +29,20 @@ async function visitChecks(
 }
 
 /**
- * Returns the most recent two Checks that share a side. With three sides, it
- * stops by the fourth Check that has media, however large the library is.
+ * Returns the most recent two Checks that share a side, and `preferredSide`
+ * when they share several. With three sides, it stops by the fourth Check that
+ * has media, however large the library is.
  */
 export async function findLatestComparison(
   database: Database,
   profileId: string,
+  preferredSide?: Side,
 ): Promise<Comparison | null> {
   const latestBySide = new Map<Side, CheckSummary>();
   let comparison: Comparison | null = null;
   await visitChecks(database, { profileId, limit: 8 }, (check) => {
-    for (const side of check.sides) {
+    const preferredSides = check.sides.filter((side) => side === preferredSide);
+    for (const side of new Set([...preferredSides, ...check.sides])) {
       const later = latestBySide.get(side);
       if (later) {
         comparison = { side, pair: [check, later] };

@@ -88,6 +88,21 @@ describe('findLatestComparison', () => {
     expect(getIndexes(comparison?.pair)).toEqual([1, 2]);
   });
 
+  it('chooses the preferred side when the Checks share both', async () => {
+    const { database, scope } = await createChecks([
+      [...L, ...R],
+      [...L, ...R],
+    ]);
+
+    const comparison = await findLatestComparison(
+      database,
+      scope.profileId,
+      'right',
+    );
+
+    expect(comparison?.side).toBe('right');
+  });
+
   it('reads one page however many Checks there are', async () => {
     const { database, scope } = await createChecks(Array(20).fill(R));
     const listSummaries = jest.spyOn(database.checks, 'listSummaries');
