@@ -16,20 +16,25 @@ export class ImageDecodeError extends Error {
   }
 }
 
-/** Applies EXIF orientation. The caller disposes the image. */
-export function decodeImage(bytes: Uint8Array): SkImage {
+/** As `decodeImage`, but returns `null` for bytes that Skia cannot decode. */
+export function tryDecodeImage(bytes: Uint8Array): SkImage | null {
   // Skia.Data.fromBytes copies the whole buffer and ignores a view's bounds.
   const isView = bytes.byteLength !== bytes.buffer.byteLength;
   const data = Skia.Data.fromBytes(isView ? new Uint8Array(bytes) : bytes);
   try {
-    const image = Skia.Image.MakeImageFromEncoded(data);
-    if (!image) {
-      throw new ImageDecodeError(bytes.byteLength);
-    }
-    return image;
+    return Skia.Image.MakeImageFromEncoded(data);
   } finally {
     data.dispose();
   }
+}
+
+/** Applies EXIF orientation. The caller disposes the image. */
+export function decodeImage(bytes: Uint8Array): SkImage {
+  const image = tryDecodeImage(bytes);
+  if (!image) {
+    throw new ImageDecodeError(bytes.byteLength);
+  }
+  return image;
 }
 
 /** Decodes `bytes` for the duration of the synchronous `callback`. */

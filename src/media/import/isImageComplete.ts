@@ -1,6 +1,7 @@
+import { findJpegScan } from '../images/jpegHeader';
+
 const JPEG_START = [0xff, 0xd8];
 const JPEG_END = [0xff, 0xd9];
-const JPEG_START_OF_SCAN = 0xda;
 const PNG_START = [0x89, 0x50, 0x4e, 0x47];
 /** The type and checksum of the IEND chunk. */
 const PNG_END = [0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82];
@@ -22,16 +23,6 @@ function findLastSequence(bytes: Uint8Array, sequence: number[]): number {
     offset = bytes.lastIndexOf(sequence[0], offset - 1);
   }
   return offset > 0 ? offset : -1;
-}
-
-/** Skips the header segments, which can hold a thumbnail's end marker. */
-function findJpegScan(bytes: Uint8Array): number {
-  let offset = JPEG_START.length;
-  while (bytes[offset] === 0xff && bytes[offset + 1] !== JPEG_START_OF_SCAN) {
-    const isFillByte = bytes[offset + 1] === 0xff;
-    offset += isFillByte ? 1 : 2 + (bytes[offset + 2] << 8) + bytes[offset + 3];
-  }
-  return offset;
 }
 
 /**

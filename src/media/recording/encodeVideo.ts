@@ -28,7 +28,8 @@ function readRgba(canvas: SkCanvas, size: Size): Uint8Array {
   const pixels = canvas.readPixels(0, 0, {
     ...size,
     colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Premul,
+    // Frames are drawn on black, so no alpha conversion is needed.
+    alphaType: AlphaType.Opaque,
   });
   if (!pixels) {
     throw new Error(`Cannot read a ${size.width}x${size.height} surface`);

@@ -7,7 +7,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
-import { decodeImage } from '../../media/images/skiaImages';
+import { tryDecodeImage } from '../../media/images/skiaImages';
 import {
   getPictureLayout,
   type PictureLayout,
@@ -86,8 +86,8 @@ export function usePictureValues({ feed, view }: LiveViewStore): PictureValues {
     };
     function sendFrame(frame: SizedFrame): void {
       waitingFrame = isInTransit ? frame : null;
-      if (!isInTransit) {
-        const nextImage = decodeImage(frame.jpeg);
+      const nextImage = isInTransit ? null : tryDecodeImage(frame.jpeg);
+      if (nextImage) {
         isInTransit = true;
         scheduleOnUI(
           showImage,

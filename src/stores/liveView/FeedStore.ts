@@ -1,6 +1,6 @@
 import { EventEmitter } from 'eventemitter3';
 import { makeAutoObservable, observableRef, observableStruct } from 'mobx';
-import { getImageSize, withDecodedImage } from '../../media/images/skiaImages';
+import { readJpegSize } from '../../media/images/jpegHeader';
 import type { LiveActivityStore } from './LiveActivityStore';
 import type {
   Frame,
@@ -28,14 +28,6 @@ interface FeedEvents {
 interface Dependencies {
   connectionStore: { openFrameSource: () => FrameSource };
   liveActivityStore: LiveActivityStore;
-}
-
-function readFrameSize({ jpeg }: Frame): Size | null {
-  try {
-    return withDecodedImage(jpeg, getImageSize);
-  } catch {
-    return null;
-  }
 }
 
 /** The otoscope's picture and status. Frames are events, never observables. */
@@ -134,7 +126,7 @@ export class FeedStore {
   }
 
   private handleFrame(frame: Frame): void {
-    const size = readFrameSize(frame);
+    const size = readJpegSize(frame.jpeg);
     if (size) {
       this.latestFrame = { ...frame, size };
       this.hasPicture = true;
