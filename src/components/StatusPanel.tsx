@@ -1,17 +1,10 @@
-import {
-  ActivityIndicator,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { usePalette } from '../hooks/usePalette';
+import { useIsCompactWindow } from '../hooks/windowHooks';
 import { radius, space } from '../theme/metrics';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import type { JSX, ReactNode } from 'react';
-
-/** Below this window height the rings shrink to leave room for the text. */
-const COMPACT_WINDOW_HEIGHT = 700;
 
 interface StatusPanelProps {
   icon: IconName;
@@ -37,8 +30,7 @@ export function StatusPanel({
   children,
 }: StatusPanelProps): JSX.Element {
   const palette = usePalette();
-  const { height } = useWindowDimensions();
-  const diameter = height < COMPACT_WINDOW_HEIGHT ? 112 : 168;
+  const diameter = useIsCompactWindow() ? 112 : 168;
   const backgroundColor =
     tone === 'warning' ? palette.featureGradient[0] : palette.secondary;
 

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { LiveQuery } from '../stores/queries/LiveQuery';
+import { createAnnotationQuery } from '../stores/annotations/createAnnotationQuery';
 import { useAppStores } from './useAppStores';
 import type { Annotation } from '../types/records';
 
@@ -8,11 +8,10 @@ import type { Annotation } from '../types/records';
  * component must be an `observer`.
  */
 export function useAnnotations(mediaId: string): Annotation[] {
-  const { database } = useAppStores();
+  const stores = useAppStores();
   const query = useMemo(
-    () =>
-      new LiveQuery(database, () => database.annotations.listByMedia(mediaId)),
-    [database, mediaId],
+    () => createAnnotationQuery(stores, mediaId),
+    [stores, mediaId],
   );
   return query.value ?? [];
 }

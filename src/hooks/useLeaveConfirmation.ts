@@ -5,7 +5,14 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 
-export interface LeaveConfirmation {
+interface AutosaveOptions {
+  /** Resolves to whether the work is saved, which makes the dialog needless. */
+  save?: () => Promise<boolean>;
+  /** Runs after a confirmation, before the screen closes. */
+  discard?: () => Promise<void>;
+}
+
+interface LeaveConfirmation {
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -16,18 +23,26 @@ export interface LeaveConfirmation {
  */
 export function useLeaveConfirmation(
   hasUnsavedWork: boolean,
+  { save, discard }: AutosaveOptions = {},
 ): LeaveConfirmation | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
-  usePreventRemove(hasUnsavedWork, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedWork, async ({ data }) => {
+    if (await save?.()) {
+      navigation.dispatch(data.action);
+    } else {
+      setBlockedAction(data.action);
+    }
+  });
 
   if (!blockedAction) {
     return null;
   }
   return {
-    onConfirm: () => {
+    onConfirm: async () => {
       setBlockedAction(undefined);
+      await discard?.();
       navigation.dispatch(blockedAction);
     },
     onCancel: () => setBlockedAction(undefined),

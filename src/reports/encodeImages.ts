@@ -1,8 +1,10 @@
 import { throwIfCancelled } from '../utils/cancellation';
 import { compressImage } from './compressImage';
-import type { DownloadedMedia, ReportImage } from './reportContent';
+import type { ReportImage } from './reportContent';
 import type { MediaFiles } from '../media/library/MediaFiles';
 import type { Services } from '../services/Services';
+import type { Media } from '../types/records';
+import type { Downloaded } from '../types/summaries';
 import type { TaskOptions } from '../types/tasks';
 
 export type ImageDependencies = Pick<
@@ -13,7 +15,7 @@ export type ImageDependencies = Pick<
 /** The file of a chosen photo or video is missing or damaged. */
 export class UnreadableMediaError extends Error {
   constructor(
-    readonly media: DownloadedMedia,
+    readonly media: Downloaded<Media>,
     cause: unknown,
   ) {
     super(`Cannot read an image from ${media.filePath}: ${String(cause)}`);
@@ -24,7 +26,7 @@ export class UnreadableMediaError extends Error {
 /** A video gives the frame that its thumbnail shows. */
 function readSourceJpeg(
   { fileStorage, mediaFiles, videoCodec }: ImageDependencies,
-  media: DownloadedMedia,
+  media: Downloaded<Media>,
 ): Promise<Uint8Array> {
   const path = mediaFiles.getPath(media.filePath);
   return media.type === 'video'

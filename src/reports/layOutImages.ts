@@ -3,6 +3,7 @@ import { buildLegend, type LegendEntry } from '../media/annotations/legend';
 import { lightPalette } from '../theme/palettes';
 import { formatDuration } from '../utils/formatting';
 import { SIDE_TITLES } from '../utils/labels';
+import { scaleToFit } from '../utils/scaleToFit';
 import {
   addSideLabel,
   alignBlocks,
@@ -29,9 +30,10 @@ const PIN_FONT = {
 
 /** Fits the picture into a square as wide as `column`. */
 function layOutPicture(image: ReportImage, column: Column): Block {
-  const { media } = image;
-  const scale = column.width / Math.max(media.width, media.height);
-  const size = { width: media.width * scale, height: media.height * scale };
+  const size = scaleToFit(image.media, {
+    width: column.width,
+    height: column.width,
+  });
   return {
     height: size.height,
     elements: [{ kind: 'image', image, x: column.x, y: 0, ...size }],

@@ -1,6 +1,10 @@
+import {
+  isDownloaded,
+  type Downloaded,
+  type MediaSummary,
+} from '../types/summaries';
 import type { Database } from '../database/Database';
 import type { Annotation, Check, Media } from '../types/records';
-import type { MediaSummary } from '../types/summaries';
 
 export const MAX_REPORT_IMAGE_COUNT = 100;
 
@@ -10,12 +14,10 @@ export interface CheckWithMedia {
   media: MediaSummary[];
 }
 
-export type DownloadedMedia = Media & { filePath: string };
-
 export interface ReportImage {
   /** Counted from 1 through the whole report. */
   number: number;
-  media: DownloadedMedia;
+  media: Downloaded<Media>;
   annotations: Annotation[];
 }
 
@@ -44,16 +46,10 @@ export interface ReportRequest {
   includesDetails: boolean;
 }
 
-export function isDownloaded<Item extends Media>(
-  media: Item,
-): media is Item & DownloadedMedia {
-  return media.filePath !== null;
-}
-
 /** Drops what `request` leaves out, then every Check that has nothing left. */
 export function filterChecks(
   request: ReportRequest,
-): { check: Check; media: DownloadedMedia[] }[] {
+): { check: Check; media: Downloaded<Media>[] }[] {
   return request.checks
     .map(({ check, media }) => ({
       check: {

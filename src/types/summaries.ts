@@ -15,6 +15,15 @@ export interface MediaSummary extends Media {
   hasVoiceNotes: boolean;
 }
 
+/** An item whose file is on this device. */
+export type Downloaded<Item extends Media> = Item & { filePath: string };
+
+export function isDownloaded<Item extends Media>(
+  media: Item,
+): media is Downloaded<Item> {
+  return media.filePath !== null;
+}
+
 /** Every field that is set must match. */
 export interface MediaFilter {
   profileId?: string;

@@ -1,11 +1,17 @@
 import dayjs from 'dayjs';
-import type { Check, MediaType, Side } from '../types/records';
+import { SIDES, type Check, type MediaType, type Side } from '../types/records';
 
 export const SIDE_NAMES: Record<Side, string> = {
   left: 'Left',
   right: 'Right',
   other: 'Other',
 };
+
+/** The segments of a control that selects a side. */
+export const SIDE_SEGMENTS = SIDES.map((value) => ({
+  value,
+  label: SIDE_NAMES[value],
+}));
 
 export const SIDE_TITLES: Record<Side, string> = {
   left: 'Left ear',

@@ -4,24 +4,18 @@ import { useProfileStore } from '../../hooks/storeHooks';
 import { useScreenStore } from '../../hooks/useScreenStore';
 import { MoveStore } from '../../stores/records/MoveStore';
 import { space } from '../../theme/metrics';
-import { SIDES } from '../../types/records';
 import { formatCount } from '../../utils/formatting';
-import { SIDE_NAMES } from '../../utils/labels';
+import { SIDE_SEGMENTS } from '../../utils/labels';
 import { ActionButton } from '../ActionButton';
 import { BottomSheet } from '../BottomSheet';
 import { CheckChoiceList } from '../CheckChoiceList';
-import { FilterChip } from '../FilterChip';
 import { GroupLabel } from '../GroupLabel';
-import { ProfileAvatar } from '../ProfileAvatar';
+import { ProfileChips } from '../ProfileChips';
 import { SegmentedControl } from '../SegmentedControl';
 import type { MediaSummary } from '../../types/summaries';
 import type { JSX } from 'react';
 
 const SAME_SIDE = { value: 'same', label: 'Keep' } as const;
-const SIDE_SEGMENTS = SIDES.map((value) => ({
-  value,
-  label: SIDE_NAMES[value],
-}));
 
 interface MoveSheetProps {
   items: MediaSummary[];
@@ -78,19 +72,10 @@ export const MoveSheet = observer(function MoveSheet({
             showsHorizontalScrollIndicator={false}
             contentContainerStyle={styles.profiles}
           >
-            {profiles.map(({ id, name }, profileIndex) => (
-              <FilterChip
-                key={id}
-                role="radio"
-                aria-checked={id === store.profileId}
-                text={name}
-                isSelected={id === store.profileId}
-                leading={
-                  <ProfileAvatar name={name} profileIndex={profileIndex} />
-                }
-                onPress={() => store.selectProfile(id)}
-              />
-            ))}
+            <ProfileChips
+              selectedId={store.profileId}
+              onSelect={store.selectProfile}
+            />
           </ScrollView>
         </>
       )}

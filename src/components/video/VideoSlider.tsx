@@ -1,9 +1,8 @@
-import Slider from '@react-native-community/slider';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
-import { formatDuration } from '../../utils/formatting';
+import { PositionSlider } from '../PositionSlider';
 import type { PlaybackStore } from '../../stores/records/PlaybackStore';
 import type { JSX } from 'react';
 
@@ -14,23 +13,14 @@ export const VideoSlider = observer(function VideoSlider({
   playback: PlaybackStore;
 }): JSX.Element {
   const palette = usePalette();
-  const { positionMs, durationMs } = playback;
   return (
-    <Slider
-      // On phones the slider ignores `aria-label`.
-      accessibilityLabel="Video position"
-      aria-valuemin={0}
-      aria-valuemax={durationMs}
-      aria-valuenow={Math.round(positionMs)}
-      aria-valuetext={formatDuration(positionMs)}
-      value={positionMs}
-      maximumValue={durationMs}
-      tapToSeek
+    <PositionSlider
+      label="Video position"
+      positionMs={playback.positionMs}
+      durationMs={playback.durationMs}
       onSlidingStart={playback.pause}
       onValueChange={(value) => !playback.isPlaying && playback.seek(value)}
       onSlidingComplete={playback.scrub}
-      minimumTrackTintColor={palette.accent}
-      maximumTrackTintColor={palette.border}
       thumbTintColor={palette.text}
       style={styles.slider}
     />

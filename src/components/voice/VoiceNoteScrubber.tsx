@@ -1,11 +1,10 @@
-import Slider from '@react-native-community/slider';
 import { observer } from 'mobx-react-lite';
 import { useRef, type JSX } from 'react';
 import { StyleSheet } from 'react-native';
 import { useVoicePlayerStore } from '../../hooks/storeHooks';
 import { usePalette } from '../../hooks/usePalette';
 import { MIN_TOUCH_SIZE, space } from '../../theme/metrics';
-import { formatDuration } from '../../utils/formatting';
+import { PositionSlider } from '../PositionSlider';
 import type { VoiceNote } from '../../types/records';
 
 /** Pauses a playing note during a drag, and resumes it afterwards. */
@@ -19,7 +18,6 @@ export const VoiceNoteScrubber = observer(function VoiceNoteScrubber({
   const palette = usePalette();
   const player = useVoicePlayerStore();
   const wasPlaying = useRef(false);
-  const positionMs = player.getPositionMs(note);
 
   function startScrubbing(): void {
     wasPlaying.current = player.isNotePlaying(note);
@@ -41,22 +39,14 @@ export const VoiceNoteScrubber = observer(function VoiceNoteScrubber({
   }
 
   return (
-    <Slider
-      // On phones the slider ignores `aria-label`.
-      accessibilityLabel="Voice note position"
-      aria-valuemin={0}
-      aria-valuemax={note.durationMs}
-      aria-valuenow={Math.round(positionMs)}
-      aria-valuetext={formatDuration(positionMs)}
-      value={positionMs}
-      maximumValue={note.durationMs}
+    <PositionSlider
+      label="Voice note position"
+      positionMs={player.getPositionMs(note)}
+      durationMs={note.durationMs}
       disabled={isDisabled}
-      tapToSeek
       onSlidingStart={startScrubbing}
       onValueChange={scrubTo}
       onSlidingComplete={finishScrubbing}
-      minimumTrackTintColor={palette.accent}
-      maximumTrackTintColor={palette.border}
       thumbTintColor={palette.accent}
       thumbSize={14}
       style={styles.slider}

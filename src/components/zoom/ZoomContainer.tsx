@@ -5,25 +5,30 @@ import Animated, {
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
+import {
+  clampZoom,
+  getCoverage,
+  panZoom,
+  scaleZoom,
+  type Zoom,
+} from '../../media/transform/zoom';
+import { scaleToFit } from '../../utils/scaleToFit';
+import {
+  getScreenReaderActionProps,
+  type ScreenReaderAction,
+} from '../screenReaderActions';
 import { useZoom } from './useZoom';
 import { useZoomGesture } from './useZoomGesture';
-import { fitAspectRatio, panZoom, scaleZoom, type Zoom } from './zoomGeometry';
 import type { Size } from '../../types/geometry';
 
 const CENTER = { x: 0, y: 0 };
 const PAN_STEP = 0.3;
 
-export interface ScreenReaderAction {
-  name: string;
-  label: string;
-  run: () => void;
-}
-
 interface ZoomContainerProps {
   /** Describes the picture to a screen reader. */
   label: string;
-  /** The content's width divided by its height. */
-  aspectRatio: number;
+  /** The content's size in any unit. Only its shape is used. */
+  sourceSize: Size;
   /** From `useZoom`, for a parent that reads, resets or links the zoom. */
   zoom?: SharedValue<Zoom>;
   /** A one-finger gesture of the content. Panning then takes two fingers. */
@@ -36,7 +41,7 @@ interface ZoomContainerProps {
 /** Fills its parent and fits its content, with pinch, pan and double tap. */
 export function ZoomContainer({
   label,
-  aspectRatio,
+  sourceSize,
   zoom: sharedZoom,
   drawingGesture,
   extraActions = [],
@@ -46,11 +51,8 @@ export function ZoomContainer({
   const zoom = sharedZoom ?? ownZoom;
   const [containerSize, setContainerSize] = useState({ width: 0, height: 0 });
   const { width, height } = containerSize;
-  const contentSize = fitAspectRatio(aspectRatio, containerSize);
-  const coverage = {
-    width: contentSize.width / Math.max(1, width),
-    height: contentSize.height / Math.max(1, height),
-  };
+  const contentSize = scaleToFit(sourceSize, containerSize);
+  const coverage = getCoverage(contentSize, containerSize);
   const gesture = useZoomGesture({
     zoom,
     containerSize,
@@ -59,20 +61,18 @@ export function ZoomContainer({
   });
   const zoomStyle = useAnimatedStyle(() => {
     // A rotation, or a linked container of another shape, changes the limits.
-    const { scale, x, y } = panZoom(zoom.get(), CENTER, coverage);
+    const { scale, panX, panY } = clampZoom(zoom.get(), coverage);
     return {
       transform: [
-        { translateX: x * width },
-        { translateY: y * height },
+        { translateX: panX * width },
+        { translateY: panY * height },
         { scale },
       ],
     };
   });
 
   const scaleBy = (factor: number): void =>
-    zoom.set(
-      scaleZoom(zoom.get(), zoom.get().scale * factor, CENTER, coverage),
-    );
+    zoom.set(scaleZoom(zoom.get(), factor, CENTER, coverage));
   const panBy = (x: number, y: number): void =>
     zoom.set(panZoom(zoom.get(), { x, y }, coverage));
   const actions: ScreenReaderAction[] = [
@@ -91,13 +91,7 @@ export function ZoomContainer({
         accessible
         role="img"
         aria-label={label}
-        accessibilityActions={actions.map((action) => ({
-          name: action.name,
-          label: action.label,
-        }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          actions.find(({ name }) => name === nativeEvent.actionName)?.run()
-        }
+        {...getScreenReaderActionProps(actions)}
         collapsable={false}
         onLayout={({ nativeEvent }) => setContainerSize(nativeEvent.layout)}
         style={styles.container}

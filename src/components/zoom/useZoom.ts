@@ -5,7 +5,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { NO_ZOOM, type Zoom } from './zoomGeometry';
+import { NO_ZOOM, type Zoom } from '../../media/transform/zoom';
 
 /** Containers that receive the same value zoom and pan together. */
 export function useZoom(): SharedValue<Zoom> {

@@ -7,9 +7,15 @@ import {
   type PanGesture,
 } from 'react-native-gesture-handler';
 import { withTiming, type SharedValue } from 'react-native-reanimated';
+import {
+  convertToPan,
+  NO_ZOOM,
+  panZoom,
+  scaleZoom,
+  type Zoom,
+} from '../../media/transform/zoom';
 import { useIsZoomed } from './useZoom';
-import { NO_ZOOM, panZoom, scaleZoom, type Zoom } from './zoomGeometry';
-import type { Point, Size } from '../../types/geometry';
+import type { Size } from '../../types/geometry';
 
 const DOUBLE_TAP_SCALE = 3;
 const MAX_TAP_DISTANCE = 20;
@@ -29,18 +35,15 @@ export function useZoomGesture({
 }: ZoomGestureOptions): ComposedGesture {
   const isZoomed = useIsZoomed(zoom);
 
-  function getFocus(x: number, y: number): Point {
-    'worklet';
-    return { x: x / width - 0.5, y: y / height - 0.5 };
-  }
+  const container = { x: 0, y: 0, width, height };
 
   const pinchGesture = usePinchGesture({
     simultaneousWith: drawingGesture,
     onUpdate: (event) => {
       'worklet';
-      const focus = getFocus(event.focalX, event.focalY);
-      const scale = zoom.get().scale * event.scaleChange;
-      zoom.set(scaleZoom(zoom.get(), scale, focus, coverage));
+      const focalPoint = { x: event.focalX, y: event.focalY };
+      const focalPan = convertToPan(focalPoint, container);
+      zoom.set(scaleZoom(zoom.get(), event.scaleChange, focalPan, coverage));
     },
   });
   // At 1× a drag belongs to the enclosing pager or scroll view.
@@ -61,11 +64,11 @@ export function useZoomGesture({
     maxDistance: MAX_TAP_DISTANCE,
     onActivate: (event) => {
       'worklet';
-      const focus = getFocus(event.x, event.y);
+      const focalPan = convertToPan(event, container);
       const target =
         zoom.get().scale > 1
           ? NO_ZOOM
-          : scaleZoom(NO_ZOOM, DOUBLE_TAP_SCALE, focus, coverage);
+          : scaleZoom(NO_ZOOM, DOUBLE_TAP_SCALE, focalPan, coverage);
       zoom.set(withTiming({ ...target }, { duration: 200 }));
     },
   });

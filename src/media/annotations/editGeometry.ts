@@ -1,4 +1,4 @@
-import { clamp } from '../transform/zoom';
+import { clamp } from '../../utils/clamp';
 import { getEndpoints, type AnnotationShape } from './annotationGeometry';
 import type { Point, Rectangle, Size } from '../../types/geometry';
 import type { AnnotationDraft } from '../../types/schemas';

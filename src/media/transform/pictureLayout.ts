@@ -1,9 +1,11 @@
+import { clamp } from '../../utils/clamp';
+import { scaleToFit } from '../../utils/scaleToFit';
 import {
   getOrientedSize,
   type Orientation,
   type ViewTransform,
 } from './viewTransform';
-import { clamp, type Zoom } from './zoom';
+import type { Zoom } from './zoom';
 import type { Rectangle, Size } from '../../types/geometry';
 
 export interface Viewport extends Size {
@@ -24,12 +26,7 @@ const ROUNDING_TOLERANCE = 1e-6;
 /** Returns the largest rectangle with the shape of `size` inside `viewport`. */
 export function fitRectangle(size: Size, viewport: Viewport): Rectangle {
   'worklet';
-  const scale = Math.min(
-    viewport.width / size.width,
-    viewport.height / size.height,
-  );
-  const width = size.width * scale;
-  const height = size.height * scale;
+  const { width, height } = scaleToFit(size, viewport);
   return {
     x: (viewport.width - width) / 2,
     y: clamp(viewport.centerY - height / 2, 0, viewport.height - height),

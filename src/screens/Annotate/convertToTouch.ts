@@ -1,9 +1,6 @@
-import {
-  fitAspectRatio,
-  panZoom,
-  type Zoom,
-} from '../../components/zoom/zoomGeometry';
+import { clampZoom, getCoverage, type Zoom } from '../../media/transform/zoom';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { scaleToFit } from '../../utils/scaleToFit';
 import type { Touch } from '../../stores/annotations/AnnotationEditor';
 import type { Point, Size } from '../../types/geometry';
 
@@ -14,15 +11,12 @@ export function convertToTouch(
   zoom: Zoom,
   canvas: Size,
 ): Touch {
-  const content = fitAspectRatio(canvas.width / canvas.height, container);
-  const coverage = {
-    width: content.width / container.width,
-    height: content.height / container.height,
-  };
-  const { scale, x, y } = panZoom(zoom, { x: 0, y: 0 }, coverage);
+  const content = scaleToFit(canvas, container);
+  const coverage = getCoverage(content, container);
+  const { scale, panX, panY } = clampZoom(zoom, coverage);
   const unitsPerPoint = canvas.width / (content.width * scale);
-  const offsetX = position.x - container.width * (0.5 + x);
-  const offsetY = position.y - container.height * (0.5 + y);
+  const offsetX = position.x - container.width * (0.5 + panX);
+  const offsetY = position.y - container.height * (0.5 + panY);
   return {
     point: {
       x: canvas.width / 2 + offsetX * unitsPerPoint,

@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import { getCenter } from '../../media/annotations/editGeometry';
 import { hasText } from '../../stores/annotations/annotationText';
 import { describeMark, TOOL_DESCRIPTIONS } from './toolDescriptions';
-import type { ScreenReaderAction } from '../../components/zoom/ZoomContainer';
+import type { ScreenReaderAction } from '../../components/screenReaderActions';
 import type { AnnotationEditor } from '../../stores/annotations/AnnotationEditor';
 
 /** In canvas units. */

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type JSX } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   ActionButton,
   type ActionButtonProps,
@@ -10,6 +10,7 @@ import { HeaderBar } from '../../components/HeaderBar';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { StatusPanel } from '../../components/StatusPanel';
 import { useConnectionStore } from '../../hooks/storeHooks';
+import { useIsLandscape } from '../../hooks/windowHooks';
 import { space } from '../../theme/metrics';
 import { CheckResult } from './components/CheckResult';
 import { CheckStepList } from './components/CheckStepList';
@@ -31,8 +32,7 @@ export const ConnectScreen = observer(function ConnectScreen({
   const { openAppSettings, openWifiSettings } = useSettingsLinks();
   const [isJoinSheetOpen, setIsJoinSheetOpen] = useState(false);
 
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
 
   useFocusEffect(startChecking);
   useEffect(() => {

@@ -9,8 +9,9 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import {
   convertToPan,
-  panBy,
-  scaleBy,
+  FULL_COVERAGE,
+  panZoom,
+  scaleZoom,
   type Zoom,
 } from '../../media/transform/zoom';
 import type { PictureValues } from './usePictureValues';
@@ -23,48 +24,49 @@ export function usePictureGesture(
   { view, toggleControls }: LiveViewStore,
   { zoom, layout }: PictureValues,
 ): ReturnType<typeof useCompetingGestures> {
-  const { followGesture, resetZoom, isZoomed } = view;
-  const reportZoom = (nextZoom: Zoom): void => followGesture(nextZoom);
+  const { setGestureZoom, resetZoom, isZoomed } = view;
+  const reportZoom = (nextZoom: Zoom): void => setGestureZoom(nextZoom);
   const applyZoom = (nextZoom: Zoom): void => {
     'worklet';
     zoom.set(nextZoom);
     scheduleOnRN(reportZoom, nextZoom);
   };
 
-  const pinch = usePinchGesture({
+  const pinchGesture = usePinchGesture({
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
       const focalPan = convertToPan(
         { x: focalX, y: focalY },
         layout.get().fitted,
       );
-      applyZoom(scaleBy(zoom.get(), scaleChange, focalPan));
+      applyZoom(scaleZoom(zoom.get(), scaleChange, focalPan, FULL_COVERAGE));
     },
   });
-  const pan = usePanGesture({
+  const panGesture = usePanGesture({
     averageTouches: true,
     onUpdate: ({ changeX, changeY }) => {
       'worklet';
       const { width, height } = layout.get().fitted;
-      applyZoom(panBy(zoom.get(), { x: changeX / width, y: changeY / height }));
+      const offset = { x: changeX / width, y: changeY / height };
+      applyZoom(panZoom(zoom.get(), offset, FULL_COVERAGE));
     },
   });
   // At 1× a single tap does not have to wait for a possible second one.
-  const doubleTap = useTapGesture({
+  const doubleTapGesture = useTapGesture({
     enabled: isZoomed,
     numberOfTaps: 2,
     maxDelay: 250,
     runOnJS: true,
     onActivate: () => resetZoom(),
   });
-  const singleTap = useTapGesture({
+  const singleTapGesture = useTapGesture({
     maxDistance: MAX_TAP_DISTANCE,
     runOnJS: true,
     onActivate: () => toggleControls(),
   });
 
   return useCompetingGestures(
-    useSimultaneousGestures(pinch, pan),
-    useExclusiveGestures(doubleTap, singleTap),
+    useSimultaneousGestures(pinchGesture, panGesture),
+    useExclusiveGestures(doubleTapGesture, singleTapGesture),
   );
 }

@@ -5,24 +5,17 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { StatusPanel } from '../../components/StatusPanel';
 import { useScreenStore } from '../../hooks/useScreenStore';
-import { readNarrationSource } from '../../stores/narration/readNarrationSource';
-import { LiveQuery } from '../../stores/queries/LiveQuery';
+import { createNarrationSourceQuery } from '../../stores/narration/narrationSource';
 import { NarrationEditor } from './components/NarrationEditor';
 import type { ScreenProps } from '../../navigation/routes';
 import type { JSX } from 'react';
-
-/** The source is read once, so that a sync cannot replace it mid-narration. */
-const NO_CHANGES = { addChangeListener: () => () => {} };
 
 export const NarrateScreen = observer(function NarrateScreen({
   navigation,
   route: { params },
 }: ScreenProps<'Narrate'>): JSX.Element {
-  const source = useScreenStore(
-    ({ database }) =>
-      new LiveQuery(NO_CHANGES, () =>
-        readNarrationSource(database, params.mediaId),
-      ),
+  const source = useScreenStore((stores) =>
+    createNarrationSourceQuery(stores, params.mediaId),
   );
 
   if (source.value) {

@@ -1,12 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { HeaderBar } from '../../components/HeaderBar';
 import { IconButton } from '../../components/IconButton';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { TextButton } from '../../components/TextButton';
 import { useScreenStore } from '../../hooks/useScreenStore';
+import { useIsLandscape } from '../../hooks/windowHooks';
 import { ReportStore } from '../../stores/report/ReportStore';
 import { ReportBuilder } from './components/ReportBuilder';
 import { ReportFailureDialog } from './components/ReportFailureDialog';
@@ -24,9 +24,9 @@ export const ReportScreen = observer(function ReportScreen({
   const [isPreviewRequested, setIsPreviewRequested] = useState(false);
   const hasContent = store.selection.request !== null;
   const isPreviewing = isPreviewRequested && hasContent;
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   // In landscape a page needs all the height.
-  const isLandscapePreview = isPreviewing && width > height;
+  const isLandscapePreview = isPreviewing && isLandscape;
   const closePreview = (): void => setIsPreviewRequested(false);
   usePreventRemove(isPreviewing, closePreview);
 

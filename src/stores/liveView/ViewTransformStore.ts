@@ -3,7 +3,13 @@ import {
   getPictureLayout,
   type Viewport,
 } from '../../media/transform/pictureLayout';
-import { NO_ZOOM, panBy, scaleBy, type Zoom } from '../../media/transform/zoom';
+import {
+  FULL_COVERAGE,
+  NO_ZOOM,
+  panZoom,
+  scaleZoom,
+  type Zoom,
+} from '../../media/transform/zoom';
 import { logHandledError } from '../../utils/logging';
 import type { FeedStore, SizedFrame } from './FeedStore';
 import type {
@@ -83,7 +89,7 @@ export class ViewTransformStore {
   }
 
   /** Records a zoom that the canvas already shows. */
-  followGesture(zoom: Zoom): void {
+  setGestureZoom(zoom: Zoom): void {
     this.zoom = zoom;
   }
 
@@ -92,12 +98,14 @@ export class ViewTransformStore {
   }
 
   scaleZoom(factor: number): void {
-    this.requestZoom(scaleBy(this.zoom, factor, { x: 0, y: 0 }));
+    this.requestZoom(
+      scaleZoom(this.zoom, factor, { x: 0, y: 0 }, FULL_COVERAGE),
+    );
   }
 
   /** `offset` is in fractions of the picture's size at 1×. */
   panPicture(offset: Point): void {
-    this.requestZoom(panBy(this.zoom, offset));
+    this.requestZoom(panZoom(this.zoom, offset, FULL_COVERAGE));
   }
 
   /** Turns clockwise as seen on screen, around the point in view. */

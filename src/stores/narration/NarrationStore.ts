@@ -13,7 +13,8 @@ import { SlideshowStore, type SlideshowDependencies } from './SlideshowStore';
 import type { SlideshowServices } from '../../media/narration/encodeSlideshow';
 import type { Unsubscribe } from '../../types/tasks';
 import type { AppStores } from '../createAppStores';
-import type { DownloadedMedia, NarrationSource } from './readNarrationSource';
+import type { NarrationSource } from './narrationSource';
+import type { Downloaded, MediaSummary } from '../../types/summaries';
 import type { SendMethod } from '../records/MediaActionStore';
 import type { AudioRecording } from '../voice/MicrophoneStore';
 
@@ -27,7 +28,7 @@ type Dependencies = ExportDependencies &
 
 /** One narrated export, from recording to sharing. It never enters the library. */
 export class NarrationStore {
-  readonly media: DownloadedMedia;
+  readonly media: Downloaded<MediaSummary>;
   /** What the user sees while speaking. */
   readonly picture: PlaybackStore | SlideshowStore;
   narration: AudioRecording | null = null;

@@ -4,7 +4,8 @@ import { SIDE_TITLES } from '../../utils/labels';
 import type { Slideshow } from '../../media/narration/encodeSlideshow';
 import type { SlideCue } from '../../media/narration/slideshowTimeline';
 import type { AppStores } from '../createAppStores';
-import type { DownloadedMedia, NarrationSource } from './readNarrationSource';
+import type { NarrationSource } from './narrationSource';
+import type { Downloaded, MediaSummary } from '../../types/summaries';
 
 export type SlideshowDependencies = Pick<
   AppStores,
@@ -13,9 +14,9 @@ export type SlideshowDependencies = Pick<
 
 /** The chosen photos, and the times at which the user stepped through them. */
 export class SlideshowStore {
-  readonly photos: DownloadedMedia[];
+  readonly photos: Downloaded<MediaSummary>[];
   /** In the order of `photos`. At first, those of the opened photo's side. */
-  slides: DownloadedMedia[];
+  slides: Downloaded<MediaSummary>[];
   slideIndex = 0;
   private cues: SlideCue[] = [];
   private startedAtMs = 0;
@@ -38,7 +39,7 @@ export class SlideshowStore {
     );
   }
 
-  get currentSlide(): DownloadedMedia {
+  get currentSlide(): Downloaded<MediaSummary> {
     return this.slides[this.slideIndex];
   }
 
@@ -46,7 +47,7 @@ export class SlideshowStore {
     return this.slideIndex === this.slides.length - 1;
   }
 
-  togglePhoto(toggled: DownloadedMedia): void {
+  togglePhoto(toggled: Downloaded<MediaSummary>): void {
     this.slides = this.photos.filter(
       (photo) => this.slides.includes(photo) !== (photo === toggled),
     );
@@ -84,7 +85,7 @@ export class SlideshowStore {
     return { slides, cues: this.cues };
   }
 
-  private buildCaption(photo: DownloadedMedia): string {
+  private buildCaption(photo: Downloaded<MediaSummary>): string {
     const { dateFormatter } = this.dependencies;
     const side = `${SIDE_TITLES[photo.side]}${photo.isMirrored ? ' (mirrored)' : ''}`;
     const time = dateFormatter.formatDateTime(photo.capturedAt, 'full');

@@ -1,4 +1,5 @@
 import { makeAutoObservable, runInAction } from 'mobx';
+import { clamp } from '../../utils/clamp';
 import { logHandledError } from '../../utils/logging';
 import type { Services } from '../../services/Services';
 
@@ -66,7 +67,7 @@ export class PlaybackStore {
   }
 
   seek(positionMs: number): void {
-    this.positionMs = Math.min(Math.max(0, positionMs), this.durationMs);
+    this.positionMs = clamp(positionMs, 0, this.durationMs);
     this.player?.seek(this.frameTimeMs / 1000, 0);
   }
 

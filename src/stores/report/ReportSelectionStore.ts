@@ -1,15 +1,14 @@
 import { makeAutoObservable, observableRef } from 'mobx';
 import {
   filterChecks,
-  isDownloaded,
   MAX_REPORT_IMAGE_COUNT,
   type ReportRequest,
 } from '../../reports/reportContent';
 import { SIDES, type Side } from '../../types/records';
+import { isDownloaded, type MediaSummary } from '../../types/summaries';
 import { createRecentRange, type DateRange } from '../../utils/dateRanges';
 import { LiveQuery } from '../queries/LiveQuery';
 import { readReportSource, type ReportSource } from './readReportSource';
-import type { MediaSummary } from '../../types/summaries';
 import type { AppStores } from '../createAppStores';
 
 const DEFAULT_RANGE_DAY_COUNT = 21;

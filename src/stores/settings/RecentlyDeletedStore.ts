@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { DELETED_RETENTION_DAYS } from '../../types/limits';
+import { clamp } from '../../utils/clamp';
 import { LiveQuery } from '../queries/LiveQuery';
 import type { Database } from '../../database/Database';
 import type { MediaFiles } from '../../media/library/MediaFiles';
@@ -13,7 +14,11 @@ interface Dependencies {
 /** Returns the days until the purge, rounded up and from 1 to the retention. */
 export function countRemainingDays(deletedAt: string): number {
   const elapsedDayCount = Math.floor(dayjs().diff(deletedAt, 'hour') / 24);
-  return Math.max(1, DELETED_RETENTION_DAYS - Math.max(0, elapsedDayCount));
+  return clamp(
+    DELETED_RETENTION_DAYS - elapsedDayCount,
+    1,
+    DELETED_RETENTION_DAYS,
+  );
 }
 
 /** The deletions that can still be restored, newest first. */

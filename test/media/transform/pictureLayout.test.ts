@@ -3,14 +3,14 @@ import { getPictureLayout } from '../../../src/media/transform/pictureLayout';
 import { getViewMatrix } from '../../../src/media/transform/viewTransform';
 import {
   convertToPan,
+  FULL_COVERAGE,
   NO_ZOOM,
-  panBy,
-  scaleBy,
+  panZoom,
+  scaleZoom,
 } from '../../../src/media/transform/zoom';
 
 const FRAME_SIZE = { width: 1280, height: 720 };
 const VIEWPORT = { width: 390, height: 844, centerY: 370 };
-const CENTER = { x: 0, y: 0 };
 const UNROTATED = {
   rotationDegrees: 0,
   isMirrored: false,
@@ -71,7 +71,11 @@ it('scales both axes equally and stays inside the viewport at any zoom', () => {
       offsets,
       offsets,
       (orientation, factor, x, y) => {
-        const zoom = panBy(scaleBy(NO_ZOOM, factor, CENTER), { x, y });
+        const zoom = panZoom(
+          { ...NO_ZOOM, scale: factor },
+          { x, y },
+          FULL_COVERAGE,
+        );
 
         const { transform, visible } = getPictureLayout(
           orientation,
@@ -98,7 +102,8 @@ it('keeps the point under the fingers in position during a pinch', () => {
   const { fitted } = getPictureLayout(UNROTATED, NO_ZOOM, FRAME_SIZE, VIEWPORT);
   const focalPan = convertToPan(focalPoint, fitted);
 
-  const zoom = scaleBy(scaleBy(NO_ZOOM, 2, focalPan), 2.5, focalPan);
+  const firstZoom = scaleZoom(NO_ZOOM, 2, focalPan, FULL_COVERAGE);
+  const zoom = scaleZoom(firstZoom, 2.5, focalPan, FULL_COVERAGE);
 
   expect(mapToScreen(zoom, framePoint)).toEqual({
     x: expect.closeTo(focalPoint.x),
@@ -106,19 +111,12 @@ it('keeps the point under the fingers in position during a pinch', () => {
   });
 });
 
-it.each([
-  [100, 8],
-  [0.1, 1],
-])('limits a pinch by %d to %d×', (factor, expectedScale) => {
-  expect(scaleBy(NO_ZOOM, factor, CENTER).scale).toBe(expectedScale);
-});
-
-it('does not pan at 1×', () => {
-  expect(panBy(NO_ZOOM, { x: 0.3, y: 0.3 })).toEqual(NO_ZOOM);
-});
-
 it('stops a pan at the edge of the frame', () => {
-  const zoom = panBy(scaleBy(NO_ZOOM, 4, CENTER), { x: 100, y: 0 });
+  const zoom = panZoom(
+    { ...NO_ZOOM, scale: 4 },
+    { x: 100, y: 0 },
+    FULL_COVERAGE,
+  );
 
   expect(mapToScreen(zoom, { x: 0, y: 0 }).x).toBeCloseTo(0);
 });

@@ -1,7 +1,7 @@
 import { when } from 'mobx';
 import { v4 as createUuid } from 'uuid';
+import { readNarrationSource } from '../../../src/stores/narration/narrationSource';
 import { NarrationStore } from '../../../src/stores/narration/NarrationStore';
-import { readNarrationSource } from '../../../src/stores/narration/readNarrationSource';
 import { FeatureLockedError } from '../../../src/stores/subscription/tiers';
 import { buildJpeg } from '../../builders/buildJpeg';
 import { createFakeVideo } from '../../fakes/FakeVideoCodec';

@@ -1,8 +1,8 @@
 import { autorun, when } from 'mobx';
 import { AnnotateStore } from '../../../src/stores/annotations/AnnotateStore';
 import { CompareStore } from '../../../src/stores/compare/CompareStore';
+import { readNarrationSource } from '../../../src/stores/narration/narrationSource';
 import { NarrationStore } from '../../../src/stores/narration/NarrationStore';
-import { readNarrationSource } from '../../../src/stores/narration/readNarrationSource';
 import { MediaActionStore } from '../../../src/stores/records/MediaActionStore';
 import { ReportStore } from '../../../src/stores/report/ReportStore';
 import { ProfileRecordsStore } from '../../../src/stores/settings/ProfileRecordsStore';

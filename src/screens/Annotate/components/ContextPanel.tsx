@@ -8,11 +8,12 @@ import {
 import { PinLegend } from '../../../components/annotations/PinLegend';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
+import { useIsCompactWindow } from '../../../hooks/windowHooks';
 import { buildLegend } from '../../../media/annotations/legend';
-import { clamp } from '../../../media/transform/zoom';
 import { hasText } from '../../../stores/annotations/annotationText';
 import { MAX_CONTROL_FONT_SCALE, radius, space } from '../../../theme/metrics';
 import { overlayColors } from '../../../theme/palettes';
+import { clamp } from '../../../utils/clamp';
 import { describeMark, TOOL_DESCRIPTIONS } from '../toolDescriptions';
 import type { AnnotationEditor } from '../../../stores/annotations/AnnotationEditor';
 import type { JSX } from 'react';
@@ -20,7 +21,6 @@ import type { JSX } from 'react';
 /** Shows part of a second note, which hints at scrolling. */
 const PANEL_HEIGHT = 72;
 const COMPACT_PANEL_HEIGHT = 48;
-const COMPACT_WINDOW_HEIGHT = 700;
 
 /**
  * The selected mark's actions, else the pins' notes, else the tool's hint. Its
@@ -31,8 +31,8 @@ export const ContextPanel = observer(function ContextPanel({
 }: {
   editor: AnnotationEditor;
 }): JSX.Element {
-  const { height: windowHeight, fontScale } = useWindowDimensions();
-  const isCompact = windowHeight < COMPACT_WINDOW_HEIGHT;
+  const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactWindow();
   const height =
     (isCompact ? COMPACT_PANEL_HEIGHT : PANEL_HEIGHT) *
     clamp(fontScale, 1, MAX_CONTROL_FONT_SCALE);

@@ -40,7 +40,7 @@ export const EditorCanvas = observer(function EditorCanvas({
       >
         <ZoomContainer
           label={`Photo with ${formatCount(editor.history.state.length, 'mark')}`}
-          aspectRatio={canvas.width / canvas.height}
+          sourceSize={canvas}
           zoom={zoom}
           drawingGesture={dragGesture}
           extraActions={listEditorActions(editor)}

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ScreenLayout } from '../../../components/ScreenLayout';
-import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
+import { useIsShortWindow } from '../../../hooks/windowHooks';
 import { SCREEN_MARGIN, space } from '../../../theme/metrics';
 import { ColorPicker } from './ColorPicker';
 import { ContextPanel } from './ContextPanel';

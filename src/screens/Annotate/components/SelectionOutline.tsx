@@ -7,7 +7,7 @@ import Animated, {
 import { listHandles } from '../../../media/annotations/editGeometry';
 import { radius } from '../../../theme/metrics';
 import { overlayColors } from '../../../theme/palettes';
-import type { Zoom } from '../../../components/zoom/zoomGeometry';
+import type { Zoom } from '../../../media/transform/zoom';
 import type { AnnotationEditor } from '../../../stores/annotations/AnnotationEditor';
 import type { Point, Size } from '../../../types/geometry';
 import type { JSX } from 'react';

@@ -6,13 +6,13 @@ import { VoiceNoteList } from '../../../components/voice/VoiceNoteList';
 import { VoiceRecordControl } from '../../../components/voice/VoiceRecordControl';
 import { useStopAudioOnLeave } from '../../../hooks/useStopAudioOnLeave';
 import { space } from '../../../theme/metrics';
-import { SIDES, type Check } from '../../../types/records';
-import { SIDE_NAMES } from '../../../utils/labels';
+import { SIDE_SEGMENTS } from '../../../utils/labels';
 import { CheckHeading } from './CheckHeading';
 import { CheckMediaGrid } from './CheckMediaGrid';
 import { CheckTextField } from './CheckTextField';
 import { SaveFailureNotice } from './SaveFailureNotice';
 import type { CheckDetailStore } from '../../../stores/records/CheckDetailStore';
+import type { Check } from '../../../types/records';
 import type { JSX } from 'react';
 
 export const CheckContent = observer(function CheckContent({
@@ -32,10 +32,9 @@ export const CheckContent = observer(function CheckContent({
       <CheckHeading store={store} check={check} />
       <SegmentedControl
         label="Side"
-        segments={SIDES.map((value) => ({
-          value,
-          label: SIDE_NAMES[value],
-          count: mediaCounts.value?.[value],
+        segments={SIDE_SEGMENTS.map((segment) => ({
+          ...segment,
+          count: mediaCounts.value?.[segment.value],
         }))}
         selectedValue={side}
         onSelect={store.selectSide}

@@ -1,12 +1,8 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useState, type JSX } from 'react';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import type { CheckTextStore } from '../../../stores/records/CheckTextStore';
+import type { JSX } from 'react';
 
 /** Saves before the screen closes, and asks when that is not possible. */
 export const UnsavedTextGuard = observer(function UnsavedTextGuard({
@@ -14,19 +10,15 @@ export const UnsavedTextGuard = observer(function UnsavedTextGuard({
 }: {
   texts: CheckTextStore;
 }): JSX.Element | null {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-
-  usePreventRemove(texts.hasUnsavedText, async ({ data }) => {
-    await texts.save();
-    if (texts.hasUnsavedText) {
-      setBlockedAction(data.action);
-    } else {
-      navigation.dispatch(data.action);
-    }
+  const confirmation = useLeaveConfirmation(texts.hasUnsavedText, {
+    save: async () => {
+      await texts.save();
+      return !texts.hasUnsavedText;
+    },
+    discard: texts.discardUnsavedText,
   });
 
-  if (!blockedAction) {
+  if (!confirmation) {
     return null;
   }
   return (
@@ -40,12 +32,7 @@ export const UnsavedTextGuard = observer(function UnsavedTextGuard({
       confirmLabel="Discard changes"
       cancelLabel="Keep editing"
       isDanger
-      onConfirm={async () => {
-        setBlockedAction(undefined);
-        await texts.discardUnsavedText();
-        navigation.dispatch(blockedAction);
-      }}
-      onCancel={() => setBlockedAction(undefined)}
+      {...confirmation}
     />
   );
 });

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { HeaderBar } from '../../../components/HeaderBar';
@@ -9,6 +9,7 @@ import { MenuSheet } from '../../../components/MenuSheet';
 import { PressTarget } from '../../../components/PressTarget';
 import { SideDot } from '../../../components/SideDot';
 import { useProfileStore } from '../../../hooks/storeHooks';
+import { useIsLandscape } from '../../../hooks/windowHooks';
 import {
   MAX_CONTROL_FONT_SCALE,
   MIN_TOUCH_SIZE,
@@ -32,10 +33,10 @@ export const CompareHeader = observer(function CompareHeader({
 }): JSX.Element {
   const profileName =
     useProfileStore().findProfile(store.profileId)?.name ?? '';
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const [isChoosingSide, setIsChoosingSide] = useState(false);
   const sideTitle = SIDE_TITLES[store.side];
-  const canStack = height > width && Boolean(store.selection.value?.pair);
+  const canStack = !isLandscape && Boolean(store.selection.value?.pair);
 
   return (
     <>

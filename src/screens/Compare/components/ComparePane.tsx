@@ -10,7 +10,7 @@ import { PaneHeading } from './PaneHeading';
 import { PaneNotice } from './PaneNotice';
 import { PanePicture } from './PanePicture';
 import { THUMBNAIL_CELL_SIZE, ThumbnailStrip } from './ThumbnailStrip';
-import type { Zoom } from '../../../components/zoom/zoomGeometry';
+import type { Zoom } from '../../../media/transform/zoom';
 import type { CompareStore } from '../../../stores/compare/CompareStore';
 import type { CheckSummary } from '../../../types/summaries';
 import type { SharedValue } from 'react-native-reanimated';

@@ -1,12 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { ToolButton } from '../../../components/ToolButton';
 import { useZoom } from '../../../components/zoom/useZoom';
-import { NO_ZOOM } from '../../../components/zoom/zoomGeometry';
-import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
+import { useIsLandscape, useIsShortWindow } from '../../../hooks/windowHooks';
+import { NO_ZOOM } from '../../../media/transform/zoom';
 import { MAX_CONTROL_FONT_SCALE, space } from '../../../theme/metrics';
 import { describeInterval } from '../compareTexts';
 import { ComparePane } from './ComparePane';
@@ -24,9 +24,9 @@ export const ComparisonLayout = observer(function ComparisonLayout({
   pair,
   header,
 }: ComparisonLayoutProps): JSX.Element {
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const isShort = useIsShortWindow();
-  const isStacked = store.isStacked && height > width;
+  const isStacked = store.isStacked && !isLandscape;
   const [isLinked, setIsLinked] = useState(true);
   const earlierZoom = useZoom();
   const unlinkedZoom = useZoom();

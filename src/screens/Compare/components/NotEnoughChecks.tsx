@@ -2,8 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StatusPanel } from '../../../components/StatusPanel';
 import { usePalette } from '../../../hooks/usePalette';
-import { SIDES } from '../../../types/records';
-import { SIDE_NAMES, SIDE_PHRASES } from '../../../utils/labels';
+import { SIDE_PHRASES, SIDE_SEGMENTS } from '../../../utils/labels';
 import type { CompareStore } from '../../../stores/compare/CompareStore';
 import type { JSX } from 'react';
 
@@ -17,7 +16,7 @@ export const NotEnoughChecks = observer(function NotEnoughChecks({
     <>
       <SegmentedControl
         label="Side"
-        segments={SIDES.map((value) => ({ value, label: SIDE_NAMES[value] }))}
+        segments={SIDE_SEGMENTS}
         selectedValue={store.side}
         onSelect={store.selectSide}
         overlaySelectionColor={palette.text}

@@ -7,7 +7,7 @@ import { ZoomContainer } from '../../../components/zoom/ZoomContainer';
 import { space } from '../../../theme/metrics';
 import { PaneControls } from './PaneControls';
 import { PaneNotice } from './PaneNotice';
-import type { Zoom } from '../../../components/zoom/zoomGeometry';
+import type { Zoom } from '../../../media/transform/zoom';
 import type { ComparePaneStore } from '../../../stores/compare/ComparePaneStore';
 import type { Size } from '../../../types/geometry';
 import type { MediaSummary } from '../../../types/summaries';
@@ -63,11 +63,7 @@ export const PanePicture = observer(function PanePicture({
 
   return (
     <>
-      <ZoomContainer
-        label={subject}
-        aspectRatio={rotated.width / rotated.height}
-        zoom={zoom}
-      >
+      <ZoomContainer label={subject} sourceSize={rotated} zoom={zoom}>
         {(size) => renderContent(rotateSize(size))}
       </ZoomContainer>
       {media.isMirrored && (

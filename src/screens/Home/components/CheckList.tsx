@@ -6,6 +6,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import { getHeadingGridProps } from '../../../components/getHeadingGridProps';
 import { GroupLabel } from '../../../components/GroupLabel';
 import { QueryFallback } from '../../../components/QueryFallback';
 import { StatusPanel } from '../../../components/StatusPanel';
@@ -56,11 +57,12 @@ export const CheckList = observer(function CheckList({
     );
   }
 
+  const rows = insertHeadings(checks.items, (check) =>
+    getCheckGroupTitle(check.checkedAt, dateFormatter),
+  );
   return (
     <FlashList
-      data={insertHeadings(checks.items, (check) =>
-        getCheckGroupTitle(check.checkedAt, dateFormatter),
-      )}
+      {...getHeadingGridProps(rows, columnCount)}
       ListHeaderComponent={
         comparison && (
           <View style={styles.cell}>
@@ -68,12 +70,6 @@ export const CheckList = observer(function CheckList({
           </View>
         )
       }
-      numColumns={columnCount}
-      keyExtractor={(row) => row.id}
-      getItemType={(row) => (isHeading(row) ? 'heading' : 'check')}
-      overrideItemLayout={(layout, row) => {
-        layout.span = isHeading(row) ? columnCount : 1;
-      }}
       renderItem={({ item: row }) => (
         <View style={[styles.cell, isHeading(row) && styles.heading]}>
           {isHeading(row) ? (
@@ -83,7 +79,6 @@ export const CheckList = observer(function CheckList({
           )}
         </View>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={checks.loadNextPage}
       onEndReachedThreshold={1}
       contentContainerStyle={styles.list}

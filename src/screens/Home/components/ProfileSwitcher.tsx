@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppIcon } from '../../../components/AppIcon';
 import { FilterChip } from '../../../components/FilterChip';
 import { getLockableLabel } from '../../../components/LockBadge';
-import { ProfileAvatar } from '../../../components/ProfileAvatar';
+import { ProfileChips } from '../../../components/ProfileChips';
 import { ProfileNameSheet } from '../../../components/ProfileNameSheet';
 import { useProfileStore } from '../../../hooks/storeHooks';
 import { usePlusFeature } from '../../../hooks/usePlusFeature';
@@ -12,7 +12,7 @@ import { SCREEN_MARGIN, space } from '../../../theme/metrics';
 
 export const ProfileSwitcher = observer(
   function ProfileSwitcher(): JSX.Element {
-    const { profiles, selectedProfile, selectProfile } = useProfileStore();
+    const { selectedProfile, selectProfile } = useProfileStore();
     const [isAdding, setIsAdding] = useState(false);
     const addProfile = usePlusFeature('extraProfile', () => setIsAdding(true));
 
@@ -24,22 +24,10 @@ export const ProfileSwitcher = observer(
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.chips}
         >
-          {profiles.map((profile, profileIndex) => (
-            <FilterChip
-              key={profile.id}
-              role="radio"
-              aria-checked={profile === selectedProfile}
-              text={profile.name}
-              isSelected={profile === selectedProfile}
-              leading={
-                <ProfileAvatar
-                  name={profile.name}
-                  profileIndex={profileIndex}
-                />
-              }
-              onPress={() => selectProfile(profile.id)}
-            />
-          ))}
+          <ProfileChips
+            selectedId={selectedProfile?.id}
+            onSelect={selectProfile}
+          />
           <FilterChip
             text="Add profile"
             label={getLockableLabel('Add profile', addProfile.isLocked)}

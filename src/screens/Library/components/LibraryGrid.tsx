@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getHeadingGridProps } from '../../../components/getHeadingGridProps';
 import { GroupLabel } from '../../../components/GroupLabel';
 import { SelectableMediaTile } from '../../../components/mediaActions/SelectableMediaTile';
 import { QueryFallback } from '../../../components/QueryFallback';
@@ -30,11 +31,12 @@ export const LibraryGrid = observer(function LibraryGrid({
   if (media.items.length === 0) {
     return <EmptyLibrary store={store} />;
   }
+  const rows = insertHeadings(media.items, ({ capturedAt }) =>
+    dateFormatter.formatRelativeDate(capturedAt, 'weekday'),
+  );
   return (
     <FlashList
-      data={insertHeadings(media.items, ({ capturedAt }) =>
-        dateFormatter.formatRelativeDate(capturedAt, 'weekday'),
-      )}
+      {...getHeadingGridProps(rows, columnCount)}
       renderItem={({ item: row }) =>
         isHeading(row) ? (
           <View style={styles.heading}>
@@ -51,15 +53,8 @@ export const LibraryGrid = observer(function LibraryGrid({
           </View>
         )
       }
-      keyExtractor={(row) => row.id}
-      getItemType={(row) => (isHeading(row) ? 'heading' : 'media')}
-      numColumns={columnCount}
-      overrideItemLayout={(layout, row) => {
-        layout.span = isHeading(row) ? columnCount : 1;
-      }}
       onEndReached={media.loadNextPage}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         paddingHorizontal: SCREEN_MARGIN - TILE_GAP / 2,
         paddingBottom: insets.bottom + space.md,

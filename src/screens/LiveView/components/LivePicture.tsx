@@ -1,6 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import {
+  getScreenReaderActionProps,
+  type ScreenReaderAction,
+} from '../../../components/screenReaderActions';
 import { overlayColors } from '../../../theme/palettes';
 import { getViewport } from '../liveViewLayout';
 import { usePictureGesture } from '../usePictureGesture';
@@ -12,20 +16,14 @@ import type { JSX } from 'react';
 const ZOOM_STEP = Math.SQRT2;
 const PAN_STEP = 0.25;
 
-interface PictureAction {
-  name: string;
-  label: string;
-  run: () => void;
-}
-
 /** The screen reader's equivalent of each gesture. */
-function listActions(store: LiveViewStore): PictureAction[] {
+function listActions(store: LiveViewStore): ScreenReaderAction[] {
   const { isZoomed, scaleZoom, resetZoom, panPicture } = store.view;
   const createPanAction = (
     direction: string,
     x: number,
     y: number,
-  ): PictureAction => ({
+  ): ScreenReaderAction => ({
     name: `look-${direction}`,
     label: `Look ${direction}`,
     run: () => panPicture({ x, y }),
@@ -58,7 +56,6 @@ export const LivePicture = observer(function LivePicture({
 }): JSX.Element {
   const values = usePictureValues(store);
   const gesture = usePictureGesture(store, values);
-  const actions = listActions(store);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.width > 0 && layout.height > 0) {
@@ -74,13 +71,7 @@ export const LivePicture = observer(function LivePicture({
         aria-label="Live picture"
         aria-expanded={store.areControlsVisible}
         accessibilityHint="Shows or hides the controls"
-        accessibilityActions={actions.map(({ name, label }) => ({
-          name,
-          label,
-        }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          actions.find(({ name }) => name === nativeEvent.actionName)?.run()
-        }
+        {...getScreenReaderActionProps(listActions(store))}
         onAccessibilityTap={store.toggleControls}
         onLayout={handleLayout}
         collapsable={false}

@@ -2,8 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { CheckChoiceList } from '../../../components/CheckChoiceList';
-import { FilterChip } from '../../../components/FilterChip';
-import { ProfileAvatar } from '../../../components/ProfileAvatar';
+import { ProfileChips } from '../../../components/ProfileChips';
 import { useProfileStore } from '../../../hooks/storeHooks';
 import { space } from '../../../theme/metrics';
 import type { TargetStore } from '../../../stores/liveView/TargetStore';
@@ -36,19 +35,10 @@ export const TargetSheet = observer(function TargetSheet({
     <BottomSheet title="Save captures to" onClose={onClose}>
       {profiles.length > 1 && (
         <View role="radiogroup" aria-label="Profile" style={styles.profiles}>
-          {profiles.map(({ id, name }, profileIndex) => (
-            <FilterChip
-              key={id}
-              role="radio"
-              aria-checked={id === profileId}
-              text={name}
-              isSelected={id === profileId}
-              leading={
-                <ProfileAvatar name={name} profileIndex={profileIndex} />
-              }
-              onPress={() => target.selectProfile(id)}
-            />
-          ))}
+          <ProfileChips
+            selectedId={profileId}
+            onSelect={target.selectProfile}
+          />
         </View>
       )}
       {profileId !== undefined && (

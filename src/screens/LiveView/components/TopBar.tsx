@@ -12,7 +12,7 @@ import { TargetChip } from './TargetChip';
 import type { LiveViewStore } from '../../../stores/liveView/LiveViewStore';
 import type { JSX } from 'react';
 
-const SIDE_SEGMENTS = SIDES.map((side) => ({
+const SIDE_TITLE_SEGMENTS = SIDES.map((side) => ({
   value: side,
   label: SIDE_TITLES[side],
 }));
@@ -34,7 +34,7 @@ export const TopBar = observer(function TopBar({
   const sideControl = (
     <SegmentedControl
       label="Side"
-      segments={SIDE_SEGMENTS}
+      segments={SIDE_TITLE_SEGMENTS}
       selectedValue={target.side}
       onSelect={target.selectSide}
       overlaySelectionColor={palette.sides[target.side].text}

@@ -3,14 +3,12 @@ import { useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MediaLayers } from '../../../components/MediaLayers';
 import { MirroredLabel } from '../../../components/MirroredLabel';
-import {
-  ZoomContainer,
-  type ScreenReaderAction,
-} from '../../../components/zoom/ZoomContainer';
+import { ZoomContainer } from '../../../components/zoom/ZoomContainer';
 import { space } from '../../../theme/metrics';
 import { MEDIA_TYPE_NAMES, SIDE_TITLES } from '../../../utils/labels';
 import { UnavailableMedia } from './UnavailableMedia';
-import type { Zoom } from '../../../components/zoom/zoomGeometry';
+import type { ScreenReaderAction } from '../../../components/screenReaderActions';
+import type { Zoom } from '../../../media/transform/zoom';
 import type { PlaybackStore } from '../../../stores/records/PlaybackStore';
 import type { MediaSummary } from '../../../types/summaries';
 import type { SharedValue } from 'react-native-reanimated';
@@ -43,7 +41,7 @@ export const MediaPage = observer(function MediaPage({
     <>
       <ZoomContainer
         label={`${MEDIA_TYPE_NAMES[media.type]}, ${SIDE_TITLES[media.side]}`}
-        aspectRatio={media.width / media.height}
+        sourceSize={media}
         {...zoomProps}
       >
         {(size) => (

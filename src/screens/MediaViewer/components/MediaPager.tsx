@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useIsZoomed, useZoom } from '../../../components/zoom/useZoom';
-import { NO_ZOOM } from '../../../components/zoom/zoomGeometry';
+import { NO_ZOOM } from '../../../media/transform/zoom';
 import { space } from '../../../theme/metrics';
 import { MediaPage } from './MediaPage';
 import type { MediaViewerStore } from '../../../stores/records/MediaViewerStore';

@@ -1,16 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, type JSX } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HeaderBar } from '../../../components/HeaderBar';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import { useScreenStore } from '../../../hooks/useScreenStore';
+import { useIsLandscape } from '../../../hooks/windowHooks';
 import { NarrationStore } from '../../../stores/narration/NarrationStore';
 import { MAX_COLUMN_WIDTH, SCREEN_MARGIN, space } from '../../../theme/metrics';
 import { isolateText } from '../../../utils/formatting';
@@ -21,7 +17,7 @@ import { PreviewControls } from './PreviewControls';
 import { ReadyControls } from './ReadyControls';
 import { RecordedControls } from './RecordedControls';
 import { SpeakingControls } from './SpeakingControls';
-import type { NarrationSource } from '../../../stores/narration/readNarrationSource';
+import type { NarrationSource } from '../../../stores/narration/narrationSource';
 
 const PARTS_BY_PHASE = {
   ready: { title: 'Narrate', Controls: ReadyControls },
@@ -37,9 +33,8 @@ export const NarrationEditor = observer(function NarrationEditor({
   source: NarrationSource;
 }): JSX.Element {
   const store = useScreenStore((stores) => new NarrationStore(stores, source));
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.md);
-  const isLandscape = width > height;
   const { title, Controls } = PARTS_BY_PHASE[store.phase];
   const { profileName, type, side, isMirrored } = store.media;
   const sideTitle = `${SIDE_TITLES[side]}${isMirrored ? ' · Mirrored' : ''}`;

@@ -2,17 +2,17 @@ import { useState, type JSX } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { StoredAnnotationOverlay } from '../../../components/annotations/StoredAnnotationOverlay';
 import { MirroredLabel } from '../../../components/MirroredLabel';
-import { fitAspectRatio } from '../../../components/zoom/zoomGeometry';
 import { useMediaUri } from '../../../hooks/storeHooks';
 import { space } from '../../../theme/metrics';
 import { SIDE_TITLES } from '../../../utils/labels';
+import { scaleToFit } from '../../../utils/scaleToFit';
 import type { MediaSummary } from '../../../types/summaries';
 
 /** The whole photo with its annotations, as the exported slide shows it. */
 export function SlidePicture({ photo }: { photo: MediaSummary }): JSX.Element {
   const uri = useMediaUri(photo.filePath) ?? undefined;
   const [containerSize, setContainerSize] = useState({ width: 0, height: 0 });
-  const size = fitAspectRatio(photo.width / photo.height, containerSize);
+  const size = scaleToFit(photo, containerSize);
   return (
     <View
       accessible

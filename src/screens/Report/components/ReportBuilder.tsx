@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { getHeadingGridProps } from '../../../components/getHeadingGridProps';
 import { GroupLabel } from '../../../components/GroupLabel';
 import { MediaTile } from '../../../components/MediaTile';
 import { getColumnCount, TILE_GAP } from '../../../components/TileGrid';
@@ -59,7 +60,7 @@ export const ReportBuilder = observer(function ReportBuilder({
   return (
     <View style={styles.column}>
       <FlashList
-        data={rows}
+        {...getHeadingGridProps(rows, columnCount)}
         extraData={selectedIds}
         renderItem={({ item: row }) =>
           isHeading(row) ? (
@@ -77,12 +78,6 @@ export const ReportBuilder = observer(function ReportBuilder({
             </View>
           )
         }
-        keyExtractor={(row) => row.id}
-        getItemType={(row) => (isHeading(row) ? 'heading' : 'media')}
-        numColumns={columnCount}
-        overrideItemLayout={(layout, row) => {
-          layout.span = isHeading(row) ? columnCount : 1;
-        }}
         ListHeaderComponent={
           <View style={styles.cell}>
             <ScopePicker selection={selection} />
@@ -102,7 +97,6 @@ export const ReportBuilder = observer(function ReportBuilder({
         ListFooterComponent={
           <View style={styles.cell}>{!isLong && options}</View>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
     </View>

@@ -30,7 +30,7 @@ export const ReportPreview = observer(function ReportPreview({
       <ZoomContainer
         key={pageIndex}
         label={getPageText(pages[pageIndex])}
-        aspectRatio={pageSize.width / pageSize.height}
+        sourceSize={pageSize}
       >
         {(size) => (
           <PreviewPage

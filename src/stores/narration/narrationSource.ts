@@ -1,17 +1,16 @@
+import {
+  isDownloaded,
+  type Downloaded,
+  type MediaSummary,
+} from '../../types/summaries';
+import { LiveQuery } from '../queries/LiveQuery';
 import type { Database } from '../../database/Database';
-import type { MediaSummary } from '../../types/summaries';
-
-export type DownloadedMedia = MediaSummary & { filePath: string };
 
 export interface NarrationSource {
   /** The item from which the user opened the narration. */
-  media: DownloadedMedia;
+  media: Downloaded<MediaSummary>;
   /** For a photo, the downloaded photos of its Check, oldest first. */
-  photos: DownloadedMedia[];
-}
-
-function isDownloaded(media: MediaSummary): media is DownloadedMedia {
-  return media.filePath !== null;
+  photos: Downloaded<MediaSummary>[];
 }
 
 /** Returns `null` when `mediaId` is deleted or its file has not arrived. */
@@ -29,4 +28,13 @@ export async function readNarrationSource(
       : [];
   const photos = await database.media.getByIds(photoIds);
   return { media, photos: photos.filter(isDownloaded).reverse() };
+}
+
+/** Reads once, so that a sync cannot replace the source mid-narration. */
+export function createNarrationSourceQuery(
+  { database }: { database: Database },
+  mediaId: string,
+): LiveQuery<NarrationSource | null> {
+  const noChanges = { addChangeListener: () => () => {} };
+  return new LiveQuery(noChanges, () => readNarrationSource(database, mediaId));
 }
