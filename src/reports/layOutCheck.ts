@@ -18,6 +18,21 @@ import type { ReportCheck } from './reportContent';
 import type { DateFormatter } from '../utils/DateFormatter';
 
 const LABEL_WIDTH = 54;
+/** Holds 2,000 characters of prose, and fits a page below its headings. */
+const MAX_UNSPLIT_LINE_COUNT = 28;
+const MIN_FIRST_PART_LINE_COUNT = 3;
+
+/** Keeps a text on one page, or at least the first lines of a longer one. */
+function keepLinesTogether(lines: Block[]): Block[] {
+  const keptLineCount =
+    lines.length <= MAX_UNSPLIT_LINE_COUNT
+      ? lines.length
+      : MIN_FIRST_PART_LINE_COUNT;
+  return [
+    stackBlocks(lines.slice(0, keptLineCount)),
+    ...lines.slice(keptLineCount),
+  ];
+}
 
 function layOutField(label: string, text: string, column: Column): Block[] {
   const labelColumn = { x: column.x, width: LABEL_WIDTH };
@@ -25,7 +40,9 @@ function layOutField(label: string, text: string, column: Column): Block[] {
     createGap(7),
     ...addSideLabel(
       stackBlocks(layOutText(label, FONTS.label, labelColumn)),
-      layOutText(text, FONTS.body, indentColumn(column, LABEL_WIDTH)),
+      keepLinesTogether(
+        layOutText(text, FONTS.body, indentColumn(column, LABEL_WIDTH)),
+      ),
     ),
   ];
 }

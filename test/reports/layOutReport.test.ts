@@ -158,6 +158,16 @@ describe.each(['a4', 'letter'] as const)('pagination on %s', (paper) => {
     expect(texts[1]).toMatch(/January 2027, \d+:\d\d · Notes, continued a a/);
   });
 
+  it('moves a 2,000-character note whole to the next page', () => {
+    const text = 'She slept well and says it feels better. '.repeat(48).trim();
+
+    const texts = listPageTexts(
+      layOut([{ details: text, notes: text }], paper),
+    );
+
+    expect(texts[1]).toContain(`Notes ${text}`);
+  });
+
   it('never ends a page with the heading of a Check', () => {
     for (let lineCount = 20; lineCount < 45; lineCount += 1) {
       const first = { notes: 'a\n'.repeat(lineCount) };
