@@ -10,6 +10,7 @@ interface LockedPackage {
   dev?: boolean;
   optional?: boolean;
   devOptional?: boolean;
+  dependencies?: Record<string, string>;
 }
 
 function readLicenseText(packageDirectory: string): string {
@@ -25,6 +26,11 @@ const lockedPackages: Record<string, LockedPackage> = JSON.parse(
   readFileSync('package-lock.json', 'utf8'),
 ).packages;
 
+/** The libraries that the app uses directly are listed first. */
+function getSortRank(name: string): number {
+  return lockedPackages[''].dependencies?.[name] ? 0 : 1;
+}
+
 const licenses = Object.entries(lockedPackages)
   .filter(([directory]) => directory.startsWith('node_modules/'))
   .filter(([, entry]) => !entry.dev && !entry.optional && !entry.devOptional)
@@ -34,7 +40,11 @@ const licenses = Object.entries(lockedPackages)
     license,
     text: readLicenseText(directory),
   }))
-  .sort((first, second) => first.name.localeCompare(second.name));
+  .sort(
+    (first, second) =>
+      getSortRank(first.name) - getSortRank(second.name) ||
+      first.name.localeCompare(second.name),
+  );
 
 const licensesByVersion = new Map(
   licenses.map((entry) => [`${entry.name}@${entry.version}`, entry]),

@@ -34,7 +34,7 @@ test('the connection check opens Connect', async ({ page }) => {
 test('a dependency shows its license', async ({ page }) => {
   await page.getByRole('button', { name: 'Open-source licenses' }).click();
   await page
-    .getByRole('button', { name: /^@babel\/code-frame/ })
+    .getByRole('button', { name: /^@react-native-async-storage/ })
     .first()
     .click();
 
