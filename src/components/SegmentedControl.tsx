@@ -44,8 +44,8 @@ export function SegmentedControl<Value extends string>({
         borderRadius: radius.full,
       }
     : {
-        track: palette.isDark ? palette.controlFill : palette.surfaceMuted,
-        selection: palette.isDark ? palette.surfaceMuted : palette.surface,
+        track: palette.segmentTrack,
+        selection: palette.segmentSelection,
         selectedText: palette.text,
         text: palette.textMuted,
         borderRadius: radius.control,

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { usePalette } from '../hooks/usePalette';
-import { useIsCompactWindow } from '../hooks/windowHooks';
+import { useIsCompactWindow, useIsShortWindow } from '../hooks/windowHooks';
 import { radius, space } from '../theme/metrics';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
@@ -30,12 +30,19 @@ export function StatusPanel({
   children,
 }: StatusPanelProps): JSX.Element {
   const palette = usePalette();
+  const isShortWindow = useIsShortWindow();
   const diameter = useIsCompactWindow() ? 112 : 168;
   const backgroundColor =
     tone === 'warning' ? palette.featureGradient[0] : palette.secondary;
 
   return (
-    <View style={[styles.panel, fillsSpace && styles.filling]}>
+    <View
+      style={[
+        styles.panel,
+        isShortWindow && styles.row,
+        fillsSpace && styles.filling,
+      ]}
+    >
       <View style={[styles.rings, { width: diameter, height: diameter }]}>
         <View style={[styles.outerRing, { backgroundColor }]} />
         <View style={[styles.innerRing, { backgroundColor }]} />
@@ -55,36 +62,48 @@ export function StatusPanel({
           )}
         </View>
       </View>
-      <AppText
-        role="heading"
-        variant="heading"
-        isCentered
-        maxFontSizeMultiplier={1.5}
+      <View
+        style={[
+          styles.texts,
+          isShortWindow ? styles.besideRings : styles.belowRings,
+        ]}
       >
-        {title}
-      </AppText>
-      {message !== undefined && (
         <AppText
-          variant="body"
-          tone="textMuted"
+          role="heading"
+          variant="heading"
           isCentered
-          style={styles.message}
+          maxFontSizeMultiplier={1.5}
         >
-          {message}
+          {title}
         </AppText>
-      )}
-      {children !== undefined && <View style={styles.actions}>{children}</View>}
+        {message !== undefined && (
+          <AppText
+            variant="body"
+            tone="textMuted"
+            isCentered
+            style={styles.message}
+          >
+            {message}
+          </AppText>
+        )}
+        {children !== undefined && (
+          <View style={styles.actions}>{children}</View>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
+  panel: { alignItems: 'center', gap: space.lg, paddingVertical: space.sm },
+  row: { flexDirection: 'row', justifyContent: 'center' },
+  texts: { alignItems: 'center', gap: space.sm },
+  belowRings: { alignSelf: 'stretch' },
+  besideRings: { flexBasis: 340, flexShrink: 1 },
   filling: { flexGrow: 1, justifyContent: 'center' },
   rings: {
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: space.sm,
   },
   outerRing: {
     position: 'absolute',

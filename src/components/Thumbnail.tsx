@@ -46,6 +46,15 @@ export function Thumbnail({
       ) : (
         <AppIcon name={placeholderIcon} size={26} color={palette.textMuted} />
       )}
+      {palette.isDark && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.outline,
+            { borderColor: palette.controlFill },
+          ]}
+        />
+      )}
       {children}
     </View>
   );
@@ -59,4 +68,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     overflow: 'hidden',
   },
+  // The picture's black corners would vanish on a dark background.
+  outline: { borderWidth: 1, borderRadius: radius.control },
 });

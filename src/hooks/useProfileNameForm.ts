@@ -40,7 +40,7 @@ export function useProfileNameForm(
 
   const fieldProps: TextFieldProps = {
     label: 'Name',
-    placeholder: 'First name or nickname',
+    placeholder: 'First name',
     value: name,
     characterLimit: MAX_PROFILE_NAME_LENGTH,
     errorMessage,

@@ -27,6 +27,8 @@ export interface Palette {
   onDanger: string;
   /** Fill of round controls and of the pressed state of rows. */
   controlFill: string;
+  segmentTrack: string;
+  segmentSelection: string;
   cardShadow: string;
   sides: Record<Side, SideColors>;
 }
@@ -50,6 +52,8 @@ export const lightPalette: Palette = {
   danger: '#AE2D25',
   onDanger: '#FFFFFF',
   controlFill: 'rgba(38, 32, 26, 0.07)',
+  segmentTrack: '#EDE1CE',
+  segmentSelection: '#FFFBF4',
   cardShadow: '0px 2px 6px rgba(92, 66, 30, 0.1)',
   sides: {
     left: { text: '#2A5F88', fill: '#DCE9F3' },
@@ -74,6 +78,8 @@ export const darkPalette: Palette = {
   danger: '#FF8A80',
   onDanger: '#26201A',
   controlFill: 'rgba(255, 255, 255, 0.13)',
+  segmentTrack: '#352E28',
+  segmentSelection: '#5E5246',
   cardShadow: '0px 2px 6px rgba(0, 0, 0, 0.2)',
   sides: {
     left: { text: '#9CCBF0', fill: '#24394A' },

@@ -48,7 +48,7 @@ export class DateFormatter {
 
   formatTime(date: DateInput): string {
     const time = this.format(date, {
-      hour: 'numeric',
+      hour: this.appInfo.uses24HourClock ? '2-digit' : 'numeric',
       minute: '2-digit',
       hourCycle: this.appInfo.uses24HourClock ? 'h23' : 'h12',
     });

@@ -54,42 +54,40 @@ export function DateTimeSheet({
       title={title}
       onClose={onClose}
       footer={
-        <>
-          <View style={styles.time}>
-            {TIME_FIELDS.map(({ name, label }) => (
-              <View key={name} style={styles.field}>
-                <TextField
-                  label={label}
-                  value={time[name]}
-                  errorMessage={errors[name]}
-                  inputMode="numeric"
-                  selectTextOnFocus
-                  onChangeText={(text) => setTime({ ...time, [name]: text })}
-                />
-              </View>
-            ))}
-            {time.period && (
-              <View style={styles.period}>
-                <SegmentedControl
-                  label="AM or PM"
-                  segments={PERIODS}
-                  selectedValue={time.period}
-                  onSelect={(period) => setTime({ ...time, period })}
-                />
-              </View>
-            )}
-          </View>
-          <ActionButton
-            label="Done"
-            isDisabled={Boolean(errors.hour ?? errors.minute)}
-            onPress={() => {
-              onSelect(applyClockTime(day, time).toISOString());
-              onClose();
-            }}
-          />
-        </>
+        <ActionButton
+          label="Done"
+          isDisabled={Boolean(errors.hour ?? errors.minute)}
+          onPress={() => {
+            onSelect(applyClockTime(day, time).toISOString());
+            onClose();
+          }}
+        />
       }
     >
+      <View style={styles.time}>
+        {TIME_FIELDS.map(({ name, label }) => (
+          <View key={name} style={styles.field}>
+            <TextField
+              label={label}
+              value={time[name]}
+              errorMessage={errors[name]}
+              inputMode="numeric"
+              selectTextOnFocus
+              onChangeText={(text) => setTime({ ...time, [name]: text })}
+            />
+          </View>
+        ))}
+        {time.period && (
+          <View style={styles.period}>
+            <SegmentedControl
+              label="AM or PM"
+              segments={PERIODS}
+              selectedValue={time.period}
+              onSelect={(period) => setTime({ ...time, period })}
+            />
+          </View>
+        )}
+      </View>
       <DateTimePicker
         {...calendarProps}
         mode="single"

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { SafetyNotice } from '../../components/SafetyNotice';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -17,14 +18,22 @@ export function WelcomeScreen(): JSX.Element {
   }
 
   return (
-    <ScreenLayout
-      footer={<ActionButton label="I understand" onPress={acceptNotice} />}
-    >
+    <ScreenLayout>
       <FirstRunIntroduction
         title={'See clearly.\nKeep a record.'}
         message="Otolog shows your Wi-Fi otoscope’s picture and keeps your photos private on this phone."
       />
       <SafetyNotice title="Before you start" />
+      {/* Not a footer: on a small screen the whole notice scrolls by first. */}
+      <ActionButton
+        label="I understand"
+        onPress={acceptNotice}
+        style={styles.accept}
+      />
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  accept: { marginTop: 'auto' },
+});

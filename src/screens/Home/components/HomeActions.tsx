@@ -54,5 +54,10 @@ export function HomeActions({ profileId }: { profileId: string }): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  liveView: { width: '48%', minHeight: 56, borderRadius: radius.full },
+  liveView: {
+    minWidth: '48%',
+    maxWidth: '60%',
+    minHeight: 56,
+    borderRadius: radius.full,
+  },
 });
