@@ -122,6 +122,19 @@ test('a stall pauses the picture, and a disconnect recovers by itself', async ({
   await expect(shutter).toBeEnabled();
 });
 
+test('the banner joins the otoscope’s Wi-Fi from the home network', async ({
+  app,
+  page,
+}) => {
+  await openLiveView(app, { wifi: { network: 'home' } });
+
+  await pressButton(page, 'Join otoscope Wi-Fi');
+  await pressButton(page, /Soulear-/);
+
+  await expect(page.getByText('Otoscope disconnected')).toBeHidden();
+  await showControls(page);
+});
+
 test('the banner leads through the connection check back to the same target', async ({
   app,
   page,

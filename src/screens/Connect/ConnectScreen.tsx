@@ -92,7 +92,10 @@ export const ConnectScreen = observer(function ConnectScreen({
         </>
       )}
       {isJoinSheetOpen && (
-        <JoinSheet onClose={() => setIsJoinSheetOpen(false)} />
+        <JoinSheet
+          onJoined={runCheck}
+          onClose={() => setIsJoinSheetOpen(false)}
+        />
       )}
     </ScreenLayout>
   );

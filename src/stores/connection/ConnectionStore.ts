@@ -84,6 +84,15 @@ export class ConnectionStore {
     );
   }
 
+  /** False while the network's name and internet status are both unknown. */
+  get needsToJoin(): boolean {
+    if (!this.wifiStatus || this.isOnOtoscopeNetwork) {
+      return false;
+    }
+    const { isConnected, hasInternet, ssid } = this.wifiStatus;
+    return !isConnected || hasInternet === true || ssid !== null;
+  }
+
   async load(): Promise<void> {
     const { database, keyValueStorage } = this.dependencies;
     const [device, storedForm] = await Promise.all([

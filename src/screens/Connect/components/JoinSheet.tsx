@@ -23,11 +23,13 @@ const PROBLEM_MESSAGES: Record<JoinProblem, string> = {
 };
 
 export const JoinSheet = observer(function JoinSheet({
+  onJoined,
   onClose,
 }: {
+  onJoined: () => void;
   onClose: () => void;
 }): JSX.Element {
-  const { wifiJoin, runCheck } = useConnectionStore();
+  const { wifiJoin } = useConnectionStore();
   const { openAppSettings, openWifiSettings } = useSettingsLinks();
   const [isTypingName, setIsTypingName] = useState(false);
   const { problem } = wifiJoin;
@@ -39,7 +41,7 @@ export const JoinSheet = observer(function JoinSheet({
   async function joinNetwork(name: string): Promise<void> {
     if (await wifiJoin.joinNetwork(name)) {
       onClose();
-      await runCheck();
+      onJoined();
     }
   }
 

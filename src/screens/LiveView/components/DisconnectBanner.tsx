@@ -6,10 +6,12 @@ import { ActionButton } from '../../../components/ActionButton';
 import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { TextButton } from '../../../components/TextButton';
+import { useConnectionStore } from '../../../hooks/storeHooks';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { usePalette } from '../../../hooks/usePalette';
 import { describeVideo } from '../../../stores/liveView/recordingEndings';
 import { MAX_CONTROL_FONT_SCALE, radius, space } from '../../../theme/metrics';
+import { JoinSheet } from '../../Connect/components/JoinSheet';
 import type { LiveViewStore } from '../../../stores/liveView/LiveViewStore';
 
 const TITLE = 'Otoscope disconnected';
@@ -24,11 +26,17 @@ export const DisconnectBanner = observer(function DisconnectBanner({
   const navigation = useNavigation();
   const palette = usePalette();
   const [isRetrying, setIsRetrying] = useState(false);
-  const detail = deferredEnding
-    ? describeVideo(deferredEnding)
+  const [isJoinSheetOpen, setIsJoinSheetOpen] = useState(false);
+  const { needsToJoin, refreshWifiStatus } = useConnectionStore();
+  const advice = needsToJoin
+    ? 'Switch it on, then join its Wi-Fi.'
     : 'Check that it’s switched on and that your phone is on its Wi-Fi.';
+  const detail = deferredEnding ? describeVideo(deferredEnding) : advice;
 
   useAnnouncement(TITLE);
+  useEffect(() => {
+    void refreshWifiStatus();
+  }, [refreshWifiStatus]);
 
   useEffect(() => {
     if (!isRetrying) {
@@ -44,44 +52,58 @@ export const DisconnectBanner = observer(function DisconnectBanner({
   }
 
   return (
-    <ScrollView
-      role="alert"
-      alwaysBounceVertical={false}
-      style={[
-        styles.banner,
-        { backgroundColor: palette.surface, borderColor: palette.border },
-      ]}
-      contentContainerStyle={styles.content}
-    >
-      <View style={styles.message}>
-        <AppIcon name="wifi-off" size={26} color={palette.accentText} />
-        <View style={styles.texts}>
-          <AppText
-            variant="cardTitle"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          >
-            {TITLE}
-          </AppText>
-          <AppText
-            variant="caption"
-            tone="textMuted"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          >
-            {detail} Trying to reconnect…
-          </AppText>
+    <>
+      <ScrollView
+        role="alert"
+        alwaysBounceVertical={false}
+        style={[
+          styles.banner,
+          { backgroundColor: palette.surface, borderColor: palette.border },
+        ]}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.message}>
+          <AppIcon name="wifi-off" size={26} color={palette.accentText} />
+          <View style={styles.texts}>
+            <AppText
+              variant="cardTitle"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
+              {TITLE}
+            </AppText>
+            <AppText
+              variant="caption"
+              tone="textMuted"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
+              {detail} Trying to reconnect…
+            </AppText>
+          </View>
         </View>
-      </View>
-      <ActionButton
-        label="Retry"
-        icon="refresh"
-        isBusy={isRetrying}
-        onPress={retry}
-      />
-      <TextButton
-        label="Check the connection"
-        onPress={() => navigation.navigate('Connect', {})}
-      />
-    </ScrollView>
+        {needsToJoin && (
+          <ActionButton
+            label="Join otoscope Wi-Fi"
+            icon="wifi"
+            onPress={() => setIsJoinSheetOpen(true)}
+            style={styles.joinButton}
+          />
+        )}
+        <ActionButton
+          label="Retry"
+          variant={needsToJoin ? 'secondary' : 'primary'}
+          icon="refresh"
+          isBusy={isRetrying}
+          onPress={retry}
+        />
+        <TextButton
+          label="Check the connection"
+          onPress={() => navigation.navigate('Connect', {})}
+        />
+      </ScrollView>
+      {isJoinSheetOpen && (
+        <JoinSheet onJoined={retry} onClose={() => setIsJoinSheetOpen(false)} />
+      )}
+    </>
   );
 });
 
@@ -95,5 +117,6 @@ const styles = StyleSheet.create({
   },
   content: { padding: space.lg, paddingBottom: space.xs },
   message: { flexDirection: 'row', gap: space.md, marginBottom: space.md },
+  joinButton: { marginBottom: space.sm },
   texts: { flex: 1, gap: space.xs },
 });
