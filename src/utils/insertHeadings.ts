@@ -17,7 +17,7 @@ export function insertHeadings<Item extends { id: string }>(
   for (const item of items) {
     const heading = getHeading(item);
     if (heading !== previousHeading) {
-      rows.push({ id: `heading:${heading}`, heading });
+      rows.push({ id: `heading:${item.id}`, heading });
       previousHeading = heading;
     }
     rows.push(item);

@@ -7,11 +7,13 @@ import { GroupLabel } from '../../../components/GroupLabel';
 import { SelectableMediaTile } from '../../../components/mediaActions/SelectableMediaTile';
 import { QueryFallback } from '../../../components/QueryFallback';
 import { getColumnCount, TILE_GAP } from '../../../components/TileGrid';
-import { useDateFormatter } from '../../../hooks/storeHooks';
+import { useDateFormatter, useProfileStore } from '../../../hooks/storeHooks';
 import { SCREEN_MARGIN, space } from '../../../theme/metrics';
+import { isolateText } from '../../../utils/formatting';
 import { insertHeadings, isHeading } from '../../../utils/insertHeadings';
 import { EmptyLibrary } from './EmptyLibrary';
 import type { LibraryStore } from '../../../stores/records/LibraryStore';
+import type { MediaSummary } from '../../../types/summaries';
 import type { JSX } from 'react';
 
 export const LibraryGrid = observer(function LibraryGrid({
@@ -24,6 +26,14 @@ export const LibraryGrid = observer(function LibraryGrid({
   const { width } = useWindowDimensions();
   const columnCount = getColumnCount(width - insets.left - insets.right);
   const { media, filter, selection } = store;
+  const hasSeveralProfiles = useProfileStore().profiles.length > 1;
+
+  function getHeading({ capturedAt, profileName }: MediaSummary): string {
+    const date = dateFormatter.formatRelativeDate(capturedAt, 'weekday');
+    return hasSeveralProfiles && filter.profileId === undefined
+      ? `${date} · ${isolateText(profileName)}`
+      : date;
+  }
 
   if (!media.items) {
     return <QueryFallback query={media} subject="your library" />;
@@ -31,9 +41,7 @@ export const LibraryGrid = observer(function LibraryGrid({
   if (media.items.length === 0) {
     return <EmptyLibrary store={store} />;
   }
-  const rows = insertHeadings(media.items, ({ capturedAt }) =>
-    dateFormatter.formatRelativeDate(capturedAt, 'weekday'),
-  );
+  const rows = insertHeadings(media.items, getHeading);
   return (
     <FlashList
       {...getHeadingGridProps(rows, columnCount)}
