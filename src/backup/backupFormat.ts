@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { getFileName } from '../media/library/libraryPaths';
-import { decodeAscii, encodeAscii } from '../otoscope/ascii';
 import {
   backupRecordSchema,
   sha256Schema,
   type BackupFileRecord,
 } from '../types/backupRecords';
 import { timestampSchema } from '../types/schemas';
+import { decodeAscii, encodeAscii } from '../utils/ascii';
 import { BackupError } from './BackupError';
 import type { FileStorage } from '../services/FileStorage';
 import type { MediaType } from '../types/records';

@@ -1,5 +1,5 @@
-import { decodeAscii } from '../otoscope/ascii';
 import { isFileRecord } from '../types/backupRecords';
+import { decodeAscii } from '../utils/ascii';
 import { throwIfCancelled } from '../utils/cancellation';
 import { BackupError } from './BackupError';
 import {

@@ -1,4 +1,5 @@
 import { EventEmitter } from 'eventemitter3';
+import { Timer } from '../utils/Timer';
 import { UprightAngleFilter } from './accelerometer';
 import {
   COMMANDS,
@@ -11,7 +12,6 @@ import {
 import { FrameAssembler } from './FrameAssembler';
 import { parseIdentity } from './identity';
 import { RetriedRequest } from './RetriedRequest';
-import { Timer } from './Timer';
 import { parseVideoPacket } from './videoPacket';
 import { VideoStarter } from './VideoStarter';
 import type { StartForm } from './controlMessages';

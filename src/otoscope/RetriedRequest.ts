@@ -1,4 +1,4 @@
-import { Timer } from './Timer';
+import { Timer } from '../utils/Timer';
 import type { ControlMessage } from './controlMessages';
 
 const RETRY_INTERVAL_MS = 100;

@@ -1,5 +1,5 @@
+import { Timer } from '../utils/Timer';
 import { START_FORMS } from './controlMessages';
-import { Timer } from './Timer';
 import type { StartForm } from './controlMessages';
 import type { StartRequestHistory } from './StartRequestHistory';
 

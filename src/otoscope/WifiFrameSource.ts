@@ -1,7 +1,7 @@
 import { EventEmitter } from 'eventemitter3';
+import { Timer } from '../utils/Timer';
 import { listenForButtonPresses } from './listenForButtonPresses';
 import { OtoscopeSession } from './OtoscopeSession';
-import { Timer } from './Timer';
 import type {
   Frame,
   FrameSource,

@@ -1,4 +1,4 @@
-import { decodeAscii } from './ascii';
+import { decodeAscii } from '../utils/ascii';
 import type { ControlMessage } from './controlMessages';
 
 export interface OtoscopeIdentity {

@@ -1,4 +1,4 @@
-import { decodeAscii, encodeAscii } from './ascii';
+import { decodeAscii, encodeAscii } from '../utils/ascii';
 
 /** Network name prefixes of the supported family, most common first. */
 export const SUPPORTED_SSID_PREFIXES = [

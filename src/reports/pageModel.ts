@@ -1,5 +1,5 @@
 import type { ReportImage } from './reportContent';
-import type { Size } from '../types/geometry';
+import type { Rectangle, Size } from '../types/geometry';
 
 /** Android maps this name to Roboto. `wrapText` assumes one of the two. */
 export const REPORT_FONT_FAMILY = 'Helvetica';
@@ -19,14 +19,8 @@ export interface ReportFont {
   color: string;
 }
 
-/** In points, from the top left corner of the page. */
-export interface Frame extends Size {
-  x: number;
-  y: number;
-}
-
 /** One line, which a renderer must neither wrap nor clip. */
-export interface TextElement extends Frame {
+export interface TextElement extends Rectangle {
   kind: 'text';
   text: string;
   font: ReportFont;
@@ -35,17 +29,18 @@ export interface TextElement extends Frame {
   direction: 'ltr' | 'rtl';
 }
 
-export interface ImageElement extends Frame {
+export interface ImageElement extends Rectangle {
   kind: 'image';
   image: ReportImage;
 }
 
 /** A `rule` is a horizontal line; a `disc` lies behind the number of a pin. */
-export interface ShapeElement extends Frame {
+export interface ShapeElement extends Rectangle {
   kind: 'rule' | 'disc';
   color: string;
 }
 
+/** Lengths are in points, from the top left corner of the page. */
 export type PageElement = TextElement | ImageElement | ShapeElement;
 
 /** Positioned pages, which the PDF and the preview both draw as they are. */

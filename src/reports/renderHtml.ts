@@ -2,11 +2,11 @@ import { fromByteArray } from 'base64-js';
 import {
   REPORT_COLORS,
   REPORT_FONT_FAMILY,
-  type Frame,
   type PageElement,
   type ReportDocument,
   type TextElement,
 } from './pageModel';
+import type { Rectangle } from '../types/geometry';
 
 /** A page that rounding makes taller than the paper would add a blank one. */
 const PAGE_HEIGHT_TOLERANCE = 1;
@@ -19,7 +19,7 @@ function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (match) => `&#${match.charCodeAt(0)};`);
 }
 
-function formatFrame({ x, y, width, height }: Frame): string {
+function formatBounds({ x, y, width, height }: Rectangle): string {
   return Object.entries({ left: x, top: y, width, height })
     .map(([property, points]) => `${property}:${points.toFixed(2)}pt`)
     .join(';');
@@ -28,7 +28,7 @@ function formatFrame({ x, y, width, height }: Frame): string {
 function renderText(element: TextElement): string {
   const { size, lineHeight, isBold, color } = element.font;
   const style = [
-    formatFrame(element),
+    formatBounds(element),
     `font-size:${size}pt`,
     `line-height:${lineHeight}pt`,
     `font-weight:${isBold ? 700 : 400}`,
@@ -42,14 +42,14 @@ function renderElement(
   element: PageElement,
   jpegsByMediaId: ReadonlyMap<string, Uint8Array>,
 ): string {
-  const frame = formatFrame(element);
+  const bounds = formatBounds(element);
   switch (element.kind) {
     case 'text':
       return renderText(element);
     case 'rule':
-      return `<div style="${frame};border-top:${element.height}pt solid ${element.color}"></div>`;
+      return `<div style="${bounds};border-top:${element.height}pt solid ${element.color}"></div>`;
     case 'disc':
-      return `<div class="disc" style="${frame};background:${escapeHtml(element.color)}"></div>`;
+      return `<div class="disc" style="${bounds};background:${escapeHtml(element.color)}"></div>`;
     case 'image': {
       const { media, number } = element.image;
       const jpeg = jpegsByMediaId.get(media.id);
@@ -57,7 +57,7 @@ function renderElement(
         throw new Error(`jpegsByMediaId has no entry for ${media.id}`);
       }
       // An iPhone does not load `file://` images into the PDF.
-      return `<img alt="Image ${number}" style="${frame}" src="data:image/jpeg;base64,${fromByteArray(jpeg)}">`;
+      return `<img alt="Image ${number}" style="${bounds}" src="data:image/jpeg;base64,${fromByteArray(jpeg)}">`;
     }
   }
 }

@@ -1,5 +1,6 @@
 import { makeAutoObservable, runInAction } from 'mobx';
 import { preferencesSchema, type Preferences } from '../types/preferences';
+import { logHandledError } from '../utils/logging';
 import type { Services } from '../services/Services';
 
 export const PREFERENCES_KEY = 'preferences';
@@ -34,6 +35,11 @@ export class PreferenceStore {
       PREFERENCES_KEY,
       JSON.stringify(this.values),
     );
+  }
+
+  /** Like `update`, for a change whose loss is not worth an error message. */
+  updateInBackground(changes: Partial<Preferences>): void {
+    this.update(changes).catch(logHandledError);
   }
 
   async acceptDisclaimer(): Promise<void> {

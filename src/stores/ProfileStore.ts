@@ -57,9 +57,9 @@ export class ProfileStore {
   }
 
   selectProfile(profileId: string): void {
-    this.dependencies.preferenceStore
-      .update({ selectedProfileId: profileId })
-      .catch(logHandledError);
+    this.dependencies.preferenceStore.updateInBackground({
+      selectedProfileId: profileId,
+    });
   }
 
   /** Creates and selects a profile. Only the first one is free. */

@@ -1,6 +1,7 @@
 import { makeAutoObservable, observableRef } from 'mobx';
 import { CancelledError } from '../utils/cancellation';
 import { logHandledError } from '../utils/logging';
+import { Timer } from '../utils/Timer';
 
 const MESSAGE_DURATION_MS = 3000;
 const LONG_MESSAGE_DURATION_MS = 7000;
@@ -19,7 +20,7 @@ export interface SnackbarMessage {
 /** The one brief message that is shown above every screen. */
 export class SnackbarStore {
   message: SnackbarMessage | null = null;
-  private dismissTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly dismissTimer = new Timer();
 
   constructor() {
     makeAutoObservable<this, 'dismissTimer'>(
@@ -64,17 +65,16 @@ export class SnackbarStore {
   }
 
   dismiss(): void {
-    clearTimeout(this.dismissTimer);
+    this.dismissTimer.cancel();
     this.message = null;
   }
 
   private show(message: SnackbarMessage): void {
-    clearTimeout(this.dismissTimer);
     this.message = message;
     const isLong = message.isError || message.action !== undefined;
-    this.dismissTimer = setTimeout(
-      this.dismiss,
+    this.dismissTimer.start(
       isLong ? LONG_MESSAGE_DURATION_MS : MESSAGE_DURATION_MS,
+      this.dismiss,
     );
   }
 }

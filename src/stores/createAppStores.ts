@@ -1,5 +1,6 @@
 import { openDatabase, type Database } from '../database/Database';
 import { MediaFiles } from '../media/library/MediaFiles';
+import { combineUnsubscribes } from '../utils/combineUnsubscribes';
 import { DateFormatter } from '../utils/DateFormatter';
 import { logHandledError } from '../utils/logging';
 import { ConnectionStore } from './connection/ConnectionStore';
@@ -77,7 +78,7 @@ export async function createAppStores(services: Services): Promise<AppStores> {
 
 /** Starts the stores' listeners and background work. */
 export function startAppStores(stores: AppStores): Unsubscribe {
-  const stopCallbacks = [
+  return combineUnsubscribes([
     stores.subscriptionStore.start(),
     stores.profileStore.start(),
     stores.connectionStore.start(),
@@ -88,6 +89,5 @@ export function startAppStores(stores: AppStores): Unsubscribe {
     stores.microphoneStore.start(),
     stores.voicePlayerStore.start(),
     stores.snackbarStore.dismiss,
-  ];
-  return () => stopCallbacks.forEach((stop) => stop());
+  ]);
 }

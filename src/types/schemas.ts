@@ -36,9 +36,7 @@ export const checkTitleSchema = createTextSchema(MAX_CHECK_TITLE_LENGTH).trim();
 /** A Check's notes and its details. */
 export const checkTextSchema = createTextSchema(MAX_CHECK_TEXT_LENGTH);
 
-export const annotationTextSchema = createTextSchema(
-  MAX_ANNOTATION_TEXT_LENGTH,
-);
+const annotationTextSchema = createTextSchema(MAX_ANNOTATION_TEXT_LENGTH);
 
 export const timestampSchema = z.iso.datetime({ precision: 3 });
 

@@ -8,9 +8,10 @@ import {
   buildReportImages,
   HARD_TEXTS,
 } from '../builders/buildReport';
-import type { Frame, ReportDocument } from '../../src/reports/pageModel';
+import type { ReportDocument } from '../../src/reports/pageModel';
 import type { Paper } from '../../src/reports/paper';
 import type { ReportCheck } from '../../src/reports/reportContent';
+import type { Rectangle } from '../../src/types/geometry';
 
 function layOut(
   checks: Partial<ReportCheck>[],
@@ -25,7 +26,7 @@ function listPageTexts({ pages }: ReportDocument) {
   return pages.map((page) => getPageText(page).replace(/\n/g, ' '));
 }
 
-function doOverlap(a: Frame, b: Frame) {
+function doOverlap(a: Rectangle, b: Rectangle) {
   const width = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
   const height = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
   return width > 0.01 && height > 0.01;

@@ -3,11 +3,11 @@ import { formatCount } from '../../utils/formatting';
 import { LeaveOtoscopeWifiLink } from '../LeaveOtoscopeWifiLink';
 import { MenuSheet } from '../MenuSheet';
 import { SegmentedControl, type Segment } from '../SegmentedControl';
+import type { SendMethod } from '../../stores/records/ExportStore';
 import type {
   MediaActionRequest,
   MediaActionStore,
   PhotoVersion,
-  SendMethod,
 } from '../../stores/records/MediaActionStore';
 import type { IconName } from '../AppIcon';
 

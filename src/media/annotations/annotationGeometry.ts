@@ -1,5 +1,10 @@
 import { clamp } from '../../utils/clamp';
 import { buildLegend } from './legend';
+import {
+  buildArrowPath,
+  buildEllipsePath,
+  buildRectanglePath,
+} from './svgPaths';
 import type { Point, Rectangle, Size } from '../../types/geometry';
 import type { AnnotationDraft } from '../../types/schemas';
 
@@ -7,8 +12,6 @@ import type { AnnotationDraft } from '../../types/schemas';
 const SQUARE_CANVAS_EDGE = 390;
 const STROKE_WIDTH = 4;
 const OUTLINE_WIDTH = 6.5;
-const ARROWHEAD_LENGTH = 22;
-const ARROWHEAD_ANGLE = Math.PI / 5.5;
 export const PIN_SIZE = { width: 30, height: 30 };
 const LABEL_PADDING = { x: 10, y: 5 };
 const LABEL_RADIUS = 8;
@@ -68,7 +71,7 @@ export function getEndpoints(points: number[], canvas: Size): [Point, Point] {
   ];
 }
 
-export function getBounds(start: Point, end: Point): Rectangle {
+function getBounds(start: Point, end: Point): Rectangle {
   return {
     x: Math.min(start.x, end.x),
     y: Math.min(start.y, end.y),
@@ -84,38 +87,6 @@ function centerInCanvas(center: Point, size: Size, canvas: Size): Rectangle {
     y: clamp(center.y - size.height / 2, 0, canvas.height - size.height),
     ...size,
   };
-}
-
-function buildArrowPath(tail: Point, tip: Point): string {
-  const angle = Math.atan2(tail.y - tip.y, tail.x - tip.x);
-  const shaftLength = Math.hypot(tail.x - tip.x, tail.y - tip.y);
-  const length = Math.min(ARROWHEAD_LENGTH, shaftLength / 2);
-  const [firstBarb, secondBarb] = [-ARROWHEAD_ANGLE, ARROWHEAD_ANGLE].map(
-    (offset) =>
-      `${tip.x + length * Math.cos(angle + offset)} ${tip.y + length * Math.sin(angle + offset)}`,
-  );
-  return `M${tail.x} ${tail.y}L${tip.x} ${tip.y}M${firstBarb}L${tip.x} ${tip.y}L${secondBarb}`;
-}
-
-function buildEllipsePath({ x, y, width, height }: Rectangle): string {
-  const arc = `a${width / 2} ${height / 2} 0 0 0`;
-  return `M${x} ${y + height / 2}${arc} ${width} 0${arc} ${-width} 0Z`;
-}
-
-function buildRectanglePath(
-  { x, y, width, height }: Rectangle,
-  radius = 0,
-): string {
-  const arc = `a${radius} ${radius} 0 0 1`;
-  const horizontal = width - 2 * radius;
-  const vertical = height - 2 * radius;
-  return [
-    `M${x + radius} ${y}`,
-    `h${horizontal}${arc} ${radius} ${radius}`,
-    `v${vertical}${arc} ${-radius} ${radius}`,
-    `h${-horizontal}${arc} ${-radius} ${-radius}`,
-    `v${-vertical}${arc} ${radius} ${-radius}Z`,
-  ].join('');
 }
 
 /** An arrow, rectangle or ellipse, outlined to stand out on bright tissue. */

@@ -1,8 +1,10 @@
+import { scaleToFit } from '../../utils/scaleToFit';
 import { drawAnnotations } from '../annotations/flattenAnnotations';
 import { layOutLegendBand } from '../annotations/legendBand';
 import { layOutText } from '../annotations/shapeText';
 import {
   drawScaledImage,
+  getImageSize,
   renderJpeg,
   withDecodedImage,
 } from '../images/skiaImages';
@@ -56,11 +58,10 @@ function drawPicture(
   maxHeight: number,
   systemFonts: SystemFonts,
 ): void {
-  const scale = Math.min(
-    PICTURE_EDGE / photo.width(),
-    maxHeight / photo.height(),
-  );
-  const size = { width: photo.width() * scale, height: photo.height() * scale };
+  const size = scaleToFit(getImageSize(photo), {
+    width: PICTURE_EDGE,
+    height: maxHeight,
+  });
   canvas.save();
   canvas.translate(
     (PICTURE_EDGE - size.width) / 2,

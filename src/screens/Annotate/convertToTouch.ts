@@ -1,7 +1,7 @@
 import { clampZoom, getCoverage, type Zoom } from '../../media/transform/zoom';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { scaleToFit } from '../../utils/scaleToFit';
-import type { Touch } from '../../stores/annotations/AnnotationEditor';
+import type { Touch } from '../../stores/annotations/annotationDrag';
 import type { Point, Size } from '../../types/geometry';
 
 /** Inverts the fit and zoom with which a `ZoomContainer` shows `canvas`. */

@@ -6,10 +6,8 @@ import {
   type ComposedGesture,
   type PanGesture,
 } from 'react-native-gesture-handler';
-import type {
-  AnnotationEditor,
-  Touch,
-} from '../../stores/annotations/AnnotationEditor';
+import type { Touch } from '../../stores/annotations/annotationDrag';
+import type { AnnotationEditor } from '../../stores/annotations/AnnotationEditor';
 import type { Point } from '../../types/geometry';
 
 const MIN_DRAG_DISTANCE = 6;

@@ -2,23 +2,25 @@ import { makeAutoObservable, observableRef } from 'mobx';
 import { v4 as createUuid } from 'uuid';
 import {
   buildShapes,
-  getEndpoints,
   type AnnotationShape,
   type TextMeasurer,
 } from '../../media/annotations/annotationGeometry';
 import {
   findHandle,
   findShape,
-  getCenter,
-  getDistance,
-  listHandles,
-  moveHandle,
   normalizePoint,
   scalePoints,
   translatePoints,
-  type Handle,
 } from '../../media/annotations/editGeometry';
 import { ANNOTATION_COLORS } from '../../theme/palettes';
+import {
+  advanceDrag,
+  createDrawingDrag,
+  createMoveDrag,
+  hasVisibleResult,
+  type Drag,
+  type Touch,
+} from './annotationDrag';
 import { getTextSchema, hasText } from './annotationText';
 import { EditHistory } from './EditHistory';
 import type { Point, Size } from '../../types/geometry';
@@ -28,20 +30,6 @@ import type { AnnotationDraft } from '../../types/schemas';
 const CENTERED_SHAPE_POINTS = [0.35, 0.65, 0.65, 0.35];
 
 export type Tool = AnnotationKind | 'select';
-
-/** A finger's position and radius, in canvas units. */
-export interface Touch {
-  point: Point;
-  tolerance: number;
-}
-
-interface Drag {
-  start: Touch;
-  original: AnnotationDraft;
-  current: AnnotationDraft;
-  /** Without it the whole annotation moves. */
-  handle?: Handle;
-}
 
 /** The unsaved annotations of one photo, and the tools that change them. */
 export class AnnotationEditor {
@@ -73,7 +61,7 @@ export class AnnotationEditor {
 
   /** Includes the drag in progress. */
   get annotations(): AnnotationDraft[] {
-    return this.drag ? this.merge(this.drag.current) : this.history.state;
+    return this.drag ? this.mergeDraft(this.drag.current) : this.history.state;
   }
 
   get selectedShape(): AnnotationShape | undefined {
@@ -128,49 +116,34 @@ export class AnnotationEditor {
   /** Reshapes or moves what is under the finger, or starts a new shape. */
   beginDrag(start: Touch): void {
     const { selected, selectedShape, tool, canvas } = this;
-    const test = { ...start, canvas };
-    const handle = selected && findHandle(selected, test);
+    const hitTest = { ...start, canvas };
+    const handle = selected && findHandle(selected, hitTest);
     if (selected && handle) {
       this.drag = { start, original: selected, current: selected, handle };
       return;
     }
     const isDrawing = tool !== 'select' && !hasText(tool);
     const shape =
-      (selectedShape && findShape([selectedShape], test)) ??
+      (selectedShape && findShape([selectedShape], hitTest)) ??
       (isDrawing ? undefined : this.findTarget(start));
     this.selectedId = shape?.annotation.id ?? null;
     if (shape) {
-      const original = this.anchorAsDrawn(shape);
-      this.drag = { start, original, current: shape.annotation };
+      this.drag = createMoveDrag(start, shape, canvas);
     } else if (isDrawing) {
       const point = normalizePoint(start.point, canvas);
       const draft = this.createDraft(tool, [...point, ...point]);
-      const endHandle = { ...listHandles(draft, canvas)[1], ...start.point };
-      this.drag = { start, original: draft, current: draft, handle: endHandle };
+      this.drag = createDrawingDrag(start, draft, canvas);
     }
   }
 
   updateDrag(point: Point): void {
-    if (!this.drag) {
-      return;
-    }
-    const { start, original, handle } = this.drag;
-    const offset = { x: point.x - start.point.x, y: point.y - start.point.y };
-    const points = handle
-      ? moveHandle(original.points, handle, offset, this.canvas)
-      : translatePoints(original.points, offset, this.canvas);
-    this.drag = { ...this.drag, current: { ...original, points } };
+    this.drag &&= advanceDrag(this.drag, point, this.canvas);
   }
 
   /** Keeps the result as one undo step, unless it is too small to see. */
   endDrag(): void {
-    if (!this.drag) {
-      return;
-    }
-    const { start, current, handle } = this.drag;
-    const extent = getDistance(...getEndpoints(current.points, this.canvas));
-    if (!handle || extent >= start.tolerance / 2) {
-      this.history.push(this.merge(current));
+    if (this.drag && hasVisibleResult(this.drag, this.canvas)) {
+      this.history.push(this.mergeDraft(this.drag.current));
     }
     this.drag = null;
   }
@@ -187,7 +160,7 @@ export class AnnotationEditor {
     if (hasText(kind)) {
       this.textTarget = draft;
     } else {
-      this.history.push(this.merge(draft));
+      this.history.push(this.mergeDraft(draft));
     }
   }
 
@@ -223,7 +196,9 @@ export class AnnotationEditor {
     }
     const result = getTextSchema(this.textTarget.kind).safeParse(text);
     if (result.success) {
-      this.history.push(this.merge({ ...this.textTarget, text: result.data }));
+      this.history.push(
+        this.mergeDraft({ ...this.textTarget, text: result.data }),
+      );
       this.textTarget = null;
     }
     return result.error?.issues[0].message;
@@ -246,19 +221,13 @@ export class AnnotationEditor {
     );
   }
 
-  /** Near an edge, a label or pin is drawn away from its stored point. */
-  private anchorAsDrawn(shape: AnnotationShape): AnnotationDraft {
-    const points = normalizePoint(getCenter(shape.bounds), this.canvas);
-    return shape.text ? { ...shape.annotation, points } : shape.annotation;
-  }
-
   private createDraft(kind: AnnotationKind, points: number[]): AnnotationDraft {
     const color = this.toolColor;
     return { id: createUuid(), kind, points, color, text: null };
   }
 
   /** Returns the committed annotations with `draft` replaced or appended. */
-  private merge(draft: AnnotationDraft): AnnotationDraft[] {
+  private mergeDraft(draft: AnnotationDraft): AnnotationDraft[] {
     const { state } = this.history;
     return state.some(({ id }) => id === draft.id)
       ? state.map((other) => (other.id === draft.id ? draft : other))
@@ -269,7 +238,7 @@ export class AnnotationEditor {
     update: (selected: AnnotationDraft) => AnnotationDraft,
   ): void {
     if (this.selected) {
-      this.history.push(this.merge(update(this.selected)));
+      this.history.push(this.mergeDraft(update(this.selected)));
     }
   }
 }

@@ -1,4 +1,3 @@
-import { logHandledError } from '../../utils/logging';
 import type { Database } from '../../database/Database';
 import type { Preferences } from '../../types/preferences';
 import type { Check } from '../../types/records';
@@ -55,8 +54,6 @@ export class AutomaticChecks {
   }
 
   private storeEntries(automaticChecks: Preferences['automaticChecks']): void {
-    this.dependencies.preferenceStore
-      .update({ automaticChecks })
-      .catch(logHandledError);
+    this.dependencies.preferenceStore.updateInBackground({ automaticChecks });
   }
 }

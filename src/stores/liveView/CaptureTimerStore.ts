@@ -1,5 +1,5 @@
 import { makeAutoObservable, observableRef } from 'mobx';
-import { Timer } from '../../otoscope/Timer';
+import { Timer } from '../../utils/Timer';
 import type { FeedStore } from './FeedStore';
 import type { RecorderStore } from './RecorderStore';
 import type { ShutterStore } from './ShutterStore';

@@ -1,4 +1,5 @@
 import { makeAutoObservable, observableRef, reaction } from 'mobx';
+import { combineUnsubscribes } from '../../utils/combineUnsubscribes';
 import { CaptureTimerStore } from './CaptureTimerStore';
 import { FeedStore } from './FeedStore';
 import { RecorderStore } from './RecorderStore';
@@ -82,7 +83,7 @@ export class LiveViewStore {
     const { feed, recorder, captureTimer } = this;
     // An earlier screen's Undo would sit directly above the record button.
     snackbarStore.dismiss();
-    const stopCallbacks = [
+    const stopListening = combineUnsubscribes([
       systemControls.addForegroundListener((isForeground) =>
         isForeground ? this.resume() : this.suspend('background'),
       ),
@@ -95,10 +96,10 @@ export class LiveViewStore {
         () => captureTimer.phase?.kind === 'video' && !recorder.isRecording,
         (hasTimerVideoEnded) => hasTimerVideoEnded && captureTimer.stop(),
       ),
-    ];
+    ]);
     this.resume();
     return () => {
-      stopCallbacks.forEach((stop) => stop());
+      stopListening();
       // The user leaves from the disconnect banner, which shows the ending.
       this.clearDeferredEnding();
       this.suspend('leave');

@@ -2,7 +2,6 @@ import { EventEmitter } from 'eventemitter3';
 import { makeAutoObservable } from 'mobx';
 import pLimit from 'p-limit';
 import { v4 as createUuid } from 'uuid';
-import { logHandledError } from '../../utils/logging';
 import { LiveQuery } from '../queries/LiveQuery';
 import { AutomaticChecks } from './AutomaticChecks';
 import { readCheckCaptures, type CheckCaptures } from './readCheckCaptures';
@@ -159,7 +158,7 @@ export class TargetStore {
   private rememberSide(): void {
     const { preferenceStore } = this.dependencies;
     if (preferenceStore.values.defaultSide !== this.side) {
-      preferenceStore.update({ defaultSide: this.side }).catch(logHandledError);
+      preferenceStore.updateInBackground({ defaultSide: this.side });
     }
   }
 }

@@ -10,7 +10,6 @@ import {
   scaleZoom,
   type Zoom,
 } from '../../media/transform/zoom';
-import { logHandledError } from '../../utils/logging';
 import type { FeedStore, SizedFrame } from './FeedStore';
 import type {
   Orientation,
@@ -138,6 +137,6 @@ export class ViewTransformStore {
   }
 
   private remember(changes: Partial<Preferences>): void {
-    this.dependencies.preferenceStore.update(changes).catch(logHandledError);
+    this.dependencies.preferenceStore.updateInBackground(changes);
   }
 }

@@ -2,7 +2,11 @@ import { makeAutoObservable, observableRef, runInAction, when } from 'mobx';
 import { buildFileName, getMediaSubject } from '../../media/export/fileNames';
 import { createNarratedVideo } from '../../media/narration/createNarratedVideo';
 import { logHandledError } from '../../utils/logging';
-import { ExportStore, type ExportDependencies } from '../records/ExportStore';
+import {
+  ExportStore,
+  type ExportDependencies,
+  type SendMethod,
+} from '../records/ExportStore';
 import { PlaybackStore } from '../records/PlaybackStore';
 import {
   MIN_AUDIO_DURATION_MS,
@@ -15,7 +19,6 @@ import type { Unsubscribe } from '../../types/tasks';
 import type { AppStores } from '../createAppStores';
 import type { NarrationSource } from './narrationSource';
 import type { Downloaded, MediaSummary } from '../../types/summaries';
-import type { SendMethod } from '../records/MediaActionStore';
 import type { AudioRecording } from '../voice/MicrophoneStore';
 
 /** `recorded` has a narration but no video: not created yet, or cancelled. */

@@ -1,5 +1,6 @@
 import { makeAutoObservable, reaction } from 'mobx';
 import { SIDES, type Side, type Timestamp } from '../../types/records';
+import { combineUnsubscribes } from '../../utils/combineUnsubscribes';
 import { isolateText } from '../../utils/formatting';
 import { logHandledError } from '../../utils/logging';
 import { LiveQuery } from '../queries/LiveQuery';
@@ -68,12 +69,11 @@ export class CheckDetailStore {
   }
 
   start(): Unsubscribe {
-    const stopCallbacks = [
+    return combineUnsubscribes([
       this.texts.start(),
       reaction(() => this.mediaCounts.value, this.followMedia),
       () => this.close().catch(logHandledError),
-    ];
-    return () => stopCallbacks.forEach((stop) => stop());
+    ]);
   }
 
   selectSide(side: Side): void {

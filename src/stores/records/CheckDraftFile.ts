@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { DRAFT_DIRECTORY } from '../../database/purgeRecords';
+import { decodeAscii, encodeAscii } from '../../utils/ascii';
 import type { FileStorage } from '../../services/FileStorage';
 
 const checkTextsSchema = z
@@ -29,9 +30,7 @@ export class CheckDraftFile {
       return {};
     }
     const bytes = await this.fileStorage.readFile(this.path);
-    const encodedText = Array.from(bytes, (byte) =>
-      String.fromCharCode(byte),
-    ).join('');
+    const encodedText = decodeAscii(bytes);
     return checkTextsSchema.parse(JSON.parse(decodeURIComponent(encodedText)));
   }
 
@@ -44,9 +43,6 @@ export class CheckDraftFile {
     // Percent-encoded ASCII can be read back without a TextDecoder.
     const encodedText = encodeURIComponent(JSON.stringify(texts));
     await this.fileStorage.createDirectory(this.directoryPath);
-    await this.fileStorage.writeFile(
-      this.path,
-      Uint8Array.from(encodedText, (character) => character.charCodeAt(0)),
-    );
+    await this.fileStorage.writeFile(this.path, encodeAscii(encodedText));
   }
 }

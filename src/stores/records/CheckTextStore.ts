@@ -1,6 +1,7 @@
 import { makeAutoObservable, reaction, runInAction } from 'mobx';
 import pLimit from 'p-limit';
 import { checkFieldsSchema } from '../../types/schemas';
+import { combineUnsubscribes } from '../../utils/combineUnsubscribes';
 import { logHandledError } from '../../utils/logging';
 import { CheckDraftFile, type CheckTexts } from './CheckDraftFile';
 import type { Check } from '../../types/records';
@@ -90,7 +91,7 @@ export class CheckTextStore {
 
   start(): Unsubscribe {
     void this.saveQueue(this.loadDraftFile).catch(logHandledError);
-    const stopCallbacks = [
+    return combineUnsubscribes([
       this.dependencies.systemControls.addForegroundListener(this.save),
       ...TEXT_FIELDS.map((field) =>
         reaction(
@@ -98,8 +99,7 @@ export class CheckTextStore {
           (storedText) => this.dropOutdatedDraft(field, storedText),
         ),
       ),
-    ];
-    return () => stopCallbacks.forEach((stop) => stop());
+    ]);
   }
 
   private get unsavedTexts(): CheckTexts {

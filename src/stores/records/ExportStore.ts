@@ -10,6 +10,8 @@ export const MAX_SHARED_FILE_COUNT = 100;
 
 const FAILURE_ADVICE = 'Free some storage and try again.';
 
+export type SendMethod = 'share' | 'saveToPhotos' | 'saveToFiles';
+
 export type ExportDependencies = Pick<
   AppStores,
   | 'documentPicker'

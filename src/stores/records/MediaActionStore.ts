@@ -5,13 +5,16 @@ import {
   type ExportFile,
 } from '../../media/export/ExportFile';
 import { formatCount } from '../../utils/formatting';
-import { ExportStore, type ExportDependencies } from './ExportStore';
+import {
+  ExportStore,
+  type ExportDependencies,
+  type SendMethod,
+} from './ExportStore';
 import { showUndoMessage } from './showUndoMessage';
 import type { MediaSummary } from '../../types/summaries';
 import type { AppStores } from '../createAppStores';
 
 export type MediaAction = 'share' | 'export' | 'move';
-export type SendMethod = 'share' | 'saveToPhotos' | 'saveToFiles';
 
 /** Which pixels of an annotated photo leave the app. */
 export type PhotoVersion = 'marked' | 'original';

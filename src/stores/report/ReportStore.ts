@@ -86,9 +86,7 @@ export class ReportStore {
   }
 
   setPaper(reportPaper: Paper): void {
-    this.dependencies.preferenceStore
-      .update({ reportPaper })
-      .catch(logHandledError);
+    this.dependencies.preferenceStore.updateInBackground({ reportPaper });
   }
 
   /** Rejects with `FeatureLockedError` without Otolog Plus. */

@@ -4,13 +4,12 @@ import { useMediaUri } from '../../../hooks/storeHooks';
 import {
   REPORT_COLORS,
   REPORT_FONT_FAMILY,
-  type Frame,
   type ImageElement,
   type PageElement,
   type TextElement,
 } from '../../../reports/pageModel';
 import { radius } from '../../../theme/metrics';
-import type { Size } from '../../../types/geometry';
+import type { Rectangle, Size } from '../../../types/geometry';
 import type { JSX } from 'react';
 
 interface PreviewPageProps {
@@ -20,7 +19,7 @@ interface PreviewPageProps {
   scale: number;
 }
 
-function getFrameStyle({ x, y, width, height }: Frame): ViewStyle {
+function getBoundsStyle({ x, y, width, height }: Rectangle): ViewStyle {
   return { position: 'absolute', left: x, top: y, width, height };
 }
 
@@ -89,7 +88,7 @@ export function PreviewPage({
       style={[styles.page, pageSize, { transform: [{ scale }] }]}
     >
       {elements.map((element, index) => (
-        <View key={index} style={getFrameStyle(element)}>
+        <View key={index} style={getBoundsStyle(element)}>
           <PreviewElement element={element} />
         </View>
       ))}
