@@ -75,7 +75,7 @@ class BackupWriter {
     } satisfies Manifest);
   }
 
-  /** Applies the rules of a restore, which one bad record would fail whole. */
+  /** Omits each record that would fail the validation of a restore. */
   private async writePage(candidates: ExchangedRecord[]): Promise<void> {
     const records: BackupRecord[] = [];
     for (const candidate of candidates) {

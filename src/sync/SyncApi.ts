@@ -70,7 +70,7 @@ export class SyncApi {
       ...getSpaceQuery(cursor),
       since: cursor.since ?? undefined,
     };
-    return this.send((signal) =>
+    return this.sendRequest((signal) =>
       this.client.POST('/sync/pull', { params: { query }, signal }),
     );
   }
@@ -80,7 +80,7 @@ export class SyncApi {
     records: ExchangedRecord[],
   ): Promise<Schemas['PushResponse']> {
     const params = { query: getSpaceQuery(cursor) };
-    return this.send((signal) =>
+    return this.sendRequest((signal) =>
       this.client.POST('/sync/push', { params, body: { records }, signal }),
     );
   }
@@ -94,7 +94,7 @@ export class SyncApi {
   }
 
   createPairingCode(deviceLabel: string): Promise<PairingCode> {
-    return this.send((signal) =>
+    return this.sendRequest((signal) =>
       this.client.POST('/pairing-codes', { body: { deviceLabel }, signal }),
     );
   }
@@ -103,7 +103,7 @@ export class SyncApi {
     code: string,
     deviceLabel: string,
   ): Promise<Schemas['RedeemPairingCodeResponse']> {
-    return this.send((signal) =>
+    return this.sendRequest((signal) =>
       this.client.POST('/pairing-codes/redeem', {
         body: { code, deviceLabel },
         signal,
@@ -112,14 +112,14 @@ export class SyncApi {
   }
 
   async listLinkedTokens(): Promise<LinkedToken[]> {
-    const { tokens } = await this.send((signal) =>
+    const { tokens } = await this.sendRequest((signal) =>
       this.client.GET('/space/tokens', { signal }),
     );
     return tokens;
   }
 
   async unlinkToken(id: string): Promise<void> {
-    await this.send((signal) =>
+    await this.sendRequest((signal) =>
       this.client.DELETE('/space/tokens/{id}', {
         params: { path: { id } },
         signal,
@@ -130,10 +130,12 @@ export class SyncApi {
   /** Rejects with `spaceChanged` if the token now reaches another space. */
   async deleteSpace({ spaceId }: SyncCursor): Promise<void> {
     await this.pushRecords({ spaceId, checkpoint: null }, []);
-    await this.send((signal) => this.client.DELETE('/space', { signal }));
+    await this.sendRequest((signal) =>
+      this.client.DELETE('/space', { signal }),
+    );
   }
 
-  private async send<Data>(
+  private async sendRequest<Data>(
     request: (signal: AbortSignal) => Promise<ApiResult<Data>>,
   ): Promise<Data> {
     const { data, error, response } = await sendWithTimeout(

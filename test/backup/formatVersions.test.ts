@@ -11,7 +11,7 @@ const VERSIONS = Array.from(
 
 // Users keep backups for years: add a fixture per version and never change one.
 describe.each(VERSIONS)('a backup of format version %i', (version) => {
-  it('opens whole', async () => {
+  it('opens with every record', async () => {
     const library = await createTestLibrary();
     const { database, fileStorage, mediaFiles } = library;
 

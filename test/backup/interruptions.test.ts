@@ -102,7 +102,7 @@ describe.each(STEP_NUMBERS)(
 );
 
 describe('a cancelled restore', () => {
-  function cancelAfter(threshold: number) {
+  function createCancellingOptions(threshold: number) {
     const controller = new AbortController();
     return {
       signal: controller.signal,
@@ -115,9 +115,9 @@ describe('a cancelled restore', () => {
     const { bytes } = await createBackedUpLibrary();
     const target = await createTestLibrary();
 
-    await expect(restoreArchive(target, bytes, cancelAfter(0))).rejects.toThrow(
-      CancelledError,
-    );
+    await expect(
+      restoreArchive(target, bytes, createCancellingOptions(0)),
+    ).rejects.toThrow(CancelledError);
 
     expect(await snapshotLibrary(target)).toEqual({ rows: [], files: {} });
   });
@@ -128,7 +128,7 @@ describe('a cancelled restore', () => {
     const summary = await restoreArchive(
       await createTestLibrary(),
       bytes,
-      cancelAfter(0.5),
+      createCancellingOptions(0.5),
     );
 
     expect(summary).toMatchObject({

@@ -118,7 +118,7 @@ describe('a refused backup changes nothing', () => {
     expect(await getRefusalReason(new Uint8Array())).toBe('foreign');
   });
 
-  it('damaged: a download that was cut short', async () => {
+  it('damaged: a truncated download', async () => {
     expect(await getRefusalReason(validBytes.slice(0, 900))).toBe('damaged');
   });
 

@@ -43,7 +43,7 @@ describe('restoreBackup', () => {
   });
 
   it.each(['in Recently deleted', 'purged'])(
-    'brings back a profile that is %s',
+    'restores a profile that is %s',
     async (state) => {
       const { library, profile, bytes } = await createBackedUpLibrary();
       const expectedSnapshot = await snapshotLibrary(library);

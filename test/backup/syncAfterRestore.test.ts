@@ -3,7 +3,10 @@ import {
   createSyncedPair,
   syncInOrder,
 } from '../sync/support/createSyncedDevice';
-import { advanceClockByDays, installFakeClock } from '../sync/support/fakeClock';
+import {
+  advanceClockByDays,
+  installFakeClock,
+} from '../sync/support/fakeClock';
 import { exportLibrary, restoreArchive } from './backupHelpers';
 import type { SyncedDevice } from '../sync/support/createSyncedDevice';
 
@@ -61,7 +64,7 @@ describe('a new phone that restores a backup before its first sync', () => {
     expect(await getNotes(deviceA, check.id)).toBe('After the restore');
   });
 
-  it('brings back a Check that was deleted after the backup', async () => {
+  it('restores a Check that was deleted after the backup', async () => {
     const { deviceA, newDevice, check, photo } = await createDevices();
     const { bytes } = await exportLibrary(deviceA);
     advanceClockByDays(1);

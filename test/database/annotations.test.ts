@@ -55,7 +55,7 @@ it('keeps changes that arrived after the editor read its baseline', async () => 
   ]);
 });
 
-it('brings back a removed annotation that is saved again', async () => {
+it('restores a removed annotation that is saved again', async () => {
   const { annotations, mediaId, stored } = await createAnnotatedPhoto();
   await annotations.replaceForMedia(mediaId, []);
 

@@ -33,7 +33,7 @@ it('retries an upload that was corrupted on the way', async () => {
   expect(space.files.get(photo.id)).toEqual(bytes);
 });
 
-it('shows a record without its file until a cut upload is repeated', async () => {
+it('shows a record without its file until an interrupted upload is repeated', async () => {
   const { server, deviceA, deviceB, photo, bytes } =
     await createPairWithNewPhoto();
   server.interceptNext('PUT', () =>

@@ -74,7 +74,7 @@ export class SyncRepository {
     );
   }
 
-  /** Reads in the write queue, so that an action is seen whole or not at all. */
+  /** Reads in the write queue, so that no transaction commits between the queries. */
   listPendingChanges(limit: number): Promise<PendingChange[]> {
     return this.connection.write(() =>
       readPendingChanges(this.connection, limit),

@@ -16,7 +16,7 @@ export class IncomingFileJournal {
   ) {}
 
   /** With `content`, first writes its bytes under a temporary name. */
-  async store(
+  async storeFile(
     file: IncomingFile,
     content?: { bytes: Uint8Array; thumbnail: Uint8Array },
   ): Promise<void> {
@@ -27,10 +27,10 @@ export class IncomingFileJournal {
     await this.moveAndCommit(file, content?.thumbnail);
   }
 
-  /** Finishes each interrupted entry whose file is whole, and clears the rest. */
+  /** Finishes each interrupted entry with a complete file; removes the rest. */
   async resumeAll(): Promise<void> {
     for (const file of await this.repository.listIncoming()) {
-      await this.resume(file).catch(logHandledError);
+      await this.resumeEntry(file).catch(logHandledError);
     }
   }
 
@@ -39,7 +39,7 @@ export class IncomingFileJournal {
     return sourcePath ?? this.directory.getPath(`${filePath}.partial`);
   }
 
-  private async resume(file: IncomingFile): Promise<void> {
+  private async resumeEntry(file: IncomingFile): Promise<void> {
     const { fileStorage } = this;
     const isComplete = async (path: string): Promise<boolean> =>
       (await fileStorage.hasFile(path)) &&
@@ -47,7 +47,7 @@ export class IncomingFileJournal {
     if (await isComplete(this.getSourcePath(file))) {
       await this.moveAndCommit(file);
     } else if (await isComplete(this.directory.getPath(file.filePath))) {
-      await this.commit(file);
+      await this.commitRecord(file);
     } else {
       await fileStorage.deletePath(this.getSourcePath(file));
       await this.repository.removeIncoming(file.id);
@@ -62,14 +62,14 @@ export class IncomingFileJournal {
     const libraryPath = this.directory.getPath(file.filePath);
     await this.fileStorage.moveFile(this.getSourcePath(file), libraryPath);
     try {
-      await this.commit(file, thumbnail);
+      await this.commitRecord(file, thumbnail);
     } catch (error) {
       await this.fileStorage.moveFile(libraryPath, this.getSourcePath(file));
       throw error;
     }
   }
 
-  private async commit(
+  private async commitRecord(
     file: IncomingFile,
     thumbnail?: Uint8Array,
   ): Promise<void> {

@@ -81,7 +81,7 @@ export class MediaFiles {
         ...originalSize,
       }),
     };
-    await this.journal.store(file, { bytes: photo.bytes, thumbnail });
+    await this.journal.storeFile(file, { bytes: photo.bytes, thumbnail });
     return this.getStoredMedia(id);
   }
 
@@ -108,7 +108,7 @@ export class MediaFiles {
         durationMs: Math.round(durationMs),
       }),
     };
-    await this.journal.store(file);
+    await this.journal.storeFile(file);
     // The video is obsolete already if its Check was purged during encoding.
     await this.deleteObsoleteFiles().catch(logHandledError);
     return this.getStoredMedia(id);
@@ -117,7 +117,7 @@ export class MediaFiles {
   async addVoiceNote(recording: NewVoiceNote): Promise<VoiceNote> {
     const { fileStorage, database } = this.dependencies;
     const id = createUuid();
-    await this.journal.store({
+    await this.journal.storeFile({
       id,
       filePath: getLibraryPath('voiceNote', id),
       sourcePath: recording.path,

@@ -32,7 +32,7 @@ it.each([
   },
 );
 
-it('discards a photo whose file was cut short', async () => {
+it('discards a photo whose file is truncated', async () => {
   const library = await createTestLibrary();
   const { id: checkId } = await library.addCheck();
   terminateAtStep(library, 3);

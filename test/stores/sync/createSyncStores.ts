@@ -1,10 +1,19 @@
 import { autorun } from 'mobx';
-import { createTestStores } from '../../support/createTestStores';
+import {
+  createTestStores,
+  type TestStores,
+} from '../../support/createTestStores';
 import type { TestServiceOptions } from '../../fakes/createTestServices';
 
 /** Advances the fake clock and lets the requests that it starts finish. */
 export async function advanceTime(durationMs = 0) {
   await jest.advanceTimersByTimeAsync(durationMs);
+}
+
+export function returnToForeground({ configure }: TestStores) {
+  configure({ isForeground: false });
+  configure({ isForeground: true });
+  return advanceTime();
 }
 
 /** Returns the stores of a paid user after the first sync. */
