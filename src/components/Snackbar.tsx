@@ -4,6 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnackbarStore } from '../hooks/storeHooks';
+import { usePalette } from '../hooks/usePalette';
 import {
   MAX_COLUMN_WIDTH,
   radius,
@@ -11,7 +12,7 @@ import {
   space,
 } from '../theme/metrics';
 import { PaletteContext } from '../theme/PaletteContext';
-import { darkPalette } from '../theme/palettes';
+import { darkPalette, lightPalette } from '../theme/palettes';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { TextButton } from './TextButton';
@@ -23,6 +24,7 @@ const FOOTER_CLEARANCE = 92;
 export const Snackbar = observer(function Snackbar(): JSX.Element | null {
   const snackbarStore = useSnackbarStore();
   const insets = useSafeAreaInsets();
+  const inversePalette = usePalette().isDark ? lightPalette : darkPalette;
   const { message } = snackbarStore;
 
   useEffect(() => {
@@ -35,17 +37,26 @@ export const Snackbar = observer(function Snackbar(): JSX.Element | null {
     return null;
   }
   return (
-    <PaletteContext value={darkPalette}>
+    <PaletteContext value={inversePalette}>
       <View
         style={[styles.anchor, { bottom: insets.bottom + FOOTER_CLEARANCE }]}
       >
         <Animated.View
           entering={FadeIn.duration(150)}
           role="status"
-          style={styles.bar}
+          style={[
+            styles.bar,
+            {
+              backgroundColor: inversePalette.surface,
+              borderColor: inversePalette.border,
+            },
+          ]}
         >
           {message.isError && (
-            <AppIcon name="alert-circle-outline" color={darkPalette.danger} />
+            <AppIcon
+              name="alert-circle-outline"
+              color={inversePalette.danger}
+            />
           )}
           <AppText style={styles.text} maxFontSizeMultiplier={1.6}>
             {message.text}
@@ -80,8 +91,6 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
     borderRadius: radius.control,
     borderWidth: 1,
-    borderColor: darkPalette.border,
-    backgroundColor: darkPalette.surface,
     boxShadow: '0px 4px 16px rgba(0, 0, 0, 0.3)',
     pointerEvents: 'box-none',
   },

@@ -12,6 +12,8 @@ const THUMB_TRAVEL = 20;
 /** Draws a switch. The enclosing row is the control. */
 export function Toggle({ isOn }: { isOn: boolean }): JSX.Element {
   const palette = usePalette();
+  const thumbColor =
+    palette.isDark && !isOn ? palette.textMuted : palette.surface;
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) },
@@ -25,7 +27,7 @@ export function Toggle({ isOn }: { isOn: boolean }): JSX.Element {
       ]}
     >
       <Animated.View
-        style={[styles.thumb, { backgroundColor: palette.surface }, thumbStyle]}
+        style={[styles.thumb, { backgroundColor: thumbColor }, thumbStyle]}
       />
     </View>
   );
