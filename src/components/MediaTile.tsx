@@ -2,7 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDateFormatter } from '../hooks/storeHooks';
 import { radius, space } from '../theme/metrics';
 import { overlayColors } from '../theme/palettes';
-import { formatDuration } from '../utils/formatting';
+import { formatMinutesAndSeconds } from '../utils/formatting';
 import { MEDIA_TYPE_NAMES, SIDE_TITLES } from '../utils/labels';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
@@ -35,7 +35,9 @@ export function MediaTile({
 }: MediaTileProps): JSX.Element {
   const dateFormatter = useDateFormatter();
   const duration =
-    media.durationMs === null ? undefined : formatDuration(media.durationMs);
+    media.durationMs === null
+      ? undefined
+      : formatMinutesAndSeconds(media.durationMs);
   const label = [
     MEDIA_TYPE_NAMES[media.type],
     duration,
@@ -70,7 +72,7 @@ export function MediaTile({
         {(duration !== undefined ||
           media.hasAnnotations ||
           media.hasVoiceNotes) && (
-          <View style={styles.facts}>
+          <View style={styles.indicators}>
             {duration !== undefined && (
               <>
                 <AppIcon
@@ -110,7 +112,7 @@ const CORNER_INSET = 6;
 const styles = StyleSheet.create({
   side: { position: 'absolute', top: CORNER_INSET, left: CORNER_INSET },
   selection: { position: 'absolute', top: CORNER_INSET, right: CORNER_INSET },
-  facts: {
+  indicators: {
     position: 'absolute',
     bottom: CORNER_INSET,
     left: CORNER_INSET,

@@ -1,6 +1,6 @@
 import Slider, { type SliderProps } from '@react-native-community/slider';
 import { usePalette } from '../hooks/usePalette';
-import { formatDuration } from '../utils/formatting';
+import { formatMinutesAndSeconds } from '../utils/formatting';
 import type { JSX } from 'react';
 
 interface PositionSliderProps extends Omit<SliderProps, 'ref'> {
@@ -24,7 +24,7 @@ export function PositionSlider({
       aria-valuemin={0}
       aria-valuemax={durationMs}
       aria-valuenow={Math.round(positionMs)}
-      aria-valuetext={formatDuration(positionMs)}
+      aria-valuetext={formatMinutesAndSeconds(positionMs)}
       value={positionMs}
       maximumValue={durationMs}
       tapToSeek

@@ -35,7 +35,7 @@ export function SegmentedControl<Value extends string>({
   overlaySelectionColor,
 }: SegmentedControlProps<Value>): JSX.Element {
   const palette = usePalette();
-  const look = overlaySelectionColor
+  const appearance = overlaySelectionColor
     ? {
         track: overlayColors.control,
         selection: overlaySelectionColor,
@@ -51,8 +51,8 @@ export function SegmentedControl<Value extends string>({
         borderRadius: radius.control,
       };
   const selectionStyle = {
-    backgroundColor: look.selection,
-    borderRadius: look.borderRadius - SELECTION_INSET,
+    backgroundColor: appearance.selection,
+    borderRadius: appearance.borderRadius - SELECTION_INSET,
     boxShadow: palette.cardShadow,
   };
 
@@ -62,12 +62,15 @@ export function SegmentedControl<Value extends string>({
       aria-label={label}
       style={[
         styles.track,
-        { backgroundColor: look.track, borderRadius: look.borderRadius },
+        {
+          backgroundColor: appearance.track,
+          borderRadius: appearance.borderRadius,
+        },
       ]}
     >
       {segments.map((segment) => {
         const isSelected = segment.value === selectedValue;
-        const color = isSelected ? look.selectedText : look.text;
+        const color = isSelected ? appearance.selectedText : appearance.text;
         return (
           <PressTarget
             key={segment.value}

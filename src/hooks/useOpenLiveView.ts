@@ -9,7 +9,7 @@ export function useOpenLiveView(): (params?: LiveViewParams) => void {
   const connectionStore = useConnectionStore();
   return useCallback(
     (params = {}) =>
-      connectionStore.needsCheck
+      connectionStore.needsConnectionCheck
         ? navigation.navigate('Connect', { liveView: params })
         : navigation.navigate('LiveView', params),
     [connectionStore, navigation],

@@ -23,10 +23,10 @@ import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { LinkDeviceScreen } from '../screens/Sync/LinkDeviceScreen';
 import { UpgradeScreen } from '../screens/Upgrade/UpgradeScreen';
 import { ImmersiveLayout } from './ImmersiveLayout';
-import type { RouteParams } from './routes';
+import type { ParamsByRouteName } from './routes';
 import type { JSX } from 'react';
 
-const Stack = createNativeStackNavigator<RouteParams>();
+const Stack = createNativeStackNavigator<ParamsByRouteName>();
 
 /** From iOS 26 a drag anywhere goes back, which takes over sliders and pans. */
 const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };

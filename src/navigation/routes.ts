@@ -9,7 +9,7 @@ export interface LiveViewParams {
   side?: Side;
 }
 
-export type RouteParams = {
+export type ParamsByRouteName = {
   Welcome: undefined;
   FirstProfile: undefined;
   Home: undefined;
@@ -34,11 +34,11 @@ export type RouteParams = {
   Upgrade: { feature?: PlusFeature };
 };
 
-export type ScreenProps<Name extends keyof RouteParams> =
-  NativeStackScreenProps<RouteParams, Name>;
+export type ScreenProps<Name extends keyof ParamsByRouteName> =
+  NativeStackScreenProps<ParamsByRouteName, Name>;
 
 declare global {
   namespace ReactNavigation {
-    interface RootParamList extends RouteParams {}
+    interface RootParamList extends ParamsByRouteName {}
   }
 }

@@ -7,9 +7,9 @@ import type { OtoscopeIdentity } from './identity';
 import type { OtoscopeDependencies } from './OtoscopeSession';
 import type { WifiNetwork, WifiStatus } from '../services/WifiNetwork';
 
-export const CHECK_STEPS = ['reach', 'identity', 'frame'] as const;
+export const CONNECTION_STEPS = ['reach', 'identity', 'frame'] as const;
 
-export type CheckStep = (typeof CHECK_STEPS)[number];
+export type ConnectionStep = (typeof CONNECTION_STEPS)[number];
 
 export type ConnectionResult =
   | { kind: 'compatible' | 'noFrame'; identity: OtoscopeIdentity }
@@ -20,7 +20,7 @@ export type ConnectionResult =
 
 export interface ConnectionCheckOptions {
   /** Called as each step starts; the steps before it have passed. */
-  onStep?: (step: CheckStep) => void;
+  onStep?: (step: ConnectionStep) => void;
   signal?: AbortSignal;
 }
 

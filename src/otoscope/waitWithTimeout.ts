@@ -10,12 +10,12 @@ export async function waitWithTimeout<Value>(
   signal?: AbortSignal,
 ): Promise<Value | undefined> {
   throwIfCancelled(signal);
-  let release = (): void => {};
+  let removeListeners = (): void => {};
   const interruption = new Promise<undefined>((resolve, reject) => {
     const timeout = setTimeout(() => resolve(undefined), timeoutMs);
     const handleAbort = (): void => reject(new CancelledError());
     signal?.addEventListener('abort', handleAbort);
-    release = () => {
+    removeListeners = () => {
       clearTimeout(timeout);
       signal?.removeEventListener('abort', handleAbort);
     };
@@ -23,6 +23,6 @@ export async function waitWithTimeout<Value>(
   try {
     return await Promise.race([promise, interruption]);
   } finally {
-    release();
+    removeListeners();
   }
 }

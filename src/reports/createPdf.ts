@@ -27,15 +27,15 @@ function renderUnlessCancelled(
   throwIfCancelled(signal);
   const rendering = pdfRenderer.renderPdf(options);
   return new Promise((resolve, reject) => {
-    const abandon = (): void => {
+    const handleAbort = (): void => {
       reject(new CancelledError());
       rendering
         .then(() => fileStorage.deletePath(options.outputPath))
         .catch(logHandledError);
     };
-    signal?.addEventListener('abort', abandon);
+    signal?.addEventListener('abort', handleAbort);
     rendering
-      .finally(() => signal?.removeEventListener('abort', abandon))
+      .finally(() => signal?.removeEventListener('abort', handleAbort))
       .then(resolve, reject);
   });
 }

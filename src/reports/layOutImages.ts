@@ -1,7 +1,7 @@
 import { PIN_TEXT_COLOR } from '../media/annotations/annotationGeometry';
 import { buildLegend, type LegendEntry } from '../media/annotations/legend';
 import { lightPalette } from '../theme/palettes';
-import { formatDuration } from '../utils/formatting';
+import { formatMinutesAndSeconds } from '../utils/formatting';
 import { SIDE_TITLES } from '../utils/labels';
 import { scaleToFit } from '../utils/scaleToFit';
 import {
@@ -51,7 +51,7 @@ function layOutCaption(
   };
   const remarks = [
     media.type === 'video' &&
-      `Still from a video (${formatDuration(media.durationMs ?? 0)})`,
+      `Still from a video (${formatMinutesAndSeconds(media.durationMs ?? 0)})`,
     media.isMirrored && 'Mirrored',
   ].filter((remark) => remark !== false);
   return [

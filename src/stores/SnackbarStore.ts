@@ -31,11 +31,11 @@ export class SnackbarStore {
   }
 
   showMessage(text: string, action?: SnackbarAction): void {
-    this.show({ text, action, isError: false });
+    this.setMessage({ text, action, isError: false });
   }
 
   showError(text: string, action?: SnackbarAction): void {
-    this.show({ text, action, isError: true });
+    this.setMessage({ text, action, isError: true });
   }
 
   /**
@@ -69,7 +69,7 @@ export class SnackbarStore {
     this.message = null;
   }
 
-  private show(message: SnackbarMessage): void {
+  private setMessage(message: SnackbarMessage): void {
     this.message = message;
     const isLong = message.isError || message.action !== undefined;
     this.dismissTimer.start(

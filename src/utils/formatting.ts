@@ -9,7 +9,7 @@ export function formatCount(count: number, singularNoun: string): string {
 }
 
 /** Returns minutes and whole seconds, such as "0:12" or "75:03". */
-export function formatDuration(durationMs: number): string {
+export function formatMinutesAndSeconds(durationMs: number): string {
   const secondCount = Math.floor(durationMs / 1000);
   const seconds = String(secondCount % 60).padStart(2, '0');
   return `${Math.floor(secondCount / 60)}:${seconds}`;

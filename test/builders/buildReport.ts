@@ -13,7 +13,7 @@ export const BRITISH_DATE_FORMATTER = new DateFormatter({
 });
 
 /** Texts of at most 2,000 characters that are hard to wrap or to escape. */
-export const HARD_TEXTS = {
+export const EDGE_CASE_TEXTS = {
   prose: 'She slept well and says that it feels better today. '.repeat(38),
   'one word': 'W'.repeat(2000),
   'short lines': 'a\n'.repeat(1000),

@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import {
-  chooseFilter,
-  chooseMenuItem,
+  selectFilter,
+  selectMenuItem,
   getButton,
   getTiles,
   openCheck,
@@ -34,7 +34,7 @@ test('acceptance 10: a deleted Check leaves Home, Library and storage used', asy
   expect(await readStorageKilobytes(page)).toBeGreaterThan(0);
 
   await openCheck(page, 'Five photos');
-  await chooseMenuItem(page, 'Delete Check');
+  await selectMenuItem(page, 'Delete Check');
   await expect(page.getByText('Its 5 items')).toBeVisible();
   await getButton(page, 'Delete Check').click();
 
@@ -98,7 +98,7 @@ test('swapping sides can be undone', async ({ app, page }) => {
   await app.open({ data: 'demo' });
   await openCheck(page, 'Evening check');
 
-  await chooseMenuItem(page, 'Swap left and right');
+  await selectMenuItem(page, 'Swap left and right');
   await expect(page.getByRole('tab', { name: 'Left, 4' })).toBeVisible();
   await getButton(page, 'Undo').click();
 
@@ -112,12 +112,12 @@ test('a Check moves to another profile with its media', async ({
   await app.open({ data: 'demo' });
   await openCheck(page, 'Evening check');
 
-  await chooseMenuItem(page, 'Move to another profile');
+  await selectMenuItem(page, 'Move to another profile');
   await getButton(page, 'Leo').click();
 
   await expect(getButton(page, 'Change date')).toContainText('Leo');
   await getButton(page, /^Back$/).click();
   await getButton(page, 'Library').click();
-  await chooseFilter(page, 'Profile', 'Leo');
+  await selectFilter(page, 'Profile', 'Leo');
   await expect(getButton(page, /^Video, /)).toBeVisible();
 });

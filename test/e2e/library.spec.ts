@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import {
-  chooseFilter,
-  chooseMenuItem,
+  selectFilter,
+  selectMenuItem,
   getButton,
   getTiles,
 } from './support/recordScreens';
@@ -9,8 +9,8 @@ import {
 test.beforeEach(async ({ app, page }) => {
   await app.open({ data: 'demo', wifi: { network: 'home' } });
   await getButton(page, 'Library').click();
-  await chooseFilter(page, 'Profile', 'Leo');
-  await chooseFilter(page, 'Side', 'Left ear');
+  await selectFilter(page, 'Profile', 'Leo');
+  await selectFilter(page, 'Side', 'Left ear');
   await expect(getTiles(page)).toHaveCount(3);
 });
 
@@ -18,13 +18,13 @@ test('the viewer keeps the filters and opens the Check', async ({ page }) => {
   await getTiles(page).last().click();
   await expect(page.getByText('3 of 3')).toBeVisible();
 
-  await chooseMenuItem(page, 'Open its Check');
+  await selectMenuItem(page, 'Open its Check');
 
   await expect(page.getByLabel('Title')).toHaveValue('Runny nose');
 });
 
 test('filters that match nothing can be cleared', async ({ page }) => {
-  await chooseFilter(page, 'Type', 'Videos');
+  await selectFilter(page, 'Type', 'Videos');
 
   await getButton(page, 'Clear filters').click();
 

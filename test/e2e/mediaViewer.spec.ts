@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { pinch } from './support/gestures';
 import {
-  chooseMenuItem,
+  selectMenuItem,
   getButton,
   getTiles,
   openCheck,
@@ -94,7 +94,7 @@ test.describe('with photos', () => {
   test('Export uses Files when Photos is refused', async ({ app, page }) => {
     await app.configure({ photoLibraryAdd: 'denyOnRequest' });
 
-    await chooseMenuItem(page, 'Export');
+    await selectMenuItem(page, 'Export');
     await getButton(page, 'Save to Photos').click();
 
     expect(await app.answerFilesApp('Save')).toHaveLength(1);
@@ -102,12 +102,12 @@ test.describe('with photos', () => {
   });
 
   test('Move files the photo under another side', async ({ page }) => {
-    await chooseMenuItem(page, 'Move');
+    await selectMenuItem(page, 'Move');
     await page.getByRole('tab', { name: 'Left' }).click();
     await getButton(page, 'Move here').click();
     await expect(page.getByText('2 of 2')).toBeVisible();
 
-    await chooseMenuItem(page, 'Open its Check');
+    await selectMenuItem(page, 'Open its Check');
 
     await expect(page.getByRole('tab', { name: 'Left, 1' })).toBeVisible();
   });

@@ -1,10 +1,10 @@
-import { HARD_TEXTS } from '../builders/buildReport';
+import { EDGE_CASE_TEXTS } from '../builders/buildReport';
 import { expect, test } from './support/fixtures';
 import { getButton, getTiles } from './support/recordScreens';
 import {
   changeRecords,
-  chooseLastThreeMonths,
-  choosePaper,
+  selectLastThreeMonths,
+  selectPaper,
   openReport,
   parsePdf,
   shareReport,
@@ -56,7 +56,7 @@ test('leaves out what the user turns off, and remembers the paper', async ({
 }) => {
   await app.open({ data: 'demo' });
   await openReport(page, 'After swimming');
-  await choosePaper(page, 'Letter');
+  await selectPaper(page, 'Letter');
   await app.restart();
   await openReport(page, 'After swimming');
 
@@ -77,7 +77,7 @@ test('reports on a date range of one profile, oldest first', async ({
   await app.open({ data: 'demo' });
   await openReport(page, 'Evening check');
 
-  await chooseLastThreeMonths(page);
+  await selectLastThreeMonths(page);
   await expect(
     page.getByText('Mia · 5 Checks · 16 of 16 chosen'),
   ).toBeVisible();
@@ -108,7 +108,7 @@ for (const paper of ['A4', 'Letter'] as const) {
     page,
   }) => {
     const name = '<script>李小龙 مريم</script>';
-    const texts = Object.values(HARD_TEXTS);
+    const texts = Object.values(EDGE_CASE_TEXTS);
     await app.open({ data: 'demo' });
     const checks = await app.query(
       `SELECT check_record.id FROM check_record
@@ -125,8 +125,8 @@ for (const paper of ['A4', 'Letter'] as const) {
       })),
     ]);
     await openReport(page, 'Evening check');
-    await choosePaper(page, paper);
-    await chooseLastThreeMonths(page);
+    await selectPaper(page, paper);
+    await selectLastThreeMonths(page);
     await getButton(page, 'Preview').click();
     const pagerText = await page.getByText(/^1 of \d+$/).innerText();
 
@@ -144,7 +144,9 @@ for (const paper of ['A4', 'Letter'] as const) {
     });
     const fullText = pageTexts.join(' ');
     expect(fullText).toContain('<script>alert("x")</script> &amp; </p>');
-    expect(fullText.match(/W{4,}/g)?.join('')).toBe(HARD_TEXTS['one word']);
+    expect(fullText.match(/W{4,}/g)?.join('')).toBe(
+      EDGE_CASE_TEXTS['one word'],
+    );
     const { html } = request.postDataJSON();
     expect(await findOverflowingLines(page, html)).toEqual([]);
   });

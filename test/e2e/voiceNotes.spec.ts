@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { chooseMenuItem, getButton, openCheck } from './support/recordScreens';
+import { selectMenuItem, getButton, openCheck } from './support/recordScreens';
 import {
   openDemoMedia,
   startVoiceNote,
@@ -91,7 +91,7 @@ test('deletes a running recording together with its Check', async ({
   await app.open({ data: 'demo' });
   await openCheck(page, 'After swimming');
   await startVoiceNote(page);
-  await chooseMenuItem(page, 'Delete Check');
+  await selectMenuItem(page, 'Delete Check');
   await expect(page.getByText('Voice note saved')).toBeVisible();
   await getButton(page, 'Delete Check').click();
 

@@ -6,7 +6,7 @@ import {
   BRITISH_DATE_FORMATTER,
   buildReportContent,
   buildReportImages,
-  HARD_TEXTS,
+  EDGE_CASE_TEXTS,
 } from '../builders/buildReport';
 import type { ReportDocument } from '../../src/reports/pageModel';
 import type { Paper } from '../../src/reports/paper';
@@ -130,28 +130,38 @@ describe('content', () => {
 });
 
 describe.each(['a4', 'letter'] as const)('pagination on %s', (paper) => {
-  it.each(Object.entries(HARD_TEXTS))('places all of %s', (_name, text) => {
-    const cut = (length: number) => [...text].slice(0, length).join('');
-    const pin = buildAnnotation({ kind: 'note', text: cut(500) });
-    const images = buildReportImages(4, { annotations: [pin, pin, pin] });
-    const check = { title: cut(60), notes: text, details: text, images };
+  it.each(Object.entries(EDGE_CASE_TEXTS))(
+    'places all of %s',
+    (_name, text) => {
+      const cut = (length: number) => [...text].slice(0, length).join('');
+      const pin = buildAnnotation({ kind: 'note', text: cut(500) });
+      const images = buildReportImages(4, { annotations: [pin, pin, pin] });
+      const check = { title: cut(60), notes: text, details: text, images };
 
-    const document = layOut([check, check], paper, cut(40).replace(/\n/g, ' '));
-
-    expect(findMisplacedElements(document)).toEqual([]);
-  });
-
-  it.each(Object.entries(HARD_TEXTS))('loses nothing of %s', (_name, notes) => {
-    const { pages } = layOut([{ notes }], paper);
-
-    const bodyLines = pages
-      .flat()
-      .filter(
-        (element) => element.kind === 'text' && element.font === FONTS.body,
+      const document = layOut(
+        [check, check],
+        paper,
+        cut(40).replace(/\n/g, ' '),
       );
-    const printedText = getPageText(bodyLines.slice(1));
-    expect(printedText.replace(/\s/g, '')).toBe(notes.replace(/\s/g, ''));
-  });
+
+      expect(findMisplacedElements(document)).toEqual([]);
+    },
+  );
+
+  it.each(Object.entries(EDGE_CASE_TEXTS))(
+    'loses nothing of %s',
+    (_name, notes) => {
+      const { pages } = layOut([{ notes }], paper);
+
+      const bodyLines = pages
+        .flat()
+        .filter(
+          (element) => element.kind === 'text' && element.font === FONTS.body,
+        );
+      const printedText = getPageText(bodyLines.slice(1));
+      expect(printedText.replace(/\s/g, '')).toBe(notes.replace(/\s/g, ''));
+    },
+  );
 
   it('says which Check and field a page continues', () => {
     const texts = listPageTexts(layOut([{ notes: 'a\n'.repeat(60) }], paper));

@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import { captureState } from '../e2e/support/captureState';
 import { expect, test } from '../e2e/support/fixtures';
 import {
-  chooseFilter,
-  chooseMenuItem,
+  selectFilter,
+  selectMenuItem,
   getButton,
   getTiles,
   openCheck,
@@ -27,7 +27,7 @@ test('Check detail', async ({ app, page }) => {
   await getButton(page, 'Delete Check').click();
   await captureState(app, 'check-delete');
   await getButton(page, 'Cancel').click();
-  await chooseMenuItem(page, 'Select items');
+  await selectMenuItem(page, 'Select items');
   await getTiles(page, 'checkbox').first().click();
   await captureState(app, 'check-selecting');
 });
@@ -95,7 +95,7 @@ test('a Check deleted while open', async ({ app, page }) => {
       },
     ]),
   );
-  await chooseMenuItem(page, 'Swap left and right');
+  await selectMenuItem(page, 'Swap left and right');
   await expect(getButton(page, 'Restore Check')).toBeVisible();
   await captureState(app, 'check-deleted');
 });
@@ -154,7 +154,7 @@ test('Library', async ({ app, page }) => {
   await expect(getTiles(page).first()).toBeVisible();
   await captureState(app, 'library', { hasLayoutVariants: true });
 
-  await chooseFilter(page, 'Profile', 'Mia');
+  await selectFilter(page, 'Profile', 'Mia');
   await getButton(page, 'Select').click();
   for (const index of [0, 1, 3]) {
     await getTiles(page, 'checkbox').nth(index).click();
@@ -173,8 +173,8 @@ test('Library filters', async ({ app, page }) => {
   await captureState(app, 'library-dates');
   await getButton(page, 'Close').click();
 
-  await chooseFilter(page, 'Side', 'Other');
-  await chooseFilter(page, 'Type', 'Videos');
+  await selectFilter(page, 'Side', 'Other');
+  await selectFilter(page, 'Type', 'Videos');
   await captureState(app, 'library-no-match');
 });
 

@@ -1,11 +1,11 @@
 import { writeFile } from 'node:fs/promises';
-import { HARD_TEXTS } from '../builders/buildReport';
+import { EDGE_CASE_TEXTS } from '../builders/buildReport';
 import { captureState } from '../e2e/support/captureState';
 import { expect, test } from '../e2e/support/fixtures';
 import { getButton, getTiles } from '../e2e/support/recordScreens';
 import {
   changeRecords,
-  choosePaper,
+  selectPaper,
   openReport,
   shareReport,
 } from '../e2e/support/reportSteps';
@@ -13,7 +13,7 @@ import type { PreviewApp } from '../e2e/support/PreviewApp';
 
 async function savePdfs(app: PreviewApp, name: string) {
   for (const paper of ['A4', 'Letter'] as const) {
-    await choosePaper(app.page, paper);
+    await selectPaper(app.page, paper);
     const { bytes } = await shareReport(app);
     await writeFile(`screenshots/report-${name}-${paper}.pdf`, bytes);
   }
@@ -116,7 +116,7 @@ test('PDFs of 1 and 3 photos', async ({ app, page }) => {
     { sql: 'UPDATE media SET isMirrored = 1' },
     {
       sql: 'UPDATE check_record SET notes = ?, details = ?',
-      parameters: [HARD_TEXTS.prose, HARD_TEXTS.Arabic],
+      parameters: [EDGE_CASE_TEXTS.prose, EDGE_CASE_TEXTS.Arabic],
     },
   ]);
   await openReport(page, 'Trying the otoscope');

@@ -1,7 +1,7 @@
 import {
   countCharacters,
   formatByteCount,
-  formatDuration,
+  formatMinutesAndSeconds,
 } from '../../src/utils/formatting';
 import { getCheckTitle } from '../../src/utils/labels';
 
@@ -14,7 +14,7 @@ it.each([
   [12_900, '0:12'],
   [4_503_000, '75:03'],
 ])('formats %d ms as %s', (durationMs, expected) => {
-  expect(formatDuration(durationMs)).toBe(expected);
+  expect(formatMinutesAndSeconds(durationMs)).toBe(expected);
 });
 
 it.each([

@@ -45,7 +45,7 @@ export function DateRangeSheet({
     startDate: range ? new Date(range.from) : undefined,
     endDate: range ? getLastDay(range) : undefined,
   });
-  const chosenRange = days.startDate
+  const pendingRange = days.startDate
     ? createDateRange(days.startDate, days.endDate ?? days.startDate)
     : null;
 
@@ -61,12 +61,12 @@ export function DateRangeSheet({
       footer={
         <ActionButton
           label={
-            chosenRange
-              ? `Use ${formatDateRange(chosenRange, dateFormatter)}`
+            pendingRange
+              ? `Use ${formatDateRange(pendingRange, dateFormatter)}`
               : 'Choose a first and a last day'
           }
-          isDisabled={!chosenRange}
-          onPress={() => chosenRange && selectRange(chosenRange)}
+          isDisabled={!pendingRange}
+          onPress={() => pendingRange && selectRange(pendingRange)}
         />
       }
     >
@@ -74,7 +74,7 @@ export function DateRangeSheet({
         {onClear && (
           <FilterChip
             text="Any date"
-            isSelected={!chosenRange}
+            isSelected={!pendingRange}
             onPress={() => {
               onClear();
               onClose();

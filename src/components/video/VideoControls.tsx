@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { MAX_CONTROL_FONT_SCALE, radius, space } from '../../theme/metrics';
-import { formatDuration } from '../../utils/formatting';
+import { formatMinutesAndSeconds } from '../../utils/formatting';
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -19,7 +19,7 @@ function TimeLabel({ timeMs }: { timeMs: number }): JSX.Element {
       isTabular
       maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
     >
-      {formatDuration(timeMs)}
+      {formatMinutesAndSeconds(timeMs)}
     </AppText>
   );
 }

@@ -5,7 +5,7 @@ import { usePalette } from '../../hooks/usePalette';
 import { LEVEL_HISTORY_LENGTH } from '../../stores/voice/MicrophoneStore';
 import { MAX_CONTROL_FONT_SCALE, radius, space } from '../../theme/metrics';
 import { MAX_VOICE_NOTE_DURATION_MS } from '../../types/limits';
-import { formatDuration } from '../../utils/formatting';
+import { formatMinutesAndSeconds } from '../../utils/formatting';
 import { AppText } from '../AppText';
 import type { JSX } from 'react';
 
@@ -41,8 +41,8 @@ export const RecordingMeter = observer(function RecordingMeter({
           isTabular
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         >
-          {formatDuration(Math.min(durationMs, limitMs))} /{' '}
-          {formatDuration(limitMs)}
+          {formatMinutesAndSeconds(Math.min(durationMs, limitMs))} /{' '}
+          {formatMinutesAndSeconds(limitMs)}
         </AppText>
       </View>
       <View

@@ -2,7 +2,7 @@ import { useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useVoiceRecorderStore } from '../../hooks/storeHooks';
 import { space } from '../../theme/metrics';
-import { formatDuration } from '../../utils/formatting';
+import { formatMinutesAndSeconds } from '../../utils/formatting';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ConfirmDialog } from '../ConfirmDialog';
@@ -19,7 +19,7 @@ export function UnsavedVoiceNoteCard({
   return (
     <Card style={styles.card}>
       <AppText variant="label" tone="danger">
-        Voice note not saved yet · {formatDuration(note.durationMs)}
+        Voice note not saved yet · {formatMinutesAndSeconds(note.durationMs)}
       </AppText>
       <AppText variant="caption" tone="textMuted">
         Free some storage, then save it again.

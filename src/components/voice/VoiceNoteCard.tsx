@@ -7,7 +7,7 @@ import {
   useVoicePlayerStore,
 } from '../../hooks/storeHooks';
 import { MAX_CONTROL_FONT_SCALE, space } from '../../theme/metrics';
-import { formatDuration } from '../../utils/formatting';
+import { formatMinutesAndSeconds } from '../../utils/formatting';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
@@ -36,7 +36,7 @@ export const VoiceNoteCard = observer(function VoiceNoteCard({
   const isPlaying = player.isNotePlaying(note);
   const playIcon = isPlaying ? 'pause' : 'play';
   const elapsedText = player.isCurrent(note.id)
-    ? `${formatDuration(player.getPositionMs(note))} / `
+    ? `${formatMinutesAndSeconds(player.getPositionMs(note))} / `
     : '';
 
   // A note that is deleted, here or by sync, must not keep playing.
@@ -69,7 +69,7 @@ export const VoiceNoteCard = observer(function VoiceNoteCard({
             maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           >
             {elapsedText}
-            {formatDuration(note.durationMs)}
+            {formatMinutesAndSeconds(note.durationMs)}
           </AppText>
         </View>
         {isDownloading ? (

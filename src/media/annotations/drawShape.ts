@@ -5,7 +5,7 @@ import {
   StrokeJoin,
   type SkCanvas,
 } from '@shopify/react-native-skia';
-import { layOutText } from './shapeText';
+import { layOutParagraph } from './shapeText';
 import type { Shape, ShapePath } from './annotationGeometry';
 import type { SystemFonts } from '../../services/SystemFonts';
 
@@ -37,7 +37,7 @@ export function drawShape(
 ): void {
   paths.forEach((path) => drawShapePath(canvas, path));
   if (text) {
-    const paragraph = layOutText(systemFonts, text);
+    const paragraph = layOutParagraph(systemFonts, text);
     const left = bounds.x + (bounds.width - text.width) / 2;
     const top = bounds.y + (bounds.height - paragraph.getHeight()) / 2;
     paragraph.paint(canvas, left, top);

@@ -119,7 +119,7 @@ function getHitDistance(
   { annotation, bounds }: AnnotationShape,
   { point, tolerance, canvas }: HitTest,
 ): number {
-  const toOutline = (distance: number): number =>
+  const getOutlineDistance = (distance: number): number =>
     distance < 0 ? Math.min(-distance, tolerance) : distance;
   switch (annotation.kind) {
     case 'arrow':
@@ -128,9 +128,9 @@ function getHitDistance(
         ...getEndpoints(annotation.points, canvas),
       );
     case 'ellipse':
-      return toOutline(getEllipseDistance(point, bounds));
+      return getOutlineDistance(getEllipseDistance(point, bounds));
     case 'rect':
-      return toOutline(getRectangleDistance(point, bounds));
+      return getOutlineDistance(getRectangleDistance(point, bounds));
     default:
       return Math.max(0, getRectangleDistance(point, bounds));
   }
@@ -155,10 +155,10 @@ function findNearest<Item>(
 
 export function findShape(
   shapes: AnnotationShape[],
-  test: HitTest,
+  hitTest: HitTest,
 ): AnnotationShape | undefined {
-  return findNearest(shapes, test.tolerance, (shape) =>
-    getHitDistance(shape, test),
+  return findNearest(shapes, hitTest.tolerance, (shape) =>
+    getHitDistance(shape, hitTest),
   );
 }
 

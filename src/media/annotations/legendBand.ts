@@ -12,7 +12,7 @@ import {
 } from './annotationGeometry';
 import { drawShape } from './drawShape';
 import { buildLegend } from './legend';
-import { layOutText } from './shapeText';
+import { layOutParagraph } from './shapeText';
 import type { SystemFonts } from '../../services/SystemFonts';
 import type { Size } from '../../types/geometry';
 import type { AnnotationDraft } from '../../types/schemas';
@@ -39,7 +39,7 @@ export function layOutLegendBand(
   const scale = size.width / canvasSize.width;
   const width = canvasSize.width - TEXT_LEFT - MARGIN;
   const layOutNote = (content: string): SkParagraph =>
-    layOutText(
+    layOutParagraph(
       systemFonts,
       { content, color: 'white', width },
       { textAlign: TextAlign.Start },

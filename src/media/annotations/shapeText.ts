@@ -21,7 +21,7 @@ const SHAPE_STYLE: SkParagraphStyle = {
 };
 
 /** Lays out text in `SHAPE_FONT`. The caller disposes the result. */
-export function layOutText(
+export function layOutParagraph(
   systemFonts: SystemFonts,
   text: ShapeText,
   style = SHAPE_STYLE,
@@ -55,7 +55,7 @@ export function createTextMeasurer(systemFonts: SystemFonts): TextMeasurer {
     let size = sizesByKey.get(key);
     if (!size) {
       const text = { content, color: 'black', width: maxWidth };
-      const paragraph = layOutText(systemFonts, text);
+      const paragraph = layOutParagraph(systemFonts, text);
       size = {
         width: Math.max(0, paragraph.getLongestLine()),
         height: paragraph.getHeight(),

@@ -1,7 +1,7 @@
 import { scaleToFit } from '../../utils/scaleToFit';
 import { drawAnnotations } from '../annotations/flattenAnnotations';
 import { layOutLegendBand } from '../annotations/legendBand';
-import { layOutText } from '../annotations/shapeText';
+import { layOutParagraph } from '../annotations/shapeText';
 import {
   drawScaledImage,
   getImageSize,
@@ -77,7 +77,7 @@ function drawCaption(
   caption: string,
   systemFonts: SystemFonts,
 ): void {
-  const paragraph = layOutText(systemFonts, {
+  const paragraph = layOutParagraph(systemFonts, {
     content: caption,
     color: 'white',
     width: PICTURE_EDGE / CAPTION_SCALE,

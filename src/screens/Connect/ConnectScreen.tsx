@@ -12,8 +12,8 @@ import { StatusPanel } from '../../components/StatusPanel';
 import { useConnectionStore } from '../../hooks/storeHooks';
 import { useIsLandscape } from '../../hooks/windowHooks';
 import { space } from '../../theme/metrics';
-import { CheckResult } from './components/CheckResult';
-import { CheckStepList } from './components/CheckStepList';
+import { ConnectionResultPanel } from './components/ConnectionResultPanel';
+import { ConnectionStepList } from './components/ConnectionStepList';
 import { JoinSheet } from './components/JoinSheet';
 import { describeResult, type ConnectAction } from './describeResult';
 import { useSettingsLinks } from './useSettingsLinks';
@@ -80,7 +80,7 @@ export const ConnectScreen = observer(function ConnectScreen({
       }
     >
       {result ? (
-        <CheckResult result={result} />
+        <ConnectionResultPanel result={result} />
       ) : (
         <>
           <StatusPanel
@@ -88,7 +88,7 @@ export const ConnectScreen = observer(function ConnectScreen({
             title="Checking your otoscope"
             message="It needs to be switched on, with this phone on its Wi-Fi."
           />
-          <CheckStepList runningStep={step} />
+          <ConnectionStepList runningStep={step} />
         </>
       )}
       {isJoinSheetOpen && (

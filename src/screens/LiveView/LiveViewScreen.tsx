@@ -34,8 +34,8 @@ export const LiveViewScreen = observer(function LiveViewScreen({
       <ShutterFlash shutter={store.shutter} />
       <LiveOverlay
         store={store}
-        onChooseTarget={() => setOpenSheet('target')}
-        onChooseTimer={() => setOpenSheet('timer')}
+        onOpenTargetSheet={() => setOpenSheet('target')}
+        onOpenTimerSheet={() => setOpenSheet('timer')}
       />
       {openSheet === 'target' && (
         <TargetSheet target={store.target} onClose={closeSheet} />

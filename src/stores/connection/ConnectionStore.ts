@@ -8,7 +8,7 @@ import { logHandledError } from '../../utils/logging';
 import { WifiJoinStore } from './WifiJoinStore';
 import type { Database } from '../../database/Database';
 import type {
-  CheckStep,
+  ConnectionStep,
   ConnectionResult,
 } from '../../otoscope/checkConnection';
 import type { FrameSource } from '../../otoscope/FrameSource';
@@ -32,7 +32,7 @@ export class ConnectionStore {
   readonly wifiJoin: WifiJoinStore;
   /** The last otoscope that delivered a picture. */
   device: Device | null = null;
-  step: CheckStep = 'reach';
+  step: ConnectionStep = 'reach';
   /** `null` until the latest check has ended. */
   result: ConnectionResult | null = null;
   private hasLastCheckFailed = false;
@@ -69,7 +69,7 @@ export class ConnectionStore {
   }
 
   /** Whether Connect must precede Live View. */
-  get needsCheck(): boolean {
+  get needsConnectionCheck(): boolean {
     return this.device === null || this.hasLastCheckFailed;
   }
 
@@ -193,7 +193,7 @@ export class ConnectionStore {
     this.result = null;
   }
 
-  private setStep(step: CheckStep): void {
+  private setStep(step: ConnectionStep): void {
     this.step = step;
   }
 

@@ -11,12 +11,12 @@ import type {
   WifiJoinRequest,
 } from '../../services/WifiNetwork';
 
-const REMEMBERED_NAME_KEY = 'otoscope.networkName';
+const LAST_JOINED_NAME_KEY = 'otoscope.networkName';
 /** The shortest prefix that iOS accepts. */
 export const MIN_NETWORK_NAME_LENGTH = 3;
 export const MAX_NETWORK_NAME_LENGTH = 32;
 
-export type JoinProblem = Exclude<WifiJoinOutcome, 'joined'> | 'failed';
+export type JoinFailureReason = Exclude<WifiJoinOutcome, 'joined'> | 'failed';
 
 export function isValidNetworkName(name: string): boolean {
   const { length } = name.trim();
@@ -28,8 +28,8 @@ export class WifiJoinStore {
   isScanning = false;
   /** The name being joined. */
   pendingName: string | null = null;
-  problem: JoinProblem | null = null;
-  rememberedName: string | null = null;
+  failureReason: JoinFailureReason | null = null;
+  lastJoinedName: string | null = null;
   private scannedSsids: string[] = [];
 
   constructor(
@@ -51,30 +51,30 @@ export class WifiJoinStore {
 
   /** Scanned otoscope networks or, without a scan, the known name prefixes. */
   get networkNames(): string[] {
-    const remembered =
-      this.rememberedName === null ? [] : [this.rememberedName];
+    const lastJoinedNames =
+      this.lastJoinedName === null ? [] : [this.lastJoinedName];
     const { scannedSsids } = this;
     const names = this.canScan
       ? [
-          ...remembered.filter((name) => scannedSsids.includes(name)),
+          ...lastJoinedNames.filter((name) => scannedSsids.includes(name)),
           ...scannedSsids.filter(isSupportedSsid),
           ...scannedSsids.filter(isOtoscopeSsid),
         ]
-      : [...remembered, ...SUPPORTED_SSID_PREFIXES];
+      : [...lastJoinedNames, ...SUPPORTED_SSID_PREFIXES];
     return [...new Set(names)];
   }
 
   async load(): Promise<void> {
     const name =
-      await this.dependencies.keyValueStorage.getItem(REMEMBERED_NAME_KEY);
+      await this.dependencies.keyValueStorage.getItem(LAST_JOINED_NAME_KEY);
     runInAction(() => {
-      this.rememberedName = name;
+      this.lastJoinedName = name;
     });
   }
 
-  /** Clears the last problem and, where the system allows it, scans. */
+  /** Clears `failureReason` and, where the system allows it, scans. */
   async findNetworks(): Promise<void> {
-    this.problem = null;
+    this.failureReason = null;
     if (!this.canScan || this.isScanning) {
       return;
     }
@@ -85,11 +85,11 @@ export class WifiJoinStore {
     runInAction(() => {
       this.isScanning = false;
       this.scannedSsids = scan.outcome === 'scanned' ? scan.ssids : [];
-      this.problem = scan.outcome === 'scanned' ? null : scan.outcome;
+      this.failureReason = scan.outcome === 'scanned' ? null : scan.outcome;
     });
   }
 
-  /** Resolves with whether the phone joined; `problem` says why it did not. */
+  /** Resolves to whether the phone joined, and otherwise sets `failureReason`. */
   async joinNetwork(name: string): Promise<boolean> {
     if (this.pendingName !== null) {
       return false;
@@ -97,20 +97,22 @@ export class WifiJoinStore {
     const { wifiNetwork, keyValueStorage } = this.dependencies;
     const request: WifiJoinRequest = { ssid: name, isPrefix: !this.canScan };
     this.pendingName = name;
-    this.problem = null;
+    this.failureReason = null;
     const outcome = await wifiNetwork
       .joinNetwork(request)
       .catch(() => 'failed' as const);
     runInAction(() => {
       this.pendingName = null;
       if (outcome === 'joined') {
-        this.rememberedName = name;
+        this.lastJoinedName = name;
       } else {
-        this.problem = outcome;
+        this.failureReason = outcome;
       }
     });
     if (outcome === 'joined') {
-      keyValueStorage.setItem(REMEMBERED_NAME_KEY, name).catch(logHandledError);
+      keyValueStorage
+        .setItem(LAST_JOINED_NAME_KEY, name)
+        .catch(logHandledError);
     }
     return outcome === 'joined';
   }

@@ -27,8 +27,8 @@ export class AutomaticChecks {
     return check?.profileId === profileId ? check : null;
   }
 
-  remember(profileId: string, checkId: string): void {
-    this.storeEntries({
+  saveEntry(profileId: string, checkId: string): void {
+    this.writeEntries({
       ...this.entries,
       [profileId]: { checkId, lastCapturedAtMs: Date.now() },
     });
@@ -38,22 +38,22 @@ export class AutomaticChecks {
   recordCapture(checkId: string): void {
     for (const [profileId, entry] of Object.entries(this.entries)) {
       if (entry.checkId === checkId) {
-        this.remember(profileId, checkId);
+        this.saveEntry(profileId, checkId);
       }
     }
   }
 
-  forget(profileId: string): void {
+  deleteEntry(profileId: string): void {
     const entries = { ...this.entries };
     delete entries[profileId];
-    this.storeEntries(entries);
+    this.writeEntries(entries);
   }
 
   private get entries(): Preferences['automaticChecks'] {
     return this.dependencies.preferenceStore.values.automaticChecks;
   }
 
-  private storeEntries(automaticChecks: Preferences['automaticChecks']): void {
+  private writeEntries(automaticChecks: Preferences['automaticChecks']): void {
     this.dependencies.preferenceStore.updateInBackground({ automaticChecks });
   }
 }

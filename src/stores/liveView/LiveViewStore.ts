@@ -85,7 +85,7 @@ export class LiveViewStore {
     snackbarStore.dismiss();
     const stopListening = combineUnsubscribes([
       systemControls.addForegroundListener((isForeground) =>
-        isForeground ? this.resume() : this.suspend('background'),
+        isForeground ? this.resumeFeed() : this.suspendFeed('background'),
       ),
       reaction(() => feed.status, this.handleStatusChange),
       reaction(
@@ -97,23 +97,23 @@ export class LiveViewStore {
         (hasTimerVideoEnded) => hasTimerVideoEnded && captureTimer.stop(),
       ),
     ]);
-    this.resume();
+    this.resumeFeed();
     return () => {
       stopListening();
       // The user leaves from the disconnect banner, which shows the ending.
       this.clearDeferredEnding();
-      this.suspend('leave');
+      this.suspendFeed('leave');
     };
   }
 
-  private resume(): void {
+  private resumeFeed(): void {
     this.dependencies.systemControls.setKeepAwake(true);
     this.target.refresh();
     this.feed.open();
     this.reportDeferredEnding();
   }
 
-  private suspend(reason: EndReason): void {
+  private suspendFeed(reason: EndReason): void {
     this.stopCapturing(reason);
     this.feed.close();
     this.dependencies.systemControls.setKeepAwake(false);

@@ -56,7 +56,7 @@ export class RecorderStore {
       { autoBind: true },
     );
     dependencies.feed.events.on('frame', this.addFrame);
-    dependencies.target.events.on('change', this.restart);
+    dependencies.target.events.on('change', this.restartRecording);
   }
 
   get isRecording(): boolean {
@@ -79,7 +79,8 @@ export class RecorderStore {
     }
     const mediaId = createUuid();
     const startedAtMs = Date.now();
-    const handleError = (error: unknown): void => this.fail(mediaId, error);
+    const handleError = (error: unknown): void =>
+      this.handleFailure(mediaId, error);
     recordingQueueStore.markRecording(mediaId);
     const checkId = this.createPendingRecording(mediaId, feed.latestFrame);
     this.elapsedMs = 0;
@@ -94,7 +95,7 @@ export class RecorderStore {
         onError: handleError,
       }),
       tickInterval: setInterval(() => {
-        this.setElapsed(Date.now() - startedAtMs);
+        this.setElapsedMs(Date.now() - startedAtMs);
         this.assertFreeStorage().catch(handleError);
       }, TICK_INTERVAL_MS),
     };
@@ -119,7 +120,7 @@ export class RecorderStore {
     onEnd({ reason, video: await this.finishCapture(recording) });
   }
 
-  private restart(): void {
+  private restartRecording(): void {
     if (this.recording) {
       void this.stop('targetChange');
       this.start();
@@ -133,11 +134,11 @@ export class RecorderStore {
     );
   }
 
-  private setElapsed(elapsedMs: number): void {
+  private setElapsedMs(elapsedMs: number): void {
     this.elapsedMs = Math.round(elapsedMs / 1000) * 1000;
   }
 
-  private fail(mediaId: string, error: unknown): void {
+  private handleFailure(mediaId: string, error: unknown): void {
     logHandledError(error);
     if (this.recording?.mediaId === mediaId) {
       const isLowStorage = error instanceof LowStorageError;

@@ -18,7 +18,7 @@ interface Dependencies extends Pick<Services, 'systemControls'> {
 /** Saves the displayed picture as a photo. */
 export class ShutterStore {
   /** Each increment flashes the screen. */
-  releaseCount = 0;
+  captureCount = 0;
 
   constructor(private readonly dependencies: Dependencies) {
     makeAutoObservable<this, 'dependencies'>(
@@ -38,7 +38,7 @@ export class ShutterStore {
     }
     const transform = view.getTransform(frame);
     const capturedAt = new Date().toISOString();
-    this.releaseCount += 1;
+    this.captureCount += 1;
     systemControls.triggerHaptic('capture');
     const isSaved = await snackbarStore.runOrReport(
       'Couldn’t save the photo. Check your phone’s free storage and try again.',

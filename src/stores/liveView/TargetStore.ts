@@ -29,7 +29,7 @@ export class TargetStore {
   readonly events = new EventEmitter<{ change: [] }>();
   readonly automaticChecks: AutomaticChecks;
   side: Side;
-  private chosenCheckId: string | null;
+  private selectedCheckId: string | null;
   /** Orders captures, so that rapid ones create a single Check. */
   private readonly captureQueue = pLimit(1);
   private readonly query: LiveQuery<(CheckCaptures & { check: Check }) | null>;
@@ -39,11 +39,11 @@ export class TargetStore {
     { checkId, side }: InitialTarget,
   ) {
     const { database, preferenceStore } = dependencies;
-    this.chosenCheckId = checkId ?? null;
+    this.selectedCheckId = checkId ?? null;
     this.side = side ?? preferenceStore.values.defaultSide;
     this.automaticChecks = new AutomaticChecks(dependencies);
     this.query = new LiveQuery(database, async () => {
-      const check = await this.findCheck(this.chosenCheckId, this.profileId);
+      const check = await this.findCheck(this.selectedCheckId, this.profileId);
       return (
         check && { check, ...(await readCheckCaptures(database, check.id)) }
       );
@@ -79,7 +79,7 @@ export class TargetStore {
   selectSide(side: Side): void {
     if (side !== this.side) {
       this.side = side;
-      this.rememberSide();
+      this.saveDefaultSide();
       this.events.emit('change');
     }
   }
@@ -101,7 +101,7 @@ export class TargetStore {
   selectNewCheck(): void {
     const profileId = this.profile?.id ?? this.profileId;
     void this.captureQueue(() => {
-      this.automaticChecks.forget(profileId);
+      this.automaticChecks.deleteEntry(profileId);
       this.query.reload();
     });
     this.changeCheck(profileId, null);
@@ -116,10 +116,10 @@ export class TargetStore {
   saveCapture(
     save: (destination: Destination) => Promise<unknown>,
   ): Promise<string> {
-    const { chosenCheckId, profileId, side } = this;
-    this.rememberSide();
+    const { selectedCheckId, profileId, side } = this;
+    this.saveDefaultSide();
     return this.captureQueue(async () => {
-      const check = await this.findCheck(chosenCheckId, profileId);
+      const check = await this.findCheck(selectedCheckId, profileId);
       if (check) {
         await save({ checkId: check.id, side });
         this.automaticChecks.recordCapture(check.id);
@@ -127,7 +127,7 @@ export class TargetStore {
       }
       const checkId = createUuid();
       await save({ checkId, newCheck: { profileId }, side });
-      this.automaticChecks.remember(profileId, checkId);
+      this.automaticChecks.saveEntry(profileId, checkId);
       this.query.reload();
       return checkId;
     });
@@ -139,23 +139,23 @@ export class TargetStore {
 
   /** A chosen Check that has been deleted counts as no choice. */
   private async findCheck(
-    chosenCheckId: string | null,
+    selectedCheckId: string | null,
     profileId: string,
   ): Promise<Check | null> {
-    const chosenCheck = chosenCheckId
-      ? await this.dependencies.database.checks.get(chosenCheckId)
+    const selectedCheck = selectedCheckId
+      ? await this.dependencies.database.checks.get(selectedCheckId)
       : null;
-    return chosenCheck ?? this.automaticChecks.findReusable(profileId);
+    return selectedCheck ?? this.automaticChecks.findReusable(profileId);
   }
 
   private changeCheck(profileId: string, checkId: string | null): void {
     this.dependencies.profileStore.selectProfile(profileId);
-    this.chosenCheckId = checkId;
+    this.selectedCheckId = checkId;
     this.query.reload();
     this.events.emit('change');
   }
 
-  private rememberSide(): void {
+  private saveDefaultSide(): void {
     const { preferenceStore } = this.dependencies;
     if (preferenceStore.values.defaultSide !== this.side) {
       preferenceStore.updateInBackground({ defaultSide: this.side });

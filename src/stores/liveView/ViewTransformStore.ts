@@ -112,19 +112,19 @@ export class ViewTransformStore {
     const { scale, panX, panY } = this.zoom;
     const stepCount = this.isMirrored ? 3 : 1;
     const index = ROTATIONS.indexOf(this.preferences.rotationDegrees);
-    this.remember({
+    this.updatePreferences({
       rotationDegrees: ROTATIONS[(index + stepCount) % ROTATIONS.length],
     });
     this.requestZoom({ scale, panX: -panY, panY: panX });
   }
 
   toggleMirror(): void {
-    this.remember({ isMirrored: !this.isMirrored });
+    this.updatePreferences({ isMirrored: !this.isMirrored });
     this.requestZoom({ ...this.zoom, panX: -this.zoom.panX });
   }
 
   toggleUpright(): void {
-    this.remember({ isUprightEnabled: !this.isUprightEnabled });
+    this.updatePreferences({ isUprightEnabled: !this.isUprightEnabled });
   }
 
   private get preferences(): Preferences {
@@ -136,7 +136,7 @@ export class ViewTransformStore {
     this.requestedZoom = zoom;
   }
 
-  private remember(changes: Partial<Preferences>): void {
+  private updatePreferences(changes: Partial<Preferences>): void {
     this.dependencies.preferenceStore.updateInBackground(changes);
   }
 }

@@ -1,4 +1,4 @@
-import { formatDuration, isolateText } from '../../utils/formatting';
+import { formatMinutesAndSeconds, isolateText } from '../../utils/formatting';
 
 export type EndReason =
   | 'stop'
@@ -32,7 +32,7 @@ export function isInterruption({ reason }: RecordingEnding): boolean {
 
 export function describeVideo({ video }: RecordingEnding): string {
   return video
-    ? `Your ${formatDuration(video.durationMs)} video was saved to ${isolateText(video.checkTitle)}.`
+    ? `Your ${formatMinutesAndSeconds(video.durationMs)} video was saved to ${isolateText(video.checkTitle)}.`
     : 'No video was saved.';
 }
 

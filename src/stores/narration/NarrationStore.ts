@@ -102,7 +102,7 @@ export class NarrationStore {
       return;
     }
     await snackbarStore.runOrReport(RECORDING_FAILURE_TEXT, async () =>
-      this.keepNarration(await microphoneStore.record(this.startPicture)),
+      this.handleNarrationEnd(await microphoneStore.record(this.startPicture)),
     );
     this.stopPicture();
     // After any other ending the app may be in the background, where iOS fails
@@ -192,7 +192,7 @@ export class NarrationStore {
     }
   }
 
-  private keepNarration(narration: AudioRecording | null): void {
+  private handleNarrationEnd(narration: AudioRecording | null): void {
     const { snackbarStore } = this.dependencies;
     this.narration = narration;
     if (this.isClosed) {

@@ -12,7 +12,7 @@ import type { Unsubscribe } from '../../types/tasks';
 import type { LiveActivityStore } from '../liveView/LiveActivityStore';
 import type { SnackbarStore } from '../SnackbarStore';
 
-export type RecordingState =
+export type PendingRecordingState =
   { status: 'recording' | 'failed' } | { status: 'encoding'; fraction: number };
 
 interface Dependencies
@@ -27,7 +27,7 @@ interface Dependencies
  */
 export class RecordingQueueStore {
   readonly files: RecordingFiles;
-  private readonly statesByMediaId = new Map<string, RecordingState>();
+  private readonly statesByMediaId = new Map<string, PendingRecordingState>();
   private readonly encodingQueue = pLimit(1);
   private isForeground = true;
   private foregroundChangeCount = 0;
@@ -56,7 +56,7 @@ export class RecordingQueueStore {
     );
   }
 
-  getState(mediaId: string): RecordingState {
+  getState(mediaId: string): PendingRecordingState {
     return (
       this.statesByMediaId.get(mediaId) ?? { status: 'encoding', fraction: 0 }
     );
@@ -165,7 +165,7 @@ export class RecordingQueueStore {
     }
   }
 
-  private setState(mediaId: string, state: RecordingState): void {
+  private setState(mediaId: string, state: PendingRecordingState): void {
     this.statesByMediaId.set(mediaId, state);
   }
 

@@ -71,7 +71,7 @@ export class CheckDetailStore {
   start(): Unsubscribe {
     return combineUnsubscribes([
       this.texts.start(),
-      reaction(() => this.mediaCounts.value, this.followMedia),
+      reaction(() => this.mediaCounts.value, this.selectSideWithMedia),
       () => this.close().catch(logHandledError),
     ]);
   }
@@ -91,9 +91,10 @@ export class CheckDetailStore {
 
   async swapSides(): Promise<void> {
     const { database, snackbarStore } = this.dependencies;
-    const swap = (): Promise<void> => database.checks.swapSides(this.checkId);
-    if (await snackbarStore.runOrReport(SAVE_FAILURE_TEXT, swap)) {
-      showUndoMessage(snackbarStore, 'Swapped left and right', swap);
+    const writeSwap = (): Promise<void> =>
+      database.checks.swapSides(this.checkId);
+    if (await snackbarStore.runOrReport(SAVE_FAILURE_TEXT, writeSwap)) {
+      showUndoMessage(snackbarStore, 'Swapped left and right', writeSwap);
     }
   }
 
@@ -146,7 +147,7 @@ export class CheckDetailStore {
   }
 
   /** Opens on a side that has media, and leaves an empty one for new media. */
-  private followMedia(
+  private selectSideWithMedia(
     counts: Record<Side, number> | undefined,
     previousCounts: Record<Side, number> | undefined,
   ): void {
@@ -154,10 +155,10 @@ export class CheckDetailStore {
       return;
     }
     const { defaultSide } = this.dependencies.preferenceStore.values;
-    const grownSide = [defaultSide, ...SIDES].find(
+    const sideWithNewMedia = [defaultSide, ...SIDES].find(
       (side) => counts[side] > (previousCounts?.[side] ?? 0),
     );
-    this.side = grownSide ?? this.side ?? defaultSide;
+    this.side = sideWithNewMedia ?? this.side ?? defaultSide;
   }
 
   private async close(): Promise<void> {

@@ -43,7 +43,7 @@ export class ExportStore {
       `Couldn’t share. ${FAILURE_ADVICE}`,
       async () => {
         // The copies stay, because the receiving app may read them later.
-        const staged = await this.stage(files);
+        const staged = await this.stageWithProgress(files);
         if ((await shareSheet.shareFiles(staged.files)) === 'cancelled') {
           throw new CancelledError();
         }
@@ -87,7 +87,7 @@ export class ExportStore {
     });
   }
 
-  private stage(files: ExportFile[]): Promise<StagedFiles> {
+  private stageWithProgress(files: ExportFile[]): Promise<StagedFiles> {
     return this.dependencies.taskStore.run(
       `Preparing ${formatCount(files.length, 'item')}`,
       (options) => stageFiles(this.dependencies, files, options),
@@ -102,7 +102,7 @@ export class ExportStore {
     return snackbarStore.runOrReport(
       `Couldn’t finish the export. ${FAILURE_ADVICE}`,
       async () => {
-        const staged = await this.stage(files);
+        const staged = await this.stageWithProgress(files);
         try {
           await save(staged);
         } finally {

@@ -58,7 +58,7 @@ export class MediaActionStore {
             `Still downloading ${formatCount(missingCount, 'item')}. Try again once sync has finished.`,
           );
         } else if (items.length > 0) {
-          await this.present({ action, items });
+          await this.handleRequest({ action, items });
         }
       },
     );
@@ -99,7 +99,7 @@ export class MediaActionStore {
     );
   }
 
-  private async present(request: MediaActionRequest): Promise<void> {
+  private async handleRequest(request: MediaActionRequest): Promise<void> {
     if (
       request.action === 'share' &&
       !(await this.hasShareOptions(request.items))

@@ -12,23 +12,23 @@ export type SelectionDependencies = Pick<
 export class SelectionStore {
   isActive = false;
   /** Replaced on change: observing each of thousands of ids is slow. */
-  private markedIds: ReadonlySet<string> = new Set();
+  private toggledIds: ReadonlySet<string> = new Set();
 
   constructor(
     private readonly dependencies: SelectionDependencies,
     private readonly getFilter: () => MediaFilter,
   ) {
-    makeAutoObservable<this, 'dependencies' | 'getFilter' | 'markedIds'>(
+    makeAutoObservable<this, 'dependencies' | 'getFilter' | 'toggledIds'>(
       this,
-      { dependencies: false, getFilter: false, markedIds: observableRef },
+      { dependencies: false, getFilter: false, toggledIds: observableRef },
       { autoBind: true },
     );
   }
 
   /** Newest first. Items that were deleted or filtered out are excluded. */
   get selectedIds(): string[] {
-    const { markedIds } = this;
-    return this.selectableIds.filter((id) => markedIds.has(id));
+    const { toggledIds } = this;
+    return this.selectableIds.filter((id) => toggledIds.has(id));
   }
 
   get isAllSelected(): boolean {
@@ -37,13 +37,13 @@ export class SelectionStore {
   }
 
   isSelected(id: string): boolean {
-    return this.markedIds.has(id);
+    return this.toggledIds.has(id);
   }
 
   start(firstId?: string): void {
     this.isActive = true;
     if (firstId !== undefined) {
-      this.markedIds = new Set(this.markedIds).add(firstId);
+      this.toggledIds = new Set(this.toggledIds).add(firstId);
       this.dependencies.systemControls.triggerHaptic('selection');
     }
   }
@@ -54,24 +54,24 @@ export class SelectionStore {
   }
 
   clear(): void {
-    this.markedIds = new Set();
+    this.toggledIds = new Set();
   }
 
   toggle(id: string): void {
-    const markedIds = new Set(this.markedIds);
-    if (!markedIds.delete(id)) {
-      markedIds.add(id);
+    const toggledIds = new Set(this.toggledIds);
+    if (!toggledIds.delete(id)) {
+      toggledIds.add(id);
     }
-    this.markedIds = markedIds;
+    this.toggledIds = toggledIds;
   }
 
   /** Includes the items that the grid has not loaded yet. */
   selectAll(): void {
-    this.markedIds = new Set(this.selectableIds);
+    this.toggledIds = new Set(this.selectableIds);
   }
 
   private get selectableIds(): string[] {
-    return this.isActive ? (this.idQuery.value ?? [...this.markedIds]) : [];
+    return this.isActive ? (this.idQuery.value ?? [...this.toggledIds]) : [];
   }
 
   private get idQuery(): LiveQuery<string[]> {

@@ -24,19 +24,19 @@ export class ReportSelectionStore {
   includesNotes = true;
   includesDetails = true;
   /** `null` until the user chooses: the newest images that fit the limit. */
-  private chosenIds: ReadonlySet<string> | null = null;
+  private manualSelectionIds: ReadonlySet<string> | null = null;
 
   constructor(
     private readonly dependencies: Dependencies,
     private readonly checkId: string,
   ) {
-    makeAutoObservable<this, 'dependencies' | 'checkId' | 'chosenIds'>(
+    makeAutoObservable<this, 'dependencies' | 'checkId' | 'manualSelectionIds'>(
       this,
       {
         dependencies: false,
         checkId: false,
         range: observableRef,
-        chosenIds: observableRef,
+        manualSelectionIds: observableRef,
       },
       { autoBind: true },
     );
@@ -60,8 +60,10 @@ export class ReportSelectionStore {
   }
 
   get selectedIds(): ReadonlySet<string> {
-    const { chosenIds, availableIds } = this;
-    const ids = availableIds.filter((id) => chosenIds?.has(id) ?? true);
+    const { manualSelectionIds, availableIds } = this;
+    const ids = availableIds.filter(
+      (id) => manualSelectionIds?.has(id) ?? true,
+    );
     return new Set(ids.slice(-MAX_REPORT_IMAGE_COUNT));
   }
 
@@ -106,13 +108,13 @@ export class ReportSelectionStore {
   setScope(scope: ReportScope): void {
     if (scope !== this.scope) {
       this.scope = scope;
-      this.chosenIds = null;
+      this.manualSelectionIds = null;
     }
   }
 
   setRange(range: DateRange): void {
     this.range = range;
-    this.chosenIds = null;
+    this.manualSelectionIds = null;
   }
 
   toggleNotes(): void {
@@ -135,26 +137,26 @@ export class ReportSelectionStore {
         `A report holds up to ${MAX_REPORT_IMAGE_COUNT} images. Remove one first.`,
       );
     } else {
-      this.chosenIds = ids.add(media.id);
+      this.manualSelectionIds = ids.add(media.id);
     }
   }
 
   deselect(mediaId: string): void {
     const ids = [...this.selectedIds].filter((id) => id !== mediaId);
-    this.chosenIds = new Set(ids);
+    this.manualSelectionIds = new Set(ids);
   }
 
   selectAll(): void {
-    this.chosenIds = null;
+    this.manualSelectionIds = null;
   }
 
   selectNone(): void {
-    this.chosenIds = new Set();
+    this.manualSelectionIds = new Set();
   }
 
   /** Selects only the images of `side`, or all again when they already are. */
   toggleSide(side: Side): void {
-    this.chosenIds =
+    this.manualSelectionIds =
       side === this.selectedSide ? null : new Set(this.listAvailableIds(side));
   }
 

@@ -75,10 +75,10 @@ export class SubscriptionStore {
 
   /** A failed lookup leaves the tier unchanged. */
   async refresh(): Promise<void> {
-    const sequenceNumber = this.takeSequenceNumber();
+    const sequenceNumber = this.allocateSequenceNumber();
     try {
-      const answer = await this.dependencies.billing.getEntitlement();
-      await this.applyStoreAnswer(answer, sequenceNumber);
+      const storeEntitlement = await this.dependencies.billing.getEntitlement();
+      await this.applyEntitlement(storeEntitlement, sequenceNumber);
     } catch (error) {
       logHandledError(error);
     }
@@ -88,9 +88,9 @@ export class SubscriptionStore {
   async buy(productId: string): Promise<PurchaseResult['outcome']> {
     const result = await this.dependencies.billing.buy(productId);
     if (result.outcome === 'purchased') {
-      await this.applyStoreAnswer(
+      await this.applyEntitlement(
         result.entitlement,
-        this.takeSequenceNumber(),
+        this.allocateSequenceNumber(),
       );
     }
     runInAction(() => {
@@ -102,11 +102,13 @@ export class SubscriptionStore {
 
   /** Returns whether the tier is now paid. Rejects like `buy`. */
   async restore(): Promise<boolean> {
-    const startSequenceNumber = this.takeSequenceNumber();
-    const answer = await this.dependencies.billing.restore();
-    await this.applyStoreAnswer(
-      answer,
-      answer?.active ? this.takeSequenceNumber() : startSequenceNumber,
+    const startSequenceNumber = this.allocateSequenceNumber();
+    const storeEntitlement = await this.dependencies.billing.restore();
+    await this.applyEntitlement(
+      storeEntitlement,
+      storeEntitlement?.active
+        ? this.allocateSequenceNumber()
+        : startSequenceNumber,
     );
     return this.tier === 'paid';
   }
@@ -119,13 +121,13 @@ export class SubscriptionStore {
    * Orders the store's answers. A lookup takes its number when it starts and a
    * purchase when it ends, so a slow lookup cannot undo a purchase.
    */
-  private takeSequenceNumber(): number {
+  private allocateSequenceNumber(): number {
     return ++this.lastSequenceNumber;
   }
 
   /** `null` means no current subscription, which lapses a cached one. */
-  private async applyStoreAnswer(
-    answer: Entitlement | null,
+  private async applyEntitlement(
+    storeEntitlement: Entitlement | null,
     sequenceNumber: number,
   ): Promise<void> {
     if (sequenceNumber < this.appliedSequenceNumber) {
@@ -133,13 +135,13 @@ export class SubscriptionStore {
     }
     this.appliedSequenceNumber = sequenceNumber;
     this.entitlement =
-      answer ??
+      storeEntitlement ??
       (this.entitlement && {
         ...this.entitlement,
         active: false,
         lastVerified: new Date().toISOString(),
       });
-    if (answer?.active) {
+    if (storeEntitlement?.active) {
       this.isPurchasePending = false;
     }
     if (this.entitlement) {

@@ -47,7 +47,9 @@ export class MicrophoneStore {
     void this.refreshPermission();
     return this.dependencies.systemControls.addForegroundListener(
       (isForeground) =>
-        isForeground ? this.refreshPermission() : this.end('background'),
+        isForeground
+          ? this.refreshPermission()
+          : this.endRecording('background'),
     );
   }
 
@@ -75,7 +77,7 @@ export class MicrophoneStore {
   }
 
   stop(): void {
-    this.end('stopped');
+    this.endRecording('stopped');
   }
 
   openSettings(): void {
@@ -93,7 +95,7 @@ export class MicrophoneStore {
     await audioRecorder.start({
       outputPath: path,
       onProgress: this.handleProgress,
-      onInterrupted: () => this.end('interrupted'),
+      onInterrupted: () => this.endRecording('interrupted'),
     });
     this.setStatus('recording');
     systemControls.setKeepAwake(true);
@@ -110,11 +112,11 @@ export class MicrophoneStore {
     this.durationMs = durationMs;
     this.levels = [...this.levels, level].slice(-LEVEL_HISTORY_LENGTH);
     if (durationMs >= MAX_VOICE_NOTE_DURATION_MS) {
-      this.end('limit');
+      this.endRecording('limit');
     }
   }
 
-  private end(reason: AudioEndReason): void {
+  private endRecording(reason: AudioEndReason): void {
     this.resolveEnd?.(reason);
     this.resolveEnd = null;
   }

@@ -52,7 +52,7 @@ export class VoicePlayerStore {
       return;
     }
     const path = mediaFiles.getPath(note.filePath);
-    this.select(note);
+    this.selectNote(note);
     const { isLoaded, positionMs } = this;
     this.isPlaying = true;
     this.isLoaded = true;
@@ -81,7 +81,7 @@ export class VoicePlayerStore {
 
   /** A note that is not loaded yet starts at `positionMs` when it is played. */
   async seek(note: VoiceNote, positionMs: number): Promise<void> {
-    this.select(note);
+    this.selectNote(note);
     this.positionMs = positionMs;
     if (this.isLoaded) {
       await this.runCommand(() =>
@@ -98,7 +98,7 @@ export class VoicePlayerStore {
     }
   }
 
-  private select(note: VoiceNote): void {
+  private selectNote(note: VoiceNote): void {
     if (!this.isCurrent(note.id)) {
       void this.stop();
       this.noteId = note.id;

@@ -39,7 +39,7 @@ export class VoiceRecorderStore {
   /** Runs at launch, and saves the recordings that an earlier run could not. */
   async recoverUnsaved(): Promise<void> {
     for (const note of await this.unsavedFiles.list()) {
-      await this.save({ ...note, endReason: 'stopped' });
+      await this.saveNote({ ...note, endReason: 'stopped' });
     }
   }
 
@@ -58,7 +58,7 @@ export class VoiceRecorderStore {
     await snackbarStore.runOrReport(RECORDING_FAILURE_TEXT, async () => {
       const recording = await microphoneStore.record();
       if (recording) {
-        await this.save({ ...recording, owner });
+        await this.saveNote({ ...recording, owner });
       }
     });
   }
@@ -66,7 +66,7 @@ export class VoiceRecorderStore {
   async retrySave(note: UnsavedVoiceNote): Promise<void> {
     if (this.unsavedNotes.includes(note)) {
       this.removeUnsaved(note);
-      await this.save(note);
+      await this.saveNote(note);
     }
   }
 
@@ -77,7 +77,7 @@ export class VoiceRecorderStore {
       .catch(logHandledError);
   }
 
-  private async save(note: UnsavedVoiceNote): Promise<void> {
+  private async saveNote(note: UnsavedVoiceNote): Promise<void> {
     const { mediaFiles, snackbarStore } = this.dependencies;
     if (note.durationMs < MIN_AUDIO_DURATION_MS) {
       snackbarStore.showMessage(TOO_SHORT_TEXT);

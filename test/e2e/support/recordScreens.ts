@@ -18,12 +18,12 @@ export async function openCheck(page: Page, title: string, side?: string) {
   }
 }
 
-export async function chooseMenuItem(page: Page, name: string) {
+export async function selectMenuItem(page: Page, name: string) {
   await getButton(page, 'More actions').click();
   await getButton(page, name).click();
 }
 
-export async function chooseFilter(page: Page, name: string, option: string) {
+export async function selectFilter(page: Page, name: string, option: string) {
   await getButton(page, `${name}:`).click();
   await page.getByRole('radio', { name: option, exact: true }).click();
 }

@@ -10,12 +10,12 @@ export async function openReport(page: Page, checkTitle: string) {
   await expect(getButton(page, 'Create and share PDF')).toBeEnabled();
 }
 
-export async function choosePaper(page: Page, paper: 'A4' | 'Letter') {
+export async function selectPaper(page: Page, paper: 'A4' | 'Letter') {
   await getButton(page, 'Paper').click();
   await page.getByRole('radio', { name: paper }).click();
 }
 
-export async function chooseLastThreeMonths(page: Page) {
+export async function selectLastThreeMonths(page: Page) {
   await page.getByRole('tab', { name: 'Date range' }).click();
   await page.getByRole('radio', { name: 'Last 3 months' }).click();
 }

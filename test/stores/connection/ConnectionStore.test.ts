@@ -26,12 +26,12 @@ afterEach(() => jest.useRealTimers());
 
 describe('the connection check', () => {
   it('is needed until an otoscope passes, and not after a relaunch', async () => {
-    expect(store.needsCheck).toBe(true);
+    expect(store.needsConnectionCheck).toBe(true);
 
     await runCheck();
 
-    expect(store.needsCheck).toBe(false);
-    expect((await relaunchStore()).needsCheck).toBe(false);
+    expect(store.needsConnectionCheck).toBe(false);
+    expect((await relaunchStore()).needsConnectionCheck).toBe(false);
   });
 
   it('stores the Device record', async () => {
@@ -53,7 +53,7 @@ describe('the connection check', () => {
 
     await runCheck();
 
-    expect(store.needsCheck).toBe(true);
+    expect(store.needsConnectionCheck).toBe(true);
   });
 
   it('does not pass an otoscope that sends no picture', async () => {
@@ -62,7 +62,7 @@ describe('the connection check', () => {
     await runCheck();
 
     expect(store.result.kind).toBe('noFrame');
-    expect((await relaunchStore()).needsCheck).toBe(true);
+    expect((await relaunchStore()).needsConnectionCheck).toBe(true);
   });
 
   it('passes although the Device record cannot be written', async () => {
@@ -73,7 +73,7 @@ describe('the connection check', () => {
 
     await runCheck();
 
-    expect(store.needsCheck).toBe(false);
+    expect(store.needsConnectionCheck).toBe(false);
     warn.mockRestore();
   });
 

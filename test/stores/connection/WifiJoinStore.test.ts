@@ -32,7 +32,7 @@ it.each(['permissionDenied', 'locationOff', 'wifiOff'])(
 
     await store.findNetworks();
 
-    expect(store.problem).toBe(scanOutcome);
+    expect(store.failureReason).toBe(scanOutcome);
   },
 );
 
@@ -62,8 +62,8 @@ it.each([
 
     expect(await store.joinNetwork('Soulear-4F21')).toBe(false);
     expect(store).toMatchObject({
-      problem: joinOutcome,
-      rememberedName: null,
+      failureReason: joinOutcome,
+      lastJoinedName: null,
       pendingName: null,
     });
   },
@@ -77,5 +77,5 @@ it('reports a rejected join request', async () => {
 
   await store.joinNetwork('Soulear-4F21');
 
-  expect(store.problem).toBe('failed');
+  expect(store.failureReason).toBe('failed');
 });

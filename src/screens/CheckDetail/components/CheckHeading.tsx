@@ -26,7 +26,7 @@ export const CheckHeading = observer(function CheckHeading({
   const profileName = useProfileStore().findProfile(check.profileId)?.name;
   const date = useDateFormatter().formatDateTime(check.checkedAt, 'weekday');
   const [isEditingTitle, setIsEditingTitle] = useState(false);
-  const [isChoosingDate, setIsChoosingDate] = useState(false);
+  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const errorMessage = texts.getErrorMessage('title');
 
   return (
@@ -67,7 +67,7 @@ export const CheckHeading = observer(function CheckHeading({
         label={`${profileName}, ${date}. Change date`}
         onPress={() => {
           Keyboard.dismiss();
-          setIsChoosingDate(true);
+          setIsDateSheetOpen(true);
         }}
         style={styles.date}
       >
@@ -76,12 +76,12 @@ export const CheckHeading = observer(function CheckHeading({
         </AppText>
         <AppIcon name="chevron-down" size={18} color={palette.textMuted} />
       </PressTarget>
-      {isChoosingDate && (
+      {isDateSheetOpen && (
         <DateTimeSheet
           title="Date and time"
           timestamp={check.checkedAt}
           onSelect={setDate}
-          onClose={() => setIsChoosingDate(false)}
+          onClose={() => setIsDateSheetOpen(false)}
         />
       )}
     </View>

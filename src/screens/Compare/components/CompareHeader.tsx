@@ -34,7 +34,7 @@ export const CompareHeader = observer(function CompareHeader({
   const profileName =
     useProfileStore().findProfile(store.profileId)?.name ?? '';
   const isLandscape = useIsLandscape();
-  const [isChoosingSide, setIsChoosingSide] = useState(false);
+  const [isSideSheetOpen, setIsSideSheetOpen] = useState(false);
   const sideTitle = SIDE_TITLES[store.side];
   const canStack = !isLandscape && Boolean(store.selection.value?.pair);
 
@@ -44,7 +44,7 @@ export const CompareHeader = observer(function CompareHeader({
         center={
           <PressTarget
             label={`${profileName}, ${sideTitle}, change side`}
-            onPress={() => setIsChoosingSide(true)}
+            onPress={() => setIsSideSheetOpen(true)}
             style={styles.title}
           >
             <AppText {...TITLE_PROPS} style={styles.name}>
@@ -68,7 +68,7 @@ export const CompareHeader = observer(function CompareHeader({
           )
         }
       />
-      {isChoosingSide && (
+      {isSideSheetOpen && (
         <MenuSheet
           title="Side to compare"
           items={SIDES.map((side) => ({
@@ -78,7 +78,7 @@ export const CompareHeader = observer(function CompareHeader({
             isChecked: side === store.side,
             onPress: () => store.selectSide(side),
           }))}
-          onClose={() => setIsChoosingSide(false)}
+          onClose={() => setIsSideSheetOpen(false)}
         />
       )}
     </>

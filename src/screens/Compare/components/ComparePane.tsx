@@ -36,14 +36,14 @@ export const ComparePane = observer(function ComparePane({
   const pane = useScreenStore(
     (stores) => new ComparePaneStore(stores, check.id, store.side),
   );
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const heading = (
     <PaneHeading
       name={name}
       check={check}
       otherCheck={otherCheck}
       isNarrow={hasSideColumn}
-      onPress={() => setIsChoosing(true)}
+      onPress={() => setIsPickerOpen(true)}
     />
   );
   const strip = <ThumbnailStrip pane={pane} isVertical={hasSideColumn} />;
@@ -78,12 +78,12 @@ export const ComparePane = observer(function ComparePane({
       ) : (
         strip
       )}
-      {isChoosing && (
+      {isPickerOpen && (
         <CheckPicker
           store={store}
           currentCheckId={check.id}
           otherCheckId={otherCheck.id}
-          onClose={() => setIsChoosing(false)}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </View>

@@ -7,9 +7,9 @@ import { useConnectionStore } from '../../../hooks/storeHooks';
 import { useSettingsLinks } from '../useSettingsLinks';
 import { NetworkList } from './NetworkList';
 import { NetworkNameForm } from './NetworkNameForm';
-import type { JoinProblem } from '../../../stores/connection/WifiJoinStore';
+import type { JoinFailureReason } from '../../../stores/connection/WifiJoinStore';
 
-const PROBLEM_MESSAGES: Record<JoinProblem, string> = {
+const FAILURE_MESSAGES: Record<JoinFailureReason, string> = {
   cancelled:
     'The request to join was cancelled. Choose the network again when you’re ready.',
   notFound:
@@ -32,7 +32,7 @@ export const JoinSheet = observer(function JoinSheet({
   const { wifiJoin } = useConnectionStore();
   const { openAppSettings, openWifiSettings } = useSettingsLinks();
   const [isTypingName, setIsTypingName] = useState(false);
-  const { problem } = wifiJoin;
+  const { failureReason } = wifiJoin;
 
   useEffect(() => {
     void wifiJoin.findNetworks();
@@ -57,12 +57,12 @@ export const JoinSheet = observer(function JoinSheet({
       onClose={onClose}
       footer={
         <>
-          {problem !== null && (
+          {failureReason !== null && (
             <AppText role="alert" tone="danger" maxFontSizeMultiplier={1.5}>
-              {PROBLEM_MESSAGES[problem]}
+              {FAILURE_MESSAGES[failureReason]}
             </AppText>
           )}
-          {problem === 'permissionDenied' && (
+          {failureReason === 'permissionDenied' && (
             <ActionButton
               label="Allow in Settings"
               onPress={() => closeAndOpen(openAppSettings)}

@@ -17,7 +17,7 @@ export const NetworkList = observer(function NetworkList({
   onTypeName,
 }: NetworkListProps): JSX.Element {
   const { wifiJoin } = useConnectionStore();
-  const { canScan, networkNames, pendingName, rememberedName } = wifiJoin;
+  const { canScan, networkNames, pendingName, lastJoinedName } = wifiJoin;
   const isJoining = pendingName !== null;
   const spinner = (
     <ActivityIndicator aria-hidden color={usePalette().accentText} />
@@ -43,14 +43,14 @@ export const NetworkList = observer(function NetworkList({
           key={name}
           icon="wifi"
           title={name}
-          value={name === rememberedName ? 'Last used' : undefined}
+          value={name === lastJoinedName ? 'Last used' : undefined}
           kind={name === pendingName ? 'action' : 'navigation'}
           trailing={name === pendingName && spinner}
           isDisabled={isJoining && name !== pendingName}
           onPress={() => onJoin(name)}
         />
       ))}
-      {networkNames.length === 0 && wifiJoin.problem === null && (
+      {networkNames.length === 0 && wifiJoin.failureReason === null && (
         <ListRow
           icon="wifi-off"
           title="No otoscope found"

@@ -28,7 +28,7 @@ export const LibraryFilters = observer(function LibraryFilters({
 }): JSX.Element {
   const { profiles } = useProfileStore();
   const dateFormatter = useDateFormatter();
-  const [isChoosingDates, setIsChoosingDates] = useState(false);
+  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const { capturedFrom: from, capturedBefore: before } = filter;
   const range = from && before ? { from, before } : null;
   const rangeText = range && formatDateRange(range, dateFormatter);
@@ -73,16 +73,16 @@ export const LibraryFilters = observer(function LibraryFilters({
           label={`Date: ${rangeText ?? 'Any date'}`}
           isSelected={range !== null}
           hasMenu
-          onPress={() => setIsChoosingDates(true)}
+          onPress={() => setIsDateSheetOpen(true)}
         />
       </ScrollView>
-      {isChoosingDates && (
+      {isDateSheetOpen && (
         <DateRangeSheet
           title="Date"
           range={range}
           onSelect={setRange}
           onClear={() => setRange()}
-          onClose={() => setIsChoosingDates(false)}
+          onClose={() => setIsDateSheetOpen(false)}
         />
       )}
     </View>

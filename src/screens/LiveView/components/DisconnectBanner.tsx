@@ -46,7 +46,7 @@ export const DisconnectBanner = observer(function DisconnectBanner({
     return () => clearTimeout(timeout);
   }, [isRetrying]);
 
-  function retry(): void {
+  function retryConnection(): void {
     setIsRetrying(true);
     feed.retry();
   }
@@ -93,7 +93,7 @@ export const DisconnectBanner = observer(function DisconnectBanner({
           variant={needsToJoin ? 'secondary' : 'primary'}
           icon="refresh"
           isBusy={isRetrying}
-          onPress={retry}
+          onPress={retryConnection}
         />
         <TextButton
           label="Check the connection"
@@ -101,7 +101,10 @@ export const DisconnectBanner = observer(function DisconnectBanner({
         />
       </ScrollView>
       {isJoinSheetOpen && (
-        <JoinSheet onJoined={retry} onClose={() => setIsJoinSheetOpen(false)} />
+        <JoinSheet
+          onJoined={retryConnection}
+          onClose={() => setIsJoinSheetOpen(false)}
+        />
       )}
     </>
   );

@@ -31,8 +31,8 @@ export const HiddenControlsNotice = observer(function HiddenControlsNotice({
 }): JSX.Element | null {
   const { profile, side } = target;
   const isHintRecent = useIsRecent(feed.hasPicture);
-  const isPhotoRecent = useIsRecent(shutter.releaseCount);
-  const hasPhoto = shutter.releaseCount > 0;
+  const isPhotoRecent = useIsRecent(shutter.captureCount);
+  const hasPhoto = shutter.captureCount > 0;
   if (areControlsVisible) {
     return null;
   }

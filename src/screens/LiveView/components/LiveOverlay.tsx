@@ -19,15 +19,15 @@ const MIN_SINGLE_COLUMN_HEIGHT = 600;
 
 interface LiveOverlayProps {
   store: LiveViewStore;
-  onChooseTarget: () => void;
-  onChooseTimer: () => void;
+  onOpenTargetSheet: () => void;
+  onOpenTimerSheet: () => void;
 }
 
 /** Arranges everything that lies over the picture. Touches pass between it. */
 export const LiveOverlay = observer(function LiveOverlay({
   store,
-  onChooseTarget,
-  onChooseTimer,
+  onOpenTargetSheet,
+  onOpenTimerSheet,
 }: LiveOverlayProps): JSX.Element {
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
@@ -48,7 +48,7 @@ export const LiveOverlay = observer(function LiveOverlay({
         <TopBar
           store={store}
           isSingleRow={layout !== 'stacked'}
-          onChooseTarget={onChooseTarget}
+          onOpenTargetSheet={onOpenTargetSheet}
         />
       )}
       <View style={styles.middle}>
@@ -57,13 +57,13 @@ export const LiveOverlay = observer(function LiveOverlay({
             <ControlScrim>
               <ToolBar
                 store={store}
-                onChooseTimer={onChooseTimer}
+                onOpenTimerSheet={onOpenTimerSheet}
                 style={isShort ? styles.toolGrid : styles.toolColumn}
               />
             </ControlScrim>
           </View>
         )}
-        <View style={styles.stage}>
+        <View style={styles.pictureArea}>
           <StatusRow store={store} />
           <View style={styles.center}>
             <CenterNotice store={store} />
@@ -82,7 +82,7 @@ export const LiveOverlay = observer(function LiveOverlay({
           <View style={layout === 'wide' ? styles.wideBar : styles.stackedBar}>
             <ToolBar
               store={store}
-              onChooseTimer={onChooseTimer}
+              onOpenTimerSheet={onOpenTimerSheet}
               style={styles.row}
             />
             <CaptureBar store={store} style={styles.row} />
@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   edge: { justifyContent: 'center', pointerEvents: 'box-none' },
-  stage: { flex: 1, pointerEvents: 'box-none' },
+  pictureArea: { flex: 1, pointerEvents: 'box-none' },
   center: {
     flex: 1,
     alignItems: 'center',

@@ -22,7 +22,7 @@ export function ShutterFlash({
   useEffect(
     () =>
       reaction(
-        () => shutter.releaseCount,
+        () => shutter.captureCount,
         () =>
           opacity.set(
             withSequence(

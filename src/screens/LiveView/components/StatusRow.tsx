@@ -7,7 +7,7 @@ import {
 } from '../../../stores/liveView/CaptureTimerStore';
 import { space } from '../../../theme/metrics';
 import { overlayColors } from '../../../theme/palettes';
-import { formatDuration } from '../../../utils/formatting';
+import { formatMinutesAndSeconds } from '../../../utils/formatting';
 import { StatusPill } from './StatusPill';
 import type { LiveViewStore } from '../../../stores/liveView/LiveViewStore';
 import type { JSX } from 'react';
@@ -20,10 +20,10 @@ export const StatusRow = observer(function StatusRow({
 }): JSX.Element {
   const palette = usePalette();
   const { phase } = captureTimer;
-  const elapsed = formatDuration(recorder.elapsedMs);
+  const elapsed = formatMinutesAndSeconds(recorder.elapsedMs);
   const recordingTime =
     phase?.kind === 'video'
-      ? `${elapsed} of ${formatDuration(TIMER_VIDEO_DURATION_MS)}`
+      ? `${elapsed} of ${formatMinutesAndSeconds(TIMER_VIDEO_DURATION_MS)}`
       : elapsed;
 
   return (

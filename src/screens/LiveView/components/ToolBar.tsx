@@ -6,13 +6,13 @@ import type { JSX } from 'react';
 
 interface ToolBarProps {
   store: LiveViewStore;
-  onChooseTimer: () => void;
+  onOpenTimerSheet: () => void;
   style: StyleProp<ViewStyle>;
 }
 
 export const ToolBar = observer(function ToolBar({
   store: { feed, view, captureTimer },
-  onChooseTimer,
+  onOpenTimerSheet,
   style,
 }: ToolBarProps): JSX.Element {
   // A short pause leaves the tools enabled, so that they do not flicker.
@@ -57,7 +57,7 @@ export const ToolBar = observer(function ToolBar({
         icon="timer-outline"
         isActive={isTimerRunning}
         isDisabled={isOffline}
-        onPress={isTimerRunning ? captureTimer.stop : onChooseTimer}
+        onPress={isTimerRunning ? captureTimer.stop : onOpenTimerSheet}
       />
       {feed.identity?.hasLight && (
         <ToolButton

@@ -20,14 +20,14 @@ const SIDE_TITLE_SEGMENTS = SIDES.map((side) => ({
 interface TopBarProps {
   store: LiveViewStore;
   isSingleRow: boolean;
-  onChooseTarget: () => void;
+  onOpenTargetSheet: () => void;
 }
 
 /** Close, the target and the battery. */
 export const TopBar = observer(function TopBar({
   store: { feed, target },
   isSingleRow,
-  onChooseTarget,
+  onOpenTargetSheet,
 }: TopBarProps): JSX.Element {
   const navigation = useNavigation();
   const palette = usePalette();
@@ -51,7 +51,7 @@ export const TopBar = observer(function TopBar({
           onPress={() => navigation.goBack()}
         />
         <View style={[styles.target, isSingleRow && styles.compactTarget]}>
-          <TargetChip target={target} onPress={onChooseTarget} />
+          <TargetChip target={target} onPress={onOpenTargetSheet} />
         </View>
         {isSingleRow && <View style={styles.sides}>{sideControl}</View>}
         <BatteryLevel feed={feed} />

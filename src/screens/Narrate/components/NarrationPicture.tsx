@@ -4,7 +4,7 @@ import { StatusPanel } from '../../../components/StatusPanel';
 import { VideoPicture } from '../../../components/video/VideoPicture';
 import { SlideshowStore } from '../../../stores/narration/SlideshowStore';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
-import { PhotoChooser } from './PhotoChooser';
+import { PhotoPicker } from './PhotoPicker';
 import { SlidePicture } from './SlidePicture';
 import type { NarrationStore } from '../../../stores/narration/NarrationStore';
 import type { JSX } from 'react';
@@ -17,7 +17,7 @@ export const NarrationPicture = observer(function NarrationPicture({
   const picture = preview ?? sourcePicture;
   if (picture instanceof SlideshowStore) {
     return phase === 'ready' ? (
-      <PhotoChooser slideshow={picture} />
+      <PhotoPicker slideshow={picture} />
     ) : (
       <SlidePicture photo={picture.currentSlide} />
     );

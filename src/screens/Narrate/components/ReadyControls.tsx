@@ -5,13 +5,13 @@ import { MicrophoneNotice } from '../../../components/voice/MicrophoneNotice';
 import { useMicrophoneStore } from '../../../hooks/storeHooks';
 import { usePlusFeature } from '../../../hooks/usePlusFeature';
 import { MAX_AUDIO_MINUTES } from '../../../stores/voice/audioEndings';
-import { formatDuration } from '../../../utils/formatting';
+import { formatMinutesAndSeconds } from '../../../utils/formatting';
 import type { NarrationStore } from '../../../stores/narration/NarrationStore';
 import type { JSX } from 'react';
 
 function getInstructions({ media, canRecord }: NarrationStore): string {
   if (media.type === 'video') {
-    const duration = formatDuration(media.durationMs ?? 0);
+    const duration = formatMinutesAndSeconds(media.durationMs ?? 0);
     return `Speak while the video plays (${duration}). If you finish early, the narrated copy ends there.`;
   }
   return canRecord

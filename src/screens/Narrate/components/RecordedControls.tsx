@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { END_EXPLANATIONS } from '../../../stores/voice/audioEndings';
-import { formatDuration } from '../../../utils/formatting';
+import { formatMinutesAndSeconds } from '../../../utils/formatting';
 import { RecordAgainButton } from './RecordAgainButton';
 import type { NarrationStore } from '../../../stores/narration/NarrationStore';
 import type { JSX } from 'react';
@@ -16,7 +16,7 @@ export const RecordedControls = observer(function RecordedControls({
   const { endReason = 'stopped', durationMs = 0 } = store.narration ?? {};
   const message = [
     END_EXPLANATIONS[endReason],
-    `Your narration (${formatDuration(durationMs)}) is kept.`,
+    `Your narration (${formatMinutesAndSeconds(durationMs)}) is kept.`,
   ]
     .filter(Boolean)
     .join(' ');

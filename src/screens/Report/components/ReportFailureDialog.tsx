@@ -12,7 +12,7 @@ export const ReportFailureDialog = observer(function ReportFailureDialog({
   store: ReportStore;
 }): JSX.Element | null {
   const dateFormatter = useDateFormatter();
-  const { onPress: share } = usePlusFeature('report', store.share);
+  const { onPress: shareReport } = usePlusFeature('report', store.share);
   if (!store.failure) {
     return null;
   }
@@ -21,12 +21,12 @@ export const ReportFailureDialog = observer(function ReportFailureDialog({
     ? `The ${media.type} from ${dateFormatter.formatDateTime(media.capturedAt)} (${SIDE_TITLES[media.side]}) can’t be read. You can make the report without it.`
     : 'Your choices are kept. If it fails again, free some storage or choose fewer images.';
 
-  function retry(): void {
+  function retryReport(): void {
     if (media) {
       store.selection.deselect(media.id);
     }
     store.dismissFailure();
-    share();
+    shareReport();
   }
 
   return (
@@ -34,7 +34,7 @@ export const ReportFailureDialog = observer(function ReportFailureDialog({
       title="Couldn’t create the PDF"
       message={message}
       confirmLabel={media ? 'Leave it out' : 'Try again'}
-      onConfirm={retry}
+      onConfirm={retryReport}
       onCancel={store.dismissFailure}
     />
   );

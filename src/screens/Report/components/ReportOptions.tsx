@@ -19,7 +19,7 @@ export const ReportOptions = observer(function ReportOptions({
   store: ReportStore;
 }): JSX.Element {
   const { selection } = store;
-  const [isChoosingPaper, setIsChoosingPaper] = useState(false);
+  const [isPaperSheetOpen, setIsPaperSheetOpen] = useState(false);
   return (
     <View style={styles.options}>
       <ListGroup
@@ -44,10 +44,10 @@ export const ReportOptions = observer(function ReportOptions({
           icon="file-outline"
           title="Paper"
           value={PAPERS.find(({ paper }) => paper === store.paper)?.title}
-          onPress={() => setIsChoosingPaper(true)}
+          onPress={() => setIsPaperSheetOpen(true)}
         />
       </ListGroup>
-      {isChoosingPaper && (
+      {isPaperSheetOpen && (
         <MenuSheet
           title="Paper"
           items={PAPERS.map(({ paper, title, value }) => ({
@@ -57,7 +57,7 @@ export const ReportOptions = observer(function ReportOptions({
             isChecked: paper === store.paper,
             onPress: () => store.setPaper(paper),
           }))}
-          onClose={() => setIsChoosingPaper(false)}
+          onClose={() => setIsPaperSheetOpen(false)}
         />
       )}
     </View>

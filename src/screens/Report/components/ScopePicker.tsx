@@ -34,7 +34,7 @@ export const ScopePicker = observer(function ScopePicker({
   selection: ReportSelectionStore;
 }): JSX.Element {
   const dateFormatter = useDateFormatter();
-  const [isChoosingDates, setIsChoosingDates] = useState(false);
+  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const rangeText = formatDateRange(range, dateFormatter);
   const selectedPreset = PRESETS.find(({ dayCount }) => {
     const { from, before } = createRecentRange(dayCount);
@@ -68,17 +68,17 @@ export const ScopePicker = observer(function ScopePicker({
             <ListRow
               icon="calendar-range-outline"
               title={rangeText}
-              onPress={() => setIsChoosingDates(true)}
+              onPress={() => setIsDateSheetOpen(true)}
             />
           </ListGroup>
         </>
       )}
-      {isChoosingDates && (
+      {isDateSheetOpen && (
         <DateRangeSheet
           title="Date range"
           range={range}
           onSelect={setRange}
-          onClose={() => setIsChoosingDates(false)}
+          onClose={() => setIsDateSheetOpen(false)}
         />
       )}
     </View>

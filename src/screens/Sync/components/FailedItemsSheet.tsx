@@ -18,7 +18,7 @@ import type { JSX } from 'react';
 
 const MAX_LISTED_COUNT = 50;
 
-const LOOK_BY_KIND: Record<
+const LABELS_BY_KIND: Record<
   FailedItem['kind'],
   { name: string; icon: IconName }
 > = {
@@ -64,8 +64,8 @@ export const FailedItemsSheet = observer(function FailedItemsSheet({
           .map(({ id, kind, errorCode, timestamp }) => (
             <ListRow
               key={id}
-              icon={LOOK_BY_KIND[kind].icon}
-              title={`${LOOK_BY_KIND[kind].name} · ${dateFormatter.formatDateTime(timestamp)}`}
+              icon={LABELS_BY_KIND[kind].icon}
+              title={`${LABELS_BY_KIND[kind].name} · ${dateFormatter.formatDateTime(timestamp)}`}
               subtitle={REASON_BY_CODE[errorCode]}
             />
           ))}

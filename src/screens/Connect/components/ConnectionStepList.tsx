@@ -3,12 +3,15 @@ import { AppIcon } from '../../../components/AppIcon';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { usePalette } from '../../../hooks/usePalette';
-import { CHECK_STEPS, type CheckStep } from '../../../otoscope/checkConnection';
+import {
+  CONNECTION_STEPS,
+  type ConnectionStep,
+} from '../../../otoscope/checkConnection';
 import type { JSX } from 'react';
 
 type StepStatus = 'waiting' | 'running' | 'passed';
 
-const STEP_TITLES: Record<CheckStep, Record<StepStatus, string>> = {
+const STEP_TITLES: Record<ConnectionStep, Record<StepStatus, string>> = {
   reach: {
     waiting: 'Reach the otoscope',
     running: 'Reaching the otoscope…',
@@ -49,17 +52,17 @@ function StepMark({ status }: { status: StepStatus }): JSX.Element {
 }
 
 /** Without `runningStep`, every step has passed. */
-export function CheckStepList({
+export function ConnectionStepList({
   runningStep,
 }: {
-  runningStep?: CheckStep;
+  runningStep?: ConnectionStep;
 }): JSX.Element {
   const passedCount = runningStep
-    ? CHECK_STEPS.indexOf(runningStep)
-    : CHECK_STEPS.length;
+    ? CONNECTION_STEPS.indexOf(runningStep)
+    : CONNECTION_STEPS.length;
   return (
     <ListGroup>
-      {CHECK_STEPS.map((step, stepIndex) => {
+      {CONNECTION_STEPS.map((step, stepIndex) => {
         const status = getStepStatus(stepIndex, passedCount);
         return (
           <ListRow

@@ -7,7 +7,7 @@ import { MAX_COLUMN_WIDTH, SCREEN_MARGIN, space } from '../../../theme/metrics';
 import type { SlideshowStore } from '../../../stores/narration/SlideshowStore';
 import type { JSX } from 'react';
 
-export const PhotoChooser = observer(function PhotoChooser({
+export const PhotoPicker = observer(function PhotoPicker({
   slideshow: { photos, slides, togglePhoto },
 }: {
   slideshow: SlideshowStore;

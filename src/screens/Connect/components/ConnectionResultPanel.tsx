@@ -1,14 +1,14 @@
-import { type JSX } from 'react';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { StatusPanel } from '../../../components/StatusPanel';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { describeResult } from '../describeResult';
-import { CheckStepList } from './CheckStepList';
+import { ConnectionStepList } from './ConnectionStepList';
 import { DeviceCard } from './DeviceCard';
 import type { ConnectionResult } from '../../../otoscope/checkConnection';
+import type { JSX } from 'react';
 
-export function CheckResult({
+export function ConnectionResultPanel({
   result,
 }: {
   result: ConnectionResult;
@@ -27,7 +27,7 @@ export function CheckResult({
         tone={isCompatible ? 'neutral' : 'warning'}
       />
       {isCompatible ? (
-        <CheckStepList />
+        <ConnectionStepList />
       ) : (
         <ListGroup>
           {advice.map((step, stepIndex) => (
