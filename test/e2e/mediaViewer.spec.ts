@@ -75,6 +75,13 @@ test.describe('with photos', () => {
     await expect(page.getByText('2 of 3')).toBeVisible();
   });
 
+  test('a double tap on Delete deletes one item', async ({ page }) => {
+    await getButton(page, 'Delete').dblclick();
+
+    await expect(getButton(page, 'Delete')).toBeEnabled();
+    await expect(page.getByText('2 of 2')).toBeVisible();
+  });
+
   test('deleting the last item returns to the Check', async ({ page }) => {
     for (const position of ['2 of 3', '2 of 2', '1 of 1']) {
       await expect(page.getByText(position)).toBeVisible();

@@ -48,6 +48,14 @@ test('acceptance 5: switching the otoscope off shows the banner and saves the vi
   await expect(page.getByRole('button', { name: /^Video, 0:/ })).toBeVisible();
 });
 
+test('a double tap on Record keeps recording', async ({ page }) => {
+  await page.getByRole('button', { name: 'Record video' }).dblclick();
+
+  await expect(
+    page.getByRole('status', { name: /^Recording, 0:0[1-9]/ }),
+  ).toBeVisible();
+});
+
 test('a crash while recording keeps the video', async ({ app, page }) => {
   await pressButton(page, 'Record video');
   await waitForRecordingTime(page, 2);

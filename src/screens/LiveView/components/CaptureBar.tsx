@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { PressTarget } from '../../../components/PressTarget';
+import { useSinglePress } from '../../../hooks/useSinglePress';
 import { radius, space } from '../../../theme/metrics';
 import { overlayColors } from '../../../theme/palettes';
 import { LastCapture, SIDE_BUTTON_SIZE } from './LastCapture';
@@ -17,6 +18,8 @@ export const CaptureBar = observer(function CaptureBar({
   store: { feed, target, shutter, recorder },
   style,
 }: CaptureBarProps): JSX.Element {
+  const recordProps = useSinglePress(recorder.toggle);
+  const canRecord = recorder.isRecording || feed.isStreaming;
   return (
     <View style={style}>
       <LastCapture target={target} />
@@ -30,8 +33,9 @@ export const CaptureBar = observer(function CaptureBar({
       </PressTarget>
       <PressTarget
         label={recorder.isRecording ? 'Stop recording' : 'Record video'}
-        isDisabled={!recorder.isRecording && !feed.isStreaming}
-        onPress={recorder.toggle}
+        isDisabled={!canRecord || recordProps.isDisabled}
+        isDimmed={!canRecord}
+        onPress={recordProps.onPress}
         style={[styles.ring, styles.recordRing]}
       >
         <View style={[styles.record, recorder.isRecording && styles.stop]} />

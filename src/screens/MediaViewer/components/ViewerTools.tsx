@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { ToolButton } from '../../../components/ToolButton';
 import { usePlusFeature } from '../../../hooks/usePlusFeature';
+import { useSinglePress } from '../../../hooks/useSinglePress';
 import { space } from '../../../theme/metrics';
 import type { MediaActionStore } from '../../../stores/records/MediaActionStore';
 import type { MediaViewerStore } from '../../../stores/records/MediaViewerStore';
@@ -30,6 +31,7 @@ export const ViewerTools = observer(function ViewerTools({
   const narrateProps = usePlusFeature('narration', () =>
     navigation.navigate('Narrate', { mediaId }),
   );
+  const deleteProps = useSinglePress(() => actions.deleteMedia([mediaId]));
   return (
     <View style={styles.tools}>
       <ToolButton
@@ -65,11 +67,7 @@ export const ViewerTools = observer(function ViewerTools({
         isDisabled={isFileMissing}
         {...narrateProps}
       />
-      <ToolButton
-        label="Delete"
-        icon="trash-can-outline"
-        onPress={() => actions.deleteMedia([mediaId])}
-      />
+      <ToolButton label="Delete" icon="trash-can-outline" {...deleteProps} />
     </View>
   );
 });
