@@ -9,6 +9,7 @@ import { LiveActivityStore } from './liveView/LiveActivityStore';
 import { PreferenceStore } from './PreferenceStore';
 import { ProfileStore } from './ProfileStore';
 import { RecordingQueueStore } from './recording/RecordingQueueStore';
+import { discardAbandonedCheck } from './records/discardAbandonedCheck';
 import { BackupStore } from './settings/BackupStore';
 import { SnackbarStore } from './SnackbarStore';
 import { SubscriptionStore } from './subscription/SubscriptionStore';
@@ -73,6 +74,7 @@ export async function createAppStores(services: Services): Promise<AppStores> {
     stores.connectionStore.load(),
     stores.voiceRecorderStore.recoverUnsaved().catch(logHandledError),
   ]);
+  await discardAbandonedCheck(stores).catch(logHandledError);
   return stores;
 }
 

@@ -15,6 +15,8 @@ export const preferencesSchema = z.object({
   isUprightEnabled: z.boolean().nullable().catch(null),
   /** `null` follows the phone's region. */
   reportPaper: z.enum(['a4', 'letter']).nullable().catch(null),
+  /** The open Check that is discarded if it is left untouched. */
+  discardableCheckId: z.string().nullable().catch(null),
   /** By profile id: the Check that Live View last created by itself. */
   automaticChecks: z
     .record(

@@ -1,4 +1,4 @@
-import { makeAutoObservable, reaction } from 'mobx';
+import { makeAutoObservable, reaction, when } from 'mobx';
 import { SIDES, type Side, type Timestamp } from '../../types/records';
 import { combineUnsubscribes } from '../../utils/combineUnsubscribes';
 import { isolateText } from '../../utils/formatting';
@@ -71,6 +71,7 @@ export class CheckDetailStore {
   start(): Unsubscribe {
     return combineUnsubscribes([
       this.texts.start(),
+      this.storeDiscardableId(),
       reaction(() => this.mediaCounts.value, this.selectSideWithMedia),
       () => this.close().catch(logHandledError),
     ]);
@@ -159,6 +160,23 @@ export class CheckDetailStore {
       (side) => counts[side] > (previousCounts?.[side] ?? 0),
     );
     this.side = sideWithNewMedia ?? this.side ?? defaultSide;
+  }
+
+  /** Lets `discardAbandonedCheck` find the Check if the process ends first. */
+  private storeDiscardableId(): Unsubscribe {
+    const { preferenceStore } = this.dependencies;
+    const storeId = (discardableCheckId: string | null): void => {
+      preferenceStore.update({ discardableCheckId }).catch(logHandledError);
+    };
+    if (!this.isDiscardable) {
+      return () => {};
+    }
+    storeId(this.checkId);
+    const clearId = (): void => storeId(null);
+    return combineUnsubscribes([
+      when(() => !this.isDiscardable, clearId),
+      clearId,
+    ]);
   }
 
   private async close(): Promise<void> {

@@ -1,4 +1,5 @@
 import { CheckDetailStore } from '../../../src/stores/records/CheckDetailStore';
+import { discardAbandonedCheck } from '../../../src/stores/records/discardAbandonedCheck';
 import { flushPromises, observeValues, setUpRecords } from './setUpRecords';
 
 type Records = Awaited<ReturnType<typeof setUpRecords>>;
@@ -117,4 +118,29 @@ it('returns a Check to its profile when a move is undone', async () => {
   await records.pressUndo();
 
   expect(store.check.value?.profileId).toBe(records.check.profileId);
+});
+
+describe('a new Check that was open when the app ended', () => {
+  it('is discarded at launch when untouched', async () => {
+    const records = await setUpRecords();
+    await openCheck(records, true);
+
+    await discardAbandonedCheck(records.stores);
+
+    expect(await records.database.checks.get(records.check.id)).toBeNull();
+  });
+
+  it.each<[string, (store: CheckDetailStore) => unknown]>([
+    ['over-limit text', ({ texts }) => texts.setText('title', 'a'.repeat(61))],
+    ['a changed date', (store) => store.setDate('2026-01-02T03:04:00.000Z')],
+  ])('is kept with %s', async (_edit, editCheck) => {
+    const records = await setUpRecords();
+    const { store } = await openCheck(records, true);
+    await editCheck(store);
+    await store.texts.save();
+
+    await discardAbandonedCheck(records.stores);
+
+    expect(await records.database.checks.get(records.check.id)).not.toBeNull();
+  });
 });
