@@ -1,11 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import type {
-  Annotation,
-  Check,
-  Media,
-  Profile,
-  VoiceNote,
-} from '../../src/types/records';
+import type { Annotation, Check, Media } from '../../src/types/records';
 
 const TIMESTAMP = '2027-01-10T09:00:00.000Z';
 
@@ -21,15 +15,6 @@ function buildSyncedFields() {
 
 function buildFileFields() {
   return { filePath: null, fileSize: 1000, fileSha256: '0'.repeat(64) };
-}
-
-export function buildProfile(fields: Partial<Profile> = {}): Profile {
-  return {
-    ...buildSyncedFields(),
-    name: 'Mia',
-    createdAt: TIMESTAMP,
-    ...fields,
-  };
 }
 
 export function buildCheck(fields: Partial<Check> = {}): Check {
@@ -72,18 +57,6 @@ export function buildAnnotation(fields: Partial<Annotation> = {}): Annotation {
     color: '#FFD84D',
     text: null,
     order: 0,
-    ...fields,
-  };
-}
-
-export function buildVoiceNote(fields: Partial<VoiceNote> = {}): VoiceNote {
-  return {
-    ...buildSyncedFields(),
-    ...buildFileFields(),
-    mediaId: null,
-    checkId: createUuid(),
-    durationMs: 4000,
-    createdAt: TIMESTAMP,
     ...fields,
   };
 }

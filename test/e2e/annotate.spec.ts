@@ -3,7 +3,6 @@ import {
   dragOnPhoto,
   expectMarkCount,
   exportPhoto,
-  getButton,
   getEditorPhoto,
   locatePhotoPoint,
   openDemoPhoto,
@@ -12,9 +11,13 @@ import {
   selectTool,
   tapPhoto,
 } from './support/annotateScreen';
-import { decodeImage } from './support/decodeImage';
+import {
+  getExactButton,
+  pressButton,
+  pressExactButton,
+} from './support/controls';
 import { expect, test } from './support/fixtures';
-import { pinch } from './support/gestures';
+import { pinchFingers } from './support/gestures';
 import type { PreviewApp } from './support/PreviewApp';
 
 async function openNewEditor(app: PreviewApp) {
@@ -54,7 +57,7 @@ test('acceptance 8: an arrow and a label are kept, and the exported original is 
   const rows = await app.query('SELECT * FROM annotation ORDER BY "order"');
   expect(rows.map(({ kind }) => kind)).toEqual(['arrow', 'label']);
 
-  await getButton(page, 'Cancel').click();
+  await pressExactButton(page, 'Cancel');
   await exportPhoto(page, 'Original');
   const [exported] = await app.readSavedFiles(1);
   expect(Buffer.from(exported.bytes)).toEqual(originals.get(rows[0].mediaId));
@@ -65,7 +68,7 @@ test('a drag while zoomed lands under the finger, and the pinch draws nothing', 
   page,
 }) => {
   await openNewEditor(app);
-  await pinch(page, await locatePhotoPoint(page, [0.5, 0.3]), 3);
+  await pinchFingers(page, await locatePhotoPoint(page, [0.5, 0.3]), 3);
   const box = await getEditorPhoto(page).locator('svg').boundingBox();
   expect(box!.width).toBeGreaterThan(700);
   await expectMarkCount(page, 0);
@@ -100,25 +103,25 @@ test('a note is edited, deleted, and brought back by Undo', async ({
   await addTextMark(page, 'Note', [0.5, 0.5], 'First');
 
   await tapPhoto(page, [0.5, 0.5]);
-  await getButton(page, 'Edit text').click();
+  await pressExactButton(page, 'Edit text');
   await page.getByRole('textbox', { name: 'Note' }).fill('Ask about this');
-  await getButton(page, 'Done').click();
-  await getButton(page, 'Delete mark').click();
+  await pressExactButton(page, 'Done');
+  await pressExactButton(page, 'Delete mark');
   await expectMarkCount(page, 0);
-  await getButton(page, 'Undo').click();
+  await pressExactButton(page, 'Undo');
 
-  await expect(getButton(page, 'Note 1: Ask about this')).toBeVisible();
+  await expect(getExactButton(page, 'Note 1: Ask about this')).toBeVisible();
 });
 
 test('leaving with unsaved marks asks first', async ({ app, page }) => {
   await openNewEditor(app);
   await dragOnPhoto(page, [0.2, 0.7], [0.45, 0.45]);
 
-  await getButton(page, 'Cancel').click();
-  await getButton(page, 'Keep editing').click();
+  await pressExactButton(page, 'Cancel');
+  await pressExactButton(page, 'Keep editing');
   await expectMarkCount(page, 1);
-  await getButton(page, 'Cancel').click();
-  await getButton(page, 'Discard changes').click();
+  await pressExactButton(page, 'Cancel');
+  await pressExactButton(page, 'Discard changes');
 
   await expect(getEditorPhoto(page)).toBeHidden();
   expect(await app.query('SELECT id FROM annotation')).toEqual([]);
@@ -133,8 +136,8 @@ test('closing the text sheet asks before typed text is lost', async ({
   await tapPhoto(page, [0.5, 0.5]);
   await page.getByRole('textbox', { name: 'Label' }).fill('Half a thought');
 
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Keep typing').click();
+  await pressExactButton(page, 'Close');
+  await pressExactButton(page, 'Keep typing');
 
   await expect(page.getByRole('textbox')).toHaveValue('Half a thought');
 });
@@ -144,7 +147,7 @@ test('a failed save keeps the marks for another try', async ({ app, page }) => {
   await dragOnPhoto(page, [0.2, 0.7], [0.45, 0.45]);
   await app.configure({ isFailingDatabaseWrites: true });
 
-  await getButton(page, 'Save').click();
+  await pressExactButton(page, 'Save');
   await expect(page.getByText('Your marks are still here')).toBeVisible();
   await app.configure({ isFailingDatabaseWrites: false });
   await saveMarks(page);
@@ -161,9 +164,9 @@ test('after a lapse, marks and notes show and can be hidden, and Annotate is loc
   await expect(page.getByText('Same area')).toBeVisible();
   await expect(page.getByText('Ask about this at the visit')).toBeVisible();
 
-  await getButton(page, 'Hide marks').click();
+  await pressExactButton(page, 'Hide marks');
   await expect(page.getByText('Same area')).toBeHidden();
-  await getButton(page, /^Annotate/).click();
+  await pressButton(page, /^Annotate/);
 
   await expect(page.getByText('Follow every ear')).toBeVisible();
 });
@@ -173,95 +176,15 @@ test('the Library shares annotated photos with their marks', async ({
   page,
 }) => {
   await app.open({ data: 'demo' });
-  await getButton(page, 'Library').click();
-  await getButton(page, 'Select').click();
+  await pressExactButton(page, 'Library');
+  await pressExactButton(page, 'Select');
   await page.getByRole('checkbox', { name: /with marks/ }).click();
   await page.getByRole('checkbox', { name: /^Video/ }).click();
 
-  await getButton(page, 'Share').click();
-  await getButton(page, 'Choose an app').click();
+  await pressExactButton(page, 'Share');
+  await pressExactButton(page, 'Choose an app');
 
   const names = (await app.acceptShareSheet()).map(({ name }) => name);
   expect(names).toHaveLength(2);
   expect(names.filter((name) => name.endsWith('_marked.jpg'))).toHaveLength(1);
 });
-
-/** Returns the normalized bounds of the pixels for which `isMatch` holds. */
-function findBounds(
-  { width, height, rgba }: Awaited<ReturnType<typeof decodeImage>>,
-  isMatch: (red: number, green: number, blue: number) => boolean,
-) {
-  let [left, top, right, bottom] = [1, 1, 0, 0];
-  for (let index = 0; index < width * height; index += 1) {
-    if (isMatch(rgba[4 * index], rgba[4 * index + 1], rgba[4 * index + 2])) {
-      const x = (index % width) / width;
-      const y = Math.floor(index / width) / height;
-      [left, right] = [Math.min(left, x), Math.max(right, x)];
-      [top, bottom] = [Math.min(top, y), Math.max(bottom, y)];
-    }
-  }
-  return [left, top, right, bottom];
-}
-
-const COLOR_MATCHERS: Record<string, Parameters<typeof findBounds>[1]> = {
-  yellow: (red, green, blue) => red > 170 && green > 140 && blue < 110,
-  blue: (red, green, blue) => red < 120 && green > 130 && blue > 180,
-  green: (red, green, blue) => red < 130 && green > 150 && green > blue + 30,
-};
-
-for (const [orientation, width, height] of [
-  ['square', 640, 640],
-  ['portrait', 720, 1280],
-  ['landscape', 1280, 720],
-] as const) {
-  test(`flattened marks land where the screen shows them on a ${orientation} photo`, async ({
-    app,
-    page,
-  }) => {
-    await app.open({ tier: 'paid' });
-    const dataUrl = await page.evaluate(
-      (size) =>
-        Object.assign(document.createElement('canvas'), size).toDataURL(
-          'image/jpeg',
-        ),
-      { width, height },
-    );
-    const buffer = Buffer.from(dataUrl.split(',')[1], 'base64');
-    await getButton(page, 'New Check').click();
-    await app.pickFiles(
-      () => getButton(page, /^Import/).click(),
-      [{ name: 'black.jpg', mimeType: 'image/jpeg', buffer }],
-    );
-    await getButton(page, /^Photo, /).click();
-    await openEditor(page);
-    await dragOnPhoto(page, [0.1, 0.6], [0.4, 0.2]);
-    await selectTool(page, 'Blue');
-    await addTextMark(page, 'Note', [0.8, 0.25], 'A note');
-    await selectTool(page, 'Green');
-    await addTextMark(
-      page,
-      'Label',
-      [0.95, 0.8],
-      'A label that is long enough to wrap onto another line',
-    );
-    await expect(page.getByRole('dialog')).toBeHidden();
-
-    const screenshot = await getEditorPhoto(page).locator('svg').screenshot();
-    await saveMarks(page);
-    await exportPhoto(page, 'With marks');
-    const [exported] = await app.readSavedFiles(1);
-
-    const shown = await decodeImage(page, screenshot);
-    const withLegend = await decodeImage(page, exported.bytes);
-    expect(withLegend.width).toBe(width);
-    expect(withLegend.height).toBeGreaterThan(height);
-    const flattened = { ...withLegend, height };
-    for (const [color, isMatch] of Object.entries(COLOR_MATCHERS)) {
-      const expected = findBounds(shown, isMatch);
-      expect(expected[2], color).toBeGreaterThan(expected[0]);
-      findBounds(flattened, isMatch).forEach((edge, index) =>
-        expect(Math.abs(edge - expected[index]), color).toBeLessThan(0.012),
-      );
-    }
-  });
-}

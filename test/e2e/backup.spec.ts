@@ -1,5 +1,6 @@
+import { pressButton, pressExactButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { openSettingsRow, pickBackup } from './support/settingsSteps';
+import { openSettingsRow, pickBackup } from './support/settingsScreens';
 
 const SELECT_MEDIA =
   'SELECT id, checkId, side, filePath, thumbPath, fileSha256 FROM media ORDER BY id';
@@ -11,19 +12,19 @@ test('a backup moves the library to a new phone at first run', async ({
 }) => {
   await app.open({ data: 'demo', tier: 'free' });
   await openSettingsRow(page, 'Create a backup');
-  await page.getByRole('button', { name: 'Save to Files' }).click();
+  await pressButton(page, 'Save to Files');
   const [backup] = await app.answerFilesApp('Save');
   await expect(page.getByText('Backup saved')).toBeVisible();
 
   const secondPage = secondApp.page;
   await secondApp.open({ data: 'fresh' });
-  await secondPage.getByRole('button', { name: 'I understand' }).click();
+  await pressButton(secondPage, 'I understand');
   await pickBackup(secondApp, backup.bytes);
 
   await expect(
     secondPage.getByText(/Brought back 2 profiles, 7 Checks/),
   ).toBeVisible();
-  await secondPage.getByRole('button', { name: 'OK', exact: true }).click();
+  await pressExactButton(secondPage, 'OK');
   await expect(secondPage.getByText('After swimming')).toBeVisible();
   expect(await secondApp.query(SELECT_MEDIA)).toEqual(
     await app.query(SELECT_MEDIA),
@@ -36,7 +37,7 @@ test('restoring a shared backup on the same phone changes nothing', async ({
 }) => {
   await app.open({ data: 'demo' });
   await openSettingsRow(page, 'Create a backup');
-  await page.getByRole('button', { name: 'Share' }).click();
+  await pressButton(page, 'Share');
   const [backup] = await app.acceptShareSheet();
   expect(backup.name).toMatch(/^Otolog-backup_\d{4}-\d\d-\d\d_\d{4}\.zip$/);
 
@@ -50,7 +51,7 @@ test('a file that is not a backup is refused with the reason', async ({
   page,
 }) => {
   await app.open();
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await pressButton(page, 'Settings');
 
   await pickBackup(app, Buffer.from('Shopping list'));
 

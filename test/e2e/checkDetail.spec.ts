@@ -1,20 +1,20 @@
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
-  selectFilter,
-  selectMenuItem,
-  getButton,
   getTiles,
   openCheck,
+  selectFilter,
+  selectMenuItem,
 } from './support/recordScreens';
 import type { Page } from '@playwright/test';
 
 async function readStorageKilobytes(page: Page) {
-  await getButton(page, 'Settings').click();
+  await pressButton(page, 'Settings');
   const meter = page.getByLabel(/^Storage used, /);
   const [, amount, unit] = /([\d.]+) (KB|MB)/.exec(
     (await meter.getAttribute('aria-label'))!,
   )!;
-  await getButton(page, /^Back$/).click();
+  await pressButton(page, /^Back$/);
   return Number(amount) * (unit === 'MB' ? 1000 : 1);
 }
 
@@ -23,24 +23,24 @@ test('acceptance 10: a deleted Check leaves Home, Library and storage used', asy
   page,
 }) => {
   await app.open();
-  await getButton(page, 'New Check').click();
+  await pressButton(page, 'New Check');
   await page.getByLabel('Title').fill('Five photos');
   await app.pickFiles(
-    () => getButton(page, 'Import').click(),
+    () => pressButton(page, 'Import'),
     [1, 2, 3, 4, 5].map((number) => `dev/frames/stills/ear-${number}.jpg`),
   );
   await expect(getTiles(page)).toHaveCount(5);
-  await getButton(page, /^Back$/).click();
+  await pressButton(page, /^Back$/);
   expect(await readStorageKilobytes(page)).toBeGreaterThan(0);
 
   await openCheck(page, 'Five photos');
   await selectMenuItem(page, 'Delete Check');
   await expect(page.getByText('Its 5 items')).toBeVisible();
-  await getButton(page, 'Delete Check').click();
+  await pressButton(page, 'Delete Check');
 
   await expect(page.getByText('No checks yet')).toBeVisible();
   expect(await readStorageKilobytes(page)).toBe(0);
-  await getButton(page, 'Library').click();
+  await pressButton(page, 'Library');
   await expect(page.getByText('No photos or videos yet')).toBeVisible();
 });
 
@@ -51,14 +51,14 @@ test('typed text and a changed date survive leaving and a restart', async ({
   const title = 'Zoë’s "ear" 👂 a/b';
   const notes = 'أذن يمنى\n<b>Second line</b>';
   await app.open();
-  await getButton(page, 'New Check').click();
-  await getButton(page, 'Change date').click();
+  await pressButton(page, 'New Check');
+  await pressButton(page, 'Change date');
   await page.getByLabel('Hour').fill('0');
   await page.getByLabel('Minute').fill('7');
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
   await page.getByLabel('Title').fill(title);
   await page.getByLabel('Notes').fill(notes);
-  await getButton(page, /^Back$/).click();
+  await pressButton(page, /^Back$/);
   await expect(getButton(page, title)).toBeVisible();
 
   await app.restart();
@@ -70,10 +70,10 @@ test('typed text and a changed date survive leaving and a restart', async ({
 
 test('an untouched new Check does not stay on Home', async ({ app, page }) => {
   await app.open();
-  await getButton(page, 'New Check').click();
+  await pressButton(page, 'New Check');
   await expect(getButton(page, 'Import')).toBeVisible();
 
-  await getButton(page, /^Back$/).click();
+  await pressButton(page, /^Back$/);
 
   await expect(page.getByText('No checks yet')).toBeVisible();
 });
@@ -84,13 +84,13 @@ test('leaving with over-limit text asks first', async ({ app, page }) => {
   await openCheck(page, 'Evening check');
   await page.getByLabel('Notes').fill(longText);
 
-  await getButton(page, /^Back$/).click();
-  await getButton(page, 'Keep editing').click();
+  await pressButton(page, /^Back$/);
+  await pressButton(page, 'Keep editing');
   await expect(page.getByLabel('Notes')).toHaveValue(longText);
   await expect(page.getByText('Use 2,000 characters or fewer.')).toBeVisible();
 
-  await getButton(page, /^Back$/).click();
-  await getButton(page, 'Discard changes').click();
+  await pressButton(page, /^Back$/);
+  await pressButton(page, 'Discard changes');
   await expect(getButton(page, 'New Check')).toBeVisible();
 });
 
@@ -100,7 +100,7 @@ test('swapping sides can be undone', async ({ app, page }) => {
 
   await selectMenuItem(page, 'Swap left and right');
   await expect(page.getByRole('tab', { name: 'Left, 4' })).toBeVisible();
-  await getButton(page, 'Undo').click();
+  await pressButton(page, 'Undo');
 
   await expect(page.getByRole('tab', { name: 'Left, 2' })).toBeVisible();
 });
@@ -113,11 +113,11 @@ test('a Check moves to another profile with its media', async ({
   await openCheck(page, 'Evening check');
 
   await selectMenuItem(page, 'Move to another profile');
-  await getButton(page, 'Leo').click();
+  await pressButton(page, 'Leo');
 
   await expect(getButton(page, 'Change date')).toContainText('Leo');
-  await getButton(page, /^Back$/).click();
-  await getButton(page, 'Library').click();
+  await pressButton(page, /^Back$/);
+  await pressButton(page, 'Library');
   await selectFilter(page, 'Profile', 'Leo');
   await expect(getButton(page, /^Video, /)).toBeVisible();
 });

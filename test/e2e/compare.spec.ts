@@ -1,12 +1,12 @@
-import { getButton } from './support/annotateScreen';
+import { getButton, pressButton, pressExactButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { pinch } from './support/gestures';
+import { pinchFingers } from './support/gestures';
 import type { PreviewApp } from './support/PreviewApp';
 import type { Page } from '@playwright/test';
 
 async function openCompare(app: PreviewApp) {
   await app.open({ data: 'demo' });
-  await getButton(app.page, /^Compare right ear/).click();
+  await pressButton(app.page, /^Compare right ear/);
 }
 
 function getPane(page: Page, name: 'Earlier' | 'Later') {
@@ -25,7 +25,7 @@ async function getScale(page: Page, name: 'Earlier' | 'Later') {
 
 async function zoomEarlierPane(page: Page) {
   const { x, y, width, height } = await getBox(page, 'Earlier');
-  await pinch(page, { x: x + width / 2, y: y + height / 2 }, 3, 80);
+  await pinchFingers(page, { x: x + width / 2, y: y + height / 2 }, 3, 80);
   await expect.poll(() => getScale(page, 'Earlier')).toBeGreaterThan(1.3);
 }
 
@@ -39,7 +39,7 @@ test('acceptance 7: two right-ear Checks show side by side, and a left-ear Check
       (SELECT id FROM check_record WHERE title = 'Tugging at her ear')`,
   );
 
-  await getButton(page, /^Compare right ear/).click();
+  await pressButton(page, /^Compare right ear/);
 
   await expect(getButton(page, /^Earlier Check.*After swimming/)).toBeVisible();
   await expect(getButton(page, /^Later Check.*Evening check/)).toBeVisible();
@@ -49,7 +49,7 @@ test('acceptance 7: two right-ear Checks show side by side, and a left-ear Check
   expect(later.y).toBe(earlier.y);
   expect(later.x).toBeGreaterThanOrEqual(earlier.x + earlier.width);
 
-  await getButton(page, /^Later Check/).click();
+  await pressButton(page, /^Later Check/);
   const leftCheck = page.getByRole('radio', { name: /^Tugging at her ear/ });
   await expect(leftCheck).toBeDisabled();
   await expect(leftCheck).toContainText('No pictures of the right ear');
@@ -64,7 +64,7 @@ test('the earlier Check stays first when an older one is chosen for the later pa
 }) => {
   await openCompare(app);
 
-  await getButton(page, /^Later Check/).click();
+  await pressButton(page, /^Later Check/);
   await page.getByRole('radio', { name: /^First look/ }).click();
 
   await expect(getButton(page, /^Earlier Check.*First look/)).toBeVisible();
@@ -76,9 +76,9 @@ test('Check detail compares its Check with the one before', async ({
   page,
 }) => {
   await app.open({ data: 'demo' });
-  await getButton(page, /^After swimming/).click();
+  await pressButton(page, /^After swimming/);
 
-  await getButton(page, 'Compare').click();
+  await pressExactButton(page, 'Compare');
 
   await expect(getButton(page, /^Earlier Check.*Tugging/)).toBeVisible();
   await expect(getButton(page, /^Later Check.*After swimming/)).toBeVisible();
@@ -91,7 +91,7 @@ test('zoom is linked, and Fit resets it', async ({ app, page }) => {
   expect(await getScale(page, 'Later')).toBeCloseTo(
     await getScale(page, 'Earlier'),
   );
-  await getButton(page, 'Fit').click();
+  await pressExactButton(page, 'Fit');
 
   await expect.poll(() => getScale(page, 'Later')).toBeCloseTo(1);
 });
@@ -112,7 +112,7 @@ test('stacking shows larger pictures, the earlier above', async ({
   await openCompare(app);
   const sideBySide = await getBox(page, 'Earlier');
 
-  await getButton(page, 'Stack pictures').click();
+  await pressExactButton(page, 'Stack pictures');
 
   const earlier = await getBox(page, 'Earlier');
   expect(Math.min(earlier.width, earlier.height)).toBeGreaterThan(
@@ -138,7 +138,7 @@ test('a video plays in its pane', async ({ app, page }) => {
   await openCompare(app);
   await page.getByRole('radio', { name: /^Video/ }).click();
 
-  await getButton(page, 'Play later video').click();
+  await pressExactButton(page, 'Play later video');
 
   await expect(page.getByRole('slider')).not.toHaveAttribute(
     'aria-valuenow',
@@ -149,7 +149,7 @@ test('a video plays in its pane', async ({ app, page }) => {
 test('a side with one Check explains what is needed', async ({ app, page }) => {
   await openCompare(app);
 
-  await getButton(page, /change side/).click();
+  await pressButton(page, /change side/);
   await page.getByRole('radio', { name: 'Other' }).click();
 
   await expect(page.getByText('Two Checks needed')).toBeVisible();
@@ -161,7 +161,7 @@ test('the card on Home opens Upgrade in the free tier', async ({
 }) => {
   await app.open({ data: 'demo', tier: 'free' });
 
-  await getButton(page, /^Compare right ear/).click();
+  await pressButton(page, /^Compare right ear/);
 
   await expect(page.getByText('Follow every ear')).toBeVisible();
 });

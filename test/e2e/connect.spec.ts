@@ -2,8 +2,8 @@ import {
   expectResult,
   openConnect,
   openJoinSheet,
-  pressButton,
 } from './support/connectScreen';
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 2: a home network shows Wrong network within 6 s', async ({
@@ -89,9 +89,9 @@ test('a refused permission links to Settings and is checked again on return', as
 
 test('Android joins a scanned network', async ({ app, page }) => {
   await openJoinSheet(app);
-  const network = page.getByRole('button', { name: 'Soulear-4F21' });
+  const network = getButton(page, 'Soulear-4F21');
   await expect(network).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Home Wi-Fi' })).toBeHidden();
+  await expect(getButton(page, 'Home Wi-Fi')).toBeHidden();
 
   await network.click();
 
@@ -129,21 +129,17 @@ test('iOS joins a typed name and offers it next time', async ({
 
   await app.configureWifi({ network: 'none' });
   await pressButton(page, 'Join otoscope Wi-Fi');
-  await expect(
-    page.getByRole('button', { name: 'EarCam, Last used' }),
-  ).toBeVisible();
+  await expect(getButton(page, 'EarCam, Last used')).toBeVisible();
 });
 
 test('leaving Connect closes its sockets', async ({ app, page, simulator }) => {
-  const getSocketCount = () =>
-    app.evaluate(({ services }) => services.wifiNetwork.openSocketCount);
   simulator.otoscope.configure({ hasPicture: false });
   await openConnect(app);
-  await expect.poll(getSocketCount).toBe(1);
+  await expect.poll(() => app.getOpenSocketCount()).toBe(1);
 
   await pressButton(page, 'Back');
 
-  await expect.poll(getSocketCount, { timeout: 2000 }).toBe(0);
+  await expect.poll(() => app.getOpenSocketCount(), { timeout: 2000 }).toBe(0);
 });
 
 test('Live View opens directly once an otoscope has passed', async ({
@@ -166,7 +162,7 @@ test('Upgrade offers to leave the otoscope network only while on it', async ({
 }) => {
   await app.open();
   await pressButton(page, 'Add profile');
-  const link = page.getByRole('button', { name: 'Leave otoscope Wi-Fi' });
+  const link = getButton(page, 'Leave otoscope Wi-Fi');
 
   await link.click();
 

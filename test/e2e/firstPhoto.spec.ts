@@ -1,4 +1,5 @@
-import { expectResult, pressButton } from './support/connectScreen';
+import { expectResult } from './support/connectScreen';
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { showControls } from './support/liveViewScreen';
 
@@ -23,10 +24,10 @@ test('a newcomer connects, takes a photo and finds it on Home', async ({
   await page.getByRole('tab', { name: 'Right ear' }).click();
 
   await pressButton(page, 'Take photo');
-  await page.getByRole('button', { name: /1 capture$/ }).waitFor();
+  await getButton(page, /1 capture$/).waitFor();
   await pressButton(page, 'Close Live View');
 
-  const card = page.getByRole('button', { name: / check, .*Right/ });
+  const card = getButton(page, / check, .*Right/);
   await expect
     .poll(() =>
       card

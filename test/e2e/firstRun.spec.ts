@@ -1,13 +1,14 @@
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ app, page }) => {
   await app.open({ data: 'fresh' });
-  await page.getByRole('button', { name: 'I understand' }).click();
+  await pressButton(page, 'I understand');
 });
 
 async function submitName(page, name) {
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await pressButton(page, 'Continue');
 }
 
 test('acceptance 1: a fresh install leads to an empty Home with Mia', async ({

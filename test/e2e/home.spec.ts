@@ -1,3 +1,4 @@
+import { pressButton } from './support/controls';
 import { crashHome } from './support/crashHome';
 import { expect, test } from './support/fixtures';
 
@@ -16,9 +17,9 @@ test('switching the profile shows only that person’s Checks', async ({
 test('an added profile is selected', async ({ app, page }) => {
   await app.open({ tier: 'paid' });
 
-  await page.getByRole('button', { name: 'Add profile' }).click();
+  await pressButton(page, 'Add profile');
   await page.getByRole('textbox', { name: 'Name' }).fill('Zoë 🦄');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
 
   await expect(page.getByRole('radio', { name: 'Zoë 🦄' })).toBeChecked();
 });
@@ -30,7 +31,7 @@ test('Restart leaves the crash screen with the records intact', async ({
   await app.open({ data: 'demo' });
   await crashHome(app);
 
-  await page.getByRole('button', { name: 'Restart' }).click();
+  await pressButton(page, 'Restart');
 
   await expect(page.getByText('Runny nose')).toBeVisible();
 });

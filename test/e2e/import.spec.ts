@@ -8,8 +8,9 @@ import {
   MovOutputFormat,
   Output,
 } from 'mediabunny';
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getButton, getTiles, openCheck } from './support/recordScreens';
+import { getTiles, openCheck } from './support/recordScreens';
 
 const LOCATION = '+48.8584+002.2945/';
 
@@ -34,11 +35,11 @@ test('a corrupt file is named and the rest import', async ({ app, page }) => {
     'half.jpg': photo.subarray(0, photo.length / 2),
   };
   await app.open();
-  await getButton(page, 'New Check').click();
+  await pressButton(page, 'New Check');
   await page.getByRole('tab', { name: 'Other' }).click();
 
   await app.pickFiles(
-    () => getButton(page, 'Import').click(),
+    () => pressButton(page, 'Import'),
     Object.entries(files).map(([name, buffer]) => ({
       name,
       buffer,
@@ -49,7 +50,7 @@ test('a corrupt file is named and the rest import', async ({ app, page }) => {
   const dialog = page.getByRole('dialog', { name: 'Couldn’t import 2 files' });
   await expect(dialog).toContainText('damaged ü.jpg');
   await expect(dialog).toContainText('half.jpg');
-  await getButton(page, 'OK').click();
+  await pressButton(page, 'OK');
   await expect(getTiles(page)).toHaveAccessibleName(/^Photo, Other/);
 });
 
@@ -70,7 +71,7 @@ test('a video keeps its rotation and loses its location', async ({
   await openCheck(page, 'First look');
 
   await app.pickFiles(
-    () => getButton(page, 'Import').click(),
+    () => pressButton(page, 'Import'),
     [{ name: 'IMG_1.mov', mimeType: 'video/quicktime', buffer }],
   );
 

@@ -1,14 +1,14 @@
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
+  getTiles,
   selectFilter,
   selectMenuItem,
-  getButton,
-  getTiles,
 } from './support/recordScreens';
 
 test.beforeEach(async ({ app, page }) => {
   await app.open({ data: 'demo', wifi: { network: 'home' } });
-  await getButton(page, 'Library').click();
+  await pressButton(page, 'Library');
   await selectFilter(page, 'Profile', 'Leo');
   await selectFilter(page, 'Side', 'Left ear');
   await expect(getTiles(page)).toHaveCount(3);
@@ -26,17 +26,17 @@ test('the viewer keeps the filters and opens the Check', async ({ page }) => {
 test('filters that match nothing can be cleared', async ({ page }) => {
   await selectFilter(page, 'Type', 'Videos');
 
-  await getButton(page, 'Clear filters').click();
+  await pressButton(page, 'Clear filters');
 
   await expect(getButton(page, /^Video, /)).toBeVisible();
 });
 
 test('a day of the calendar filters by date', async ({ page }) => {
-  await getButton(page, 'Date:').click();
+  await pressButton(page, 'Date:');
   const today = await page.evaluate(() => String(new Date().getDate()));
   await page.getByRole('button', { name: today, exact: true }).click();
 
-  await getButton(page, 'Use Today').click();
+  await pressButton(page, 'Use Today');
 
   await expect(page.getByText('Nothing matches')).toBeVisible();
 });
@@ -48,7 +48,7 @@ test('a long press starts a selection to share', async ({ app, page }) => {
   await page.mouse.up();
   await getTiles(page, 'checkbox').last().click();
 
-  await getButton(page, 'Share').click();
+  await pressButton(page, 'Share');
 
   expect(await app.acceptShareSheet()).toHaveLength(2);
   await expect(getButton(page, 'Select')).toBeVisible();
@@ -56,36 +56,36 @@ test('a long press starts a selection to share', async ({ app, page }) => {
 
 test.describe('with all items selected', () => {
   test.beforeEach(async ({ page }) => {
-    await getButton(page, 'Select').click();
-    await getButton(page, /^All$/).click();
+    await pressButton(page, 'Select');
+    await pressButton(page, /^All$/);
     await expect(page.getByText('3 selected')).toBeVisible();
   });
 
   test('Export saves each under its own name', async ({ app, page }) => {
-    await getButton(page, 'Export').click();
-    await getButton(page, 'Save to Photos').click();
+    await pressButton(page, 'Export');
+    await pressButton(page, 'Save to Photos');
 
     const files = await app.readSavedFiles(3);
     expect(new Set(files.map(({ name }) => name)).size).toBe(3);
   });
 
   test('Delete can be undone', async ({ page }) => {
-    await getButton(page, 'Delete').click();
+    await pressButton(page, 'Delete');
     await expect(page.getByText('Nothing matches')).toBeVisible();
 
-    await getButton(page, 'Undo').click();
+    await pressButton(page, 'Undo');
 
     await expect(getTiles(page)).toHaveCount(3);
   });
 
   test('Move makes a new Check in another profile', async ({ page }) => {
-    await getButton(page, 'Move').click();
+    await pressButton(page, 'Move');
     await page.getByRole('radio', { name: 'Mia' }).click();
     await page.getByRole('radio', { name: 'New Check' }).click();
-    await getButton(page, 'Move here').click();
+    await pressButton(page, 'Move here');
     await expect(page.getByText('Nothing matches')).toBeVisible();
 
-    await getButton(page, /^Back$/).click();
+    await pressButton(page, /^Back$/);
 
     await expect(getButton(page, /3 items, Left ear$/)).toBeVisible();
   });

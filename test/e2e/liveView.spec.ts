@@ -1,12 +1,11 @@
 import { getColorName, getQuadrantColors } from '../support/pixelColors';
-import { pressButton } from './support/connectScreen';
+import { getButton, pressButton, pressSwitch } from './support/controls';
 import { decodeImage } from './support/decodeImage';
 import { expect, test } from './support/fixtures';
-import { dragFinger, pinch } from './support/gestures';
+import { dragFinger, pinchFingers } from './support/gestures';
 import {
   createQuadrantFrame,
   openLiveView,
-  pressSwitch,
   readScreen,
   showControls,
   waitForMedia,
@@ -24,7 +23,7 @@ async function pinchTo(page, expectedZoom) {
   await expect(async () => {
     const zoom = await readZoom(page);
     if (Math.abs(zoom - expectedZoom) > 0.15) {
-      await pinch(page, PICTURE_CENTER, (expectedZoom / zoom) * 1.15);
+      await pinchFingers(page, PICTURE_CENTER, (expectedZoom / zoom) * 1.15);
     }
     expect(Math.abs((await readZoom(page)) - expectedZoom)).toBeLessThan(0.25);
   }).toPass({ timeout: 30_000 });
@@ -56,7 +55,7 @@ test('acceptance 3: the feed appears without internet and without an error', asy
   await expect
     .poll(async () => getColorName(await readScreen(page), 0.3, 0.33))
     .toBe('red');
-  await expect(page.getByRole('button', { name: 'Take photo' })).toBeHidden();
+  await expect(getButton(page, 'Take photo')).toBeHidden();
   await expect(page.getByRole('alert')).toBeHidden();
   await expect(page.getByText(/internet|offline/i)).toBeHidden();
 });
@@ -76,9 +75,7 @@ test('acceptance 4: a rotated, mirrored and zoomed photo matches the screen', as
 
   const { bytes, width, height, isMirrored } = await waitForMedia(app);
   await pressButton(page, 'Live picture');
-  await expect(
-    page.getByRole('button', { name: /^Open .* check/ }),
-  ).toBeHidden();
+  await expect(getButton(page, /^Open .* check/)).toBeHidden();
   const screen = await readScreen(page, COMPARISON_SIZE);
   const photo = await decodeImage(page, bytes, COMPARISON_SIZE);
   expect({ width, height, isMirrored }).toEqual({
@@ -109,7 +106,7 @@ test('a stall pauses the picture, and a disconnect recovers by itself', async ({
   page,
   simulator,
 }) => {
-  const shutter = page.getByRole('button', { name: 'Take photo' });
+  const shutter = getButton(page, 'Take photo');
   await openLiveView(app);
   await showControls(page);
 
@@ -149,10 +146,8 @@ test('the banner leads through the connection check back to the same target', as
 
   await pressButton(page, 'Open Live View');
 
-  await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
-  await expect(
-    page.getByRole('button', { name: /^Saving to Mia.*Other/ }),
-  ).toBeVisible();
+  await expect(getButton(page, 'Take photo')).toBeEnabled();
+  await expect(getButton(page, /^Saving to Mia.*Other/)).toBeVisible();
 });
 
 test('the target chip picks another profile and one of its Checks', async ({
@@ -167,29 +162,23 @@ test('the target chip picks another profile and one of its Checks', async ({
   await page.getByRole('radio', { name: /^Runny nose/ }).click();
   await pressButton(page, 'Take photo');
 
-  await expect(
-    page.getByRole('button', { name: 'Open Runny nose, 3 captures' }),
-  ).toBeVisible();
+  await expect(getButton(page, 'Open Runny nose, 3 captures')).toBeVisible();
 });
 
 test('the thumbnail opens the Check and closes the sockets until Back', async ({
   app,
   page,
 }) => {
-  const readSocketCount = () =>
-    app.evaluate(({ services }) => services.wifiNetwork.openSocketCount);
   await openLiveView(app);
   await showControls(page);
   await pressButton(page, 'Take photo');
 
   await pressButton(page, /1 capture$/);
-  await expect(
-    page.getByRole('button', { name: /^Photo, Left ear/ }),
-  ).toBeVisible();
-  await expect.poll(readSocketCount).toBe(0);
+  await expect(getButton(page, /^Photo, Left ear/)).toBeVisible();
+  await expect.poll(() => app.getOpenSocketCount()).toBe(0);
 
   await pressButton(page, 'Back');
-  await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  await expect(getButton(page, 'Take photo')).toBeEnabled();
   await expect
     .poll(async () => getColorName(await readScreen(page), 0.3, 0.33))
     .toBe('red');

@@ -1,10 +1,10 @@
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { pinch } from './support/gestures';
+import { pinchFingers } from './support/gestures';
 import {
-  selectMenuItem,
-  getButton,
   getTiles,
   openCheck,
+  selectMenuItem,
   swipeViewer,
 } from './support/recordScreens';
 import type { Page } from '@playwright/test';
@@ -41,7 +41,7 @@ test.describe('with photos', () => {
 
   test('a drag pans a zoomed photo instead of swiping', async ({ page }) => {
     const { width } = await readPictureBox(page);
-    await pinch(page, PICTURE_CENTER, 4);
+    await pinchFingers(page, PICTURE_CENTER, 4);
     await expect
       .poll(async () => (await readPictureBox(page)).width)
       .toBeGreaterThan(width * 2);
@@ -67,10 +67,10 @@ test.describe('with photos', () => {
   });
 
   test('a delete can be undone', async ({ page }) => {
-    await getButton(page, 'Delete').click();
+    await pressButton(page, 'Delete');
     await expect(page.getByText('2 of 2')).toBeVisible();
 
-    await getButton(page, 'Undo').click();
+    await pressButton(page, 'Undo');
 
     await expect(page.getByText('2 of 3')).toBeVisible();
   });
@@ -85,14 +85,14 @@ test.describe('with photos', () => {
   test('deleting the last item returns to the Check', async ({ page }) => {
     for (const position of ['2 of 3', '2 of 2', '1 of 1']) {
       await expect(page.getByText(position)).toBeVisible();
-      await getButton(page, 'Delete').click();
+      await pressButton(page, 'Delete');
     }
 
     await expect(page.getByRole('tab', { name: 'Right, 0' })).toBeVisible();
   });
 
   test('Share offers the file by a descriptive name', async ({ app, page }) => {
-    await getButton(page, 'Share').click();
+    await pressButton(page, 'Share');
 
     const [file] = await app.acceptShareSheet();
     expect(file.name).toMatch(/^Mia_right-ear_\d{4}-\d\d-\d\d_\d{4}\.jpg$/);
@@ -102,7 +102,7 @@ test.describe('with photos', () => {
     await app.configure({ photoLibraryAdd: 'denyOnRequest' });
 
     await selectMenuItem(page, 'Export');
-    await getButton(page, 'Save to Photos').click();
+    await pressButton(page, 'Save to Photos');
 
     expect(await app.answerFilesApp('Save')).toHaveLength(1);
     await expect(page.getByText('Saved 1 item to Files')).toBeVisible();
@@ -111,7 +111,7 @@ test.describe('with photos', () => {
   test('Move files the photo under another side', async ({ page }) => {
     await selectMenuItem(page, 'Move');
     await page.getByRole('tab', { name: 'Left' }).click();
-    await getButton(page, 'Move here').click();
+    await pressButton(page, 'Move here');
     await expect(page.getByText('2 of 2')).toBeVisible();
 
     await selectMenuItem(page, 'Open its Check');
@@ -124,11 +124,11 @@ test.describe('with a video', () => {
   test.beforeEach(async ({ app, page }) => {
     await app.open({ data: 'demo', tier: 'lapsed' });
     await openCheck(page, 'Evening check', 'Right');
-    await getButton(page, /^Video, /).click();
+    await pressButton(page, /^Video, /);
   });
 
   test('it plays to its end', async ({ page }) => {
-    await getButton(page, 'Play').click();
+    await pressButton(page, 'Play');
     await expect(getButton(page, 'Pause')).toBeVisible();
 
     await expect(getButton(page, 'Play')).toBeVisible({ timeout: 15_000 });
@@ -139,12 +139,12 @@ test.describe('with a video', () => {
     await page.getByRole('slider', { name: 'Video position' }).click();
     await expect.poll(() => readVideoSeconds(page)).toBeCloseTo(1.5, 0);
     const scrubbedSeconds = await readVideoSeconds(page);
-    await getButton(page, 'Next frame').click();
+    await pressButton(page, 'Next frame');
     await expect
       .poll(() => readVideoSeconds(page))
       .toBeGreaterThan(scrubbedSeconds);
 
-    await getButton(page, 'Save frame').click();
+    await pressButton(page, 'Save frame');
 
     await expect(page.getByText('3 of 5')).toBeVisible();
   });

@@ -1,14 +1,14 @@
 import { writeFile } from 'node:fs/promises';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/recordScreens';
 import { openNarrate, waitForRecordedSeconds } from './support/voiceScreens';
 import type { PreviewApp } from './support/PreviewApp';
 
 const DEMO_VIDEO_SECONDS = 3;
 
 /** Asserts that the MP4 has two tracks of one duration, and returns it. */
-async function readAgreedSeconds(bytes: Buffer) {
+async function readCommonTrackSeconds(bytes: Buffer) {
   await writeFile(test.info().outputPath('narrated.mp4'), bytes);
   const source = new BufferSource(bytes);
   const tracks = await new Input({ formats: ALL_FORMATS, source }).getTracks();
@@ -21,7 +21,7 @@ async function readAgreedSeconds(bytes: Buffer) {
 }
 
 async function shareVideo(app: PreviewApp) {
-  await getButton(app.page, 'Share video').click();
+  await pressButton(app.page, 'Share video');
   const [file] = await app.acceptShareSheet();
   return file;
 }
@@ -30,11 +30,11 @@ test.beforeEach(({ app }) => app.open({ data: 'demo' }));
 
 test('narrates a video to its end', async ({ app, page }) => {
   await openNarrate(page, 'Video');
-  await getButton(page, 'Start narrating').click();
+  await pressButton(page, 'Start narrating');
 
   const file = await shareVideo(app);
   expect(file.name).toMatch(/^Mia_right-ear-narrated_.*\.mp4$/);
-  expect(await readAgreedSeconds(file.bytes)).toBeCloseTo(
+  expect(await readCommonTrackSeconds(file.bytes)).toBeCloseTo(
     DEMO_VIDEO_SECONDS,
     0,
   );
@@ -42,7 +42,7 @@ test('narrates a video to its end', async ({ app, page }) => {
 
 test('cuts the video where the narration stops', async ({ app, page }) => {
   await openNarrate(page, 'Video');
-  await getButton(page, 'Start narrating').click();
+  await pressButton(page, 'Start narrating');
   // The page reacts itself, since a round trip can outlast the short video.
   await app.evaluate(async ({ services }) => {
     while (!document.body.textContent?.includes('0:01 / 0:03')) {
@@ -51,9 +51,9 @@ test('cuts the video where the narration stops', async ({ app, page }) => {
     services.audioRecorder.interrupt();
   });
   await expect(page.getByText(/interrupted.*is kept/)).toBeVisible();
-  await getButton(page, 'Create video').click();
+  await pressButton(page, 'Create video');
 
-  const seconds = await readAgreedSeconds((await shareVideo(app)).bytes);
+  const seconds = await readCommonTrackSeconds((await shareVideo(app)).bytes);
   expect(seconds).toBeLessThan(DEMO_VIDEO_SECONDS - 0.2);
 });
 
@@ -63,34 +63,34 @@ test('narrates chosen photos and saves them to Photos', async ({
 }) => {
   await openNarrate(page, 'Photo');
   await page.getByRole('checkbox', { checked: true }).first().click();
-  await getButton(page, 'Start narrating').click();
+  await pressButton(page, 'Start narrating');
   await waitForRecordedSeconds(page, 1);
-  await getButton(page, 'Next').click();
+  await pressButton(page, 'Next');
   await expect(page.getByText('Photo 2 of 2')).toBeVisible();
   await waitForRecordedSeconds(page, 3);
-  await getButton(page, 'Finish').click();
-  await getButton(page, 'Export').click();
-  await getButton(page, 'Save to Photos').click();
+  await pressButton(page, 'Finish');
+  await pressButton(page, 'Export');
+  await pressButton(page, 'Save to Photos');
 
   const [file] = await app.readSavedFiles(1);
   expect(file.name).toMatch(/^Mia_slideshow-narrated_.*\.mp4$/);
-  expect(await readAgreedSeconds(file.bytes)).toBeGreaterThan(2.5);
-  await getButton(page, 'Back').click();
+  expect(await readCommonTrackSeconds(file.bytes)).toBeGreaterThan(2.5);
+  await pressButton(page, 'Back');
   await expect(getButton(page, 'Annotate')).toBeVisible();
 });
 
 test('asks before a narration is discarded', async ({ page }) => {
   await openNarrate(page, 'Video');
-  await getButton(page, 'Start narrating').click();
+  await pressButton(page, 'Start narrating');
   await expect(getButton(page, 'Share video')).toBeVisible({ timeout: 30_000 });
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Keep it').click();
-  await getButton(page, 'Record again').click();
-  await getButton(page, 'Discard narration').click();
-  await getButton(page, 'Start narrating').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Keep it');
+  await pressButton(page, 'Record again');
+  await pressButton(page, 'Discard narration');
+  await pressButton(page, 'Start narrating');
   await waitForRecordedSeconds(page, 1);
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Discard narration').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Discard narration');
   await expect(getButton(page, 'Save frame')).toBeVisible();
 });

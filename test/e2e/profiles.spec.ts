@@ -1,22 +1,23 @@
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   openDeleteProfileDialog,
   openSettingsRow,
-} from './support/settingsSteps';
+} from './support/settingsScreens';
 
 test('a subscriber adds and renames a profile', async ({ app, page }) => {
   await app.open({ tier: 'paid' });
   await openSettingsRow(page, 'Profiles');
 
-  await page.getByRole('button', { name: 'Add profile' }).click();
+  await pressButton(page, 'Add profile');
   await page.getByRole('textbox', { name: 'Name' }).fill('Leo');
-  await page.getByRole('button', { name: 'Save' }).click();
-  await page.getByRole('button', { name: 'Leo, No Checks yet' }).click();
-  await page.getByRole('button', { name: 'Rename' }).click();
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Leo, No Checks yet');
+  await pressButton(page, 'Rename');
   await page.getByRole('textbox', { name: 'Name' }).fill('Léo 🦁');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
 
-  await expect(page.getByRole('button', { name: /^Léo 🦁/ })).toBeVisible();
+  await expect(getButton(page, /^Léo 🦁/)).toBeVisible();
 });
 
 test('deleting a profile shows its counts and needs its name', async ({
@@ -26,7 +27,7 @@ test('deleting a profile shows its counts and needs its name', async ({
   await app.open({ data: 'demo' });
   await openSettingsRow(page, 'Profiles');
   await openDeleteProfileDialog(page, 'Leo');
-  const deleteButton = page.getByRole('button', { name: 'Delete profile' });
+  const deleteButton = getButton(page, 'Delete profile');
 
   await expect(
     page.getByText(/also deletes 2 Checks, \d photos/),
@@ -36,7 +37,7 @@ test('deleting a profile shows its counts and needs its name', async ({
   await page.getByRole('textbox').fill(' leo ');
   await deleteButton.click();
 
-  await expect(page.getByRole('button', { name: /^Leo,/ })).toBeHidden();
+  await expect(getButton(page, /^Leo,/)).toBeHidden();
   expect(
     await app.query('SELECT id FROM check_record WHERE deleted'),
   ).toHaveLength(2);
@@ -51,9 +52,9 @@ test('deleting the last profile returns to profile creation, with Undo', async (
   await openDeleteProfileDialog(page, 'Mia');
 
   await page.getByRole('textbox').fill('Mia');
-  await page.getByRole('button', { name: 'Delete profile' }).click();
+  await pressButton(page, 'Delete profile');
   await expect(page.getByText('Who is this for?')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
   await expect(page.getByRole('radio', { name: 'Mia' })).toBeVisible();
 });

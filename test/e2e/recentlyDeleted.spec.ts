@@ -1,9 +1,10 @@
+import { pressButton, pressExactButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { deleteProfile } from './support/settingsSteps';
+import { deleteProfile } from './support/settingsScreens';
 
 test.beforeEach(async ({ app, page }) => {
   await app.open({ data: 'demo' });
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await pressButton(page, 'Settings');
 });
 
 test('storage used drops on delete and returns on Restore', async ({
@@ -14,12 +15,12 @@ test('storage used drops on delete and returns on Restore', async ({
   await deleteProfile(page, 'Mia');
   await expect(storageUsed).not.toHaveText(initialText);
 
-  await page.getByRole('button', { name: /^Recently deleted, \d/ }).click();
+  await pressButton(page, /^Recently deleted, \d/);
   await expect(page.getByText(/30 days left · \d/)).toBeVisible();
-  await page.getByRole('button', { name: 'Restore', exact: true }).click();
+  await pressExactButton(page, 'Restore');
   await expect(page.getByText('Nothing deleted')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressExactButton(page, 'Back');
   await expect(storageUsed).toHaveText(initialText);
 });
 
@@ -31,12 +32,12 @@ test('Delete now removes the files after a confirmation', async ({
   const deletedRows = await app.query('SELECT id FROM media WHERE deleted');
   const initialFileCount = (await app.listMediaFiles()).length;
 
-  await page.getByRole('button', { name: /^Recently deleted/ }).click();
-  await page.getByRole('button', { name: 'Delete now' }).click();
+  await pressButton(page, /^Recently deleted/);
+  await pressButton(page, 'Delete now');
   await expect(page.getByText('You can’t undo this.')).not.toContainText(
     'Synced copies',
   );
-  await page.getByRole('button', { name: 'Delete permanently' }).click();
+  await pressButton(page, 'Delete permanently');
 
   await expect(page.getByText('Nothing deleted')).toBeVisible();
   await expect
@@ -59,11 +60,11 @@ test('with sync on, Delete now says that synced copies remain', async ({
     );
   });
   await app.restart();
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await pressButton(page, 'Settings');
   await deleteProfile(page, 'Leo');
 
-  await page.getByRole('button', { name: /^Recently deleted/ }).click();
-  await page.getByRole('button', { name: /^Delete all now/ }).click();
+  await pressButton(page, /^Recently deleted/);
+  await pressButton(page, /^Delete all now/);
 
   await expect(
     page.getByText('Synced copies remain for up to 30 days.'),

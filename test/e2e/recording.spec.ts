@@ -1,5 +1,5 @@
 import { getQuadrantColors } from '../support/pixelColors';
-import { pressButton } from './support/connectScreen';
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   createQuadrantFrame,
@@ -45,7 +45,7 @@ test('acceptance 5: switching the otoscope off shows the banner and saves the vi
   expect([video.width, video.height]).toEqual([480, 640]);
   expect(getQuadrantColors(video)).toEqual(['blue', 'red', 'yellow', 'lime']);
   await pressButton(page, /1 capture$/);
-  await expect(page.getByRole('button', { name: /^Video, 0:/ })).toBeVisible();
+  await expect(getButton(page, /^Video, 0:/)).toBeVisible();
 });
 
 test('a double tap on Record keeps recording', async ({ page }) => {
@@ -72,11 +72,11 @@ test('the tile of a failed encoding offers Retry', async ({ app, page }) => {
   await waitForRecordingTime(page, 1);
   await pressButton(page, 'Stop recording');
   await pressButton(page, /1 capture$/);
-  const retryTile = page.getByRole('button', { name: /^Video not saved yet/ });
+  const retryTile = getButton(page, /^Video not saved yet/);
   await retryTile.waitFor();
   await app.configure({ isFailingVideoEncoder: false });
 
   await retryTile.click();
 
-  await expect(page.getByRole('button', { name: /^Video, 0:/ })).toBeVisible();
+  await expect(getButton(page, /^Video, 0:/)).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { EDGE_CASE_TEXTS } from '../builders/buildReport';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getButton, getTiles } from './support/recordScreens';
+import { getTiles } from './support/recordScreens';
 import {
   changeRecords,
   selectLastThreeMonths,
@@ -8,7 +9,7 @@ import {
   openReport,
   parsePdf,
   shareReport,
-} from './support/reportSteps';
+} from './support/reportScreen';
 import type { Page } from '@playwright/test';
 
 const DISCLAIMER =
@@ -93,11 +94,11 @@ test('reports on a date range of one profile, oldest first', async ({
 test('recovers from a failed renderer', async ({ app, page }) => {
   await app.open({ data: 'demo', settings: { isFailingPdfRenderer: true } });
   await openReport(page, 'After swimming');
-  await getButton(page, 'Create and share PDF').click();
+  await pressButton(page, 'Create and share PDF');
   await expect(page.getByText('Couldn’t create the PDF')).toBeVisible();
 
   await app.configure({ isFailingPdfRenderer: false });
-  await getButton(page, 'Try again').click();
+  await pressButton(page, 'Try again');
 
   expect(await app.acceptShareSheet()).toHaveLength(1);
 });
@@ -127,7 +128,7 @@ for (const paper of ['A4', 'Letter'] as const) {
     await openReport(page, 'Evening check');
     await selectPaper(page, paper);
     await selectLastThreeMonths(page);
-    await getButton(page, 'Preview').click();
+    await pressButton(page, 'Preview');
     const pagerText = await page.getByText(/^1 of \d+$/).innerText();
 
     const [request, file] = await Promise.all([

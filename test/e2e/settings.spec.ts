@@ -1,30 +1,29 @@
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ app, page }) => {
   await app.open();
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await pressButton(page, 'Settings');
 });
 
 test('the chosen appearance survives a restart', async ({ app, page }) => {
-  await page.getByRole('button', { name: 'Appearance, System' }).click();
+  await pressButton(page, 'Appearance, System');
   await page.getByRole('radio', { name: 'Dark' }).click();
 
   await app.restart();
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await pressButton(page, 'Settings');
 
-  await expect(
-    page.getByRole('button', { name: 'Appearance, Dark' }),
-  ).toBeVisible();
+  await expect(getButton(page, 'Appearance, Dark')).toBeVisible();
 });
 
 test('the safety notice can be read again', async ({ page }) => {
-  await page.getByRole('button', { name: 'Safety notice' }).click();
+  await pressButton(page, 'Safety notice');
 
   await expect(page.getByText('Not a medical device')).toBeVisible();
 });
 
 test('the connection check opens Connect', async ({ page }) => {
-  await page.getByRole('button', { name: 'Connection check' }).click();
+  await pressButton(page, 'Connection check');
 
   await expect(
     page.getByRole('heading', { name: /^Connect/ }).first(),
@@ -32,9 +31,8 @@ test('the connection check opens Connect', async ({ page }) => {
 });
 
 test('a dependency shows its license', async ({ page }) => {
-  await page.getByRole('button', { name: 'Open-source licenses' }).click();
-  await page
-    .getByRole('button', { name: /^@react-native-async-storage/ })
+  await pressButton(page, 'Open-source licenses');
+  await getButton(page, /^@react-native-async-storage/)
     .first()
     .click();
 

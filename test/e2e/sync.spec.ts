@@ -1,13 +1,13 @@
+import { getButton, pressExactButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   enterLinkCode,
   expectSyncStatus,
   getSyncSwitch,
-  pressButton,
   returnToForeground,
   showLinkCode,
   turnOnSync,
-} from './support/syncSteps';
+} from './support/syncScreens';
 import type { PreviewApp } from './support/PreviewApp';
 
 const CONTENT_QUERIES = [
@@ -23,7 +23,7 @@ function readContent(app: PreviewApp) {
 }
 
 function getEveningCheck({ page }: PreviewApp) {
-  return page.getByRole('button', { name: /Evening check/ });
+  return getButton(page, /Evening check/);
 }
 
 test.beforeEach(({ syncServer: _startedServer }) => {});
@@ -38,15 +38,13 @@ test('acceptance 12: a Check made on device A appears on device B after both go 
   for (const device of [app, secondApp]) {
     await turnOnSync(device);
     await expectSyncStatus(device, 'Offline');
-    await pressButton(device, 'Back');
+    await pressExactButton(device.page, 'Back');
   }
-  await pressButton(app, 'New Check');
+  await pressExactButton(app.page, 'New Check');
   await app.page.getByLabel('Title').fill('Made offline 👂');
-  await pressButton(app, 'Back');
-  await expect(
-    app.page.getByRole('button', { name: /Made offline/ }),
-  ).toBeVisible();
-  await pressButton(app, 'Settings');
+  await pressExactButton(app.page, 'Back');
+  await expect(getButton(app.page, /Made offline/)).toBeVisible();
+  await pressExactButton(app.page, 'Settings');
 
   await app.configure({ isSyncServerReachable: true });
   await returnToForeground(app);
@@ -54,9 +52,7 @@ test('acceptance 12: a Check made on device A appears on device B after both go 
   await secondApp.configure({ isSyncServerReachable: true });
   await returnToForeground(secondApp);
 
-  await expect(
-    secondApp.page.getByRole('button', { name: /Made offline 👂/ }),
-  ).toBeVisible();
+  await expect(getButton(secondApp.page, /Made offline 👂/)).toBeVisible();
   await expect(getEveningCheck(secondApp)).toBeVisible();
   const expectedContent = await readContent(app);
   expect(expectedContent.every((rows) => rows.length > 0)).toBe(true);
@@ -87,22 +83,22 @@ test('links a device on another account with a code, then unlinks it', async ({
   for (const device of [app, secondApp]) {
     await turnOnSync(device);
     await expectSyncStatus(device, 'Up to date');
-    await pressButton(device, 'Link another device');
+    await pressExactButton(device.page, 'Link another device');
   }
 
   await enterLinkCode(secondApp, (await showLinkCode(app)).toLowerCase());
-  await pressButton(secondApp, 'Link and combine');
+  await pressExactButton(secondApp.page, 'Link and combine');
   await expect(app.page.getByText('Pixel 8', { exact: true })).toBeVisible();
   await expect
     .poll(() => readContent(secondApp), { timeout: 30_000 })
     .toEqual(await readContent(app));
 
-  await pressButton(app, 'Unlink');
-  await pressButton(app, 'Unlink device');
+  await pressExactButton(app.page, 'Unlink');
+  await pressExactButton(app.page, 'Unlink device');
   await expect(app.page.getByText('Pixel 8')).toHaveCount(0, {
     timeout: 10_000,
   });
-  await pressButton(secondApp, 'Back');
+  await pressExactButton(secondApp.page, 'Back');
   await returnToForeground(secondApp);
   await expectSyncStatus(secondApp, 'Paused');
 });
@@ -119,12 +115,12 @@ test('deleting synced data keeps both libraries, and the other device asks befor
   }
   const expectedContent = await readContent(app);
 
-  await pressButton(app, 'Delete synced data');
-  await pressButton(app, 'Delete from server');
+  await pressExactButton(app.page, 'Delete synced data');
+  await pressExactButton(app.page, 'Delete from server');
   await expect(getSyncSwitch(app)).not.toBeChecked();
   await returnToForeground(secondApp);
-  await pressButton(secondApp, 'Choose how to continue');
-  await pressButton(secondApp, 'Upload and keep syncing');
+  await pressExactButton(secondApp.page, 'Choose how to continue');
+  await pressExactButton(secondApp.page, 'Upload and keep syncing');
 
   await expectSyncStatus(secondApp, 'Up to date');
   expect(await readContent(app)).toEqual(expectedContent);
@@ -133,9 +129,9 @@ test('deleting synced data keeps both libraries, and the other device asks befor
 
 test('the sync switch opens Upgrade for a free user', async ({ app, page }) => {
   await app.open();
-  await pressButton(app, 'Settings');
+  await pressExactButton(app.page, 'Settings');
 
   await getSyncSwitch(app).click();
 
-  await expect(page.getByRole('button', { name: /^Subscribe/ })).toBeVisible();
+  await expect(getButton(page, /^Subscribe/)).toBeVisible();
 });

@@ -5,17 +5,17 @@ import {
   openEditor,
   saveMarks,
 } from './support/annotateScreen';
-import { pressButton } from './support/connectScreen';
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { showControls } from './support/liveViewScreen';
-import { chooseMenuItem, getButton, getTiles } from './support/recordScreens';
-import { parsePdf, shareReport } from './support/reportSteps';
-import { pickBackup } from './support/settingsSteps';
+import { selectMenuItem, getTiles } from './support/recordScreens';
+import { parsePdf, shareReport } from './support/reportScreen';
+import { pickBackup } from './support/settingsScreens';
 import {
   expectSyncStatus,
   returnToForeground,
   turnOnSync,
-} from './support/syncSteps';
+} from './support/syncScreens';
 import { startVoiceNote, waitForRecordedSeconds } from './support/voiceScreens';
 import type { PreviewApp } from './support/PreviewApp';
 import type { Page } from '@playwright/test';
@@ -99,7 +99,7 @@ test('a parent follows two children for three weeks', async ({
     await captureCheck(page, ['Left ear']);
     await pressButton(page, /Today.*1\sitem/);
     await getTiles(page).click();
-    await chooseMenuItem(page, 'Move');
+    await selectMenuItem(page, 'Move');
     await page.getByRole('tab', { name: 'Right' }).click();
     await pressButton(page, 'Move here');
     await expect(page.getByText('Moved 1 item to Right ear')).toBeVisible();

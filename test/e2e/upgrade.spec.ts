@@ -1,5 +1,6 @@
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { openSettingsRow } from './support/settingsSteps';
+import { openSettingsRow } from './support/settingsScreens';
 
 test('acceptance 6: Add profile on the free tier opens Upgrade', async ({
   app,
@@ -7,24 +8,20 @@ test('acceptance 6: Add profile on the free tier opens Upgrade', async ({
 }) => {
   await app.open({ tier: 'free' });
 
-  await page.getByRole('button', { name: 'Add profile' }).click();
+  await pressButton(page, 'Add profile');
 
   await expect(page.getByText('Keep everyone’s Checks apart.')).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: 'Subscribe for £19.99 a year' }),
-  ).toBeVisible();
+  await expect(getButton(page, 'Subscribe for £19.99 a year')).toBeVisible();
   await expect(page.getByRole('textbox')).toBeHidden();
 });
 
 test('buying the monthly plan unlocks Add profile', async ({ app, page }) => {
   await app.open();
-  await page.getByRole('button', { name: 'Add profile' }).click();
+  await pressButton(page, 'Add profile');
 
   await page.getByRole('radio', { name: 'Monthly, £2.99 per month' }).click();
-  await page
-    .getByRole('button', { name: 'Subscribe for £2.99 a month' })
-    .click();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await pressButton(page, 'Subscribe for £2.99 a month');
+  await pressButton(page, 'Continue');
 
   await expect(page.getByRole('textbox', { name: 'Name' })).toBeVisible();
 });
@@ -32,11 +29,11 @@ test('buying the monthly plan unlocks Add profile', async ({ app, page }) => {
 test('a failed purchase succeeds on Retry', async ({ app, page }) => {
   await app.open({ settings: { purchaseOutcome: 'fail' } });
   await openSettingsRow(page, 'Otolog Plus');
-  await page.getByRole('button', { name: 'Subscribe' }).click();
+  await pressButton(page, 'Subscribe');
   await expect(page.getByText('The store couldn’t finish')).toBeVisible();
 
   await app.configure({ purchaseOutcome: 'succeed' });
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await pressButton(page, 'Retry');
 
   await expect(page.getByText('You have Otolog Plus')).toBeVisible();
 });
@@ -49,9 +46,9 @@ test('prices load after leaving the otoscope’s Wi-Fi', async ({
   await openSettingsRow(page, 'Otolog Plus');
   await expect(page.getByText('Can’t reach the store')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Leave otoscope Wi-Fi' }).click();
+  await pressButton(page, 'Leave otoscope Wi-Fi');
   await app.configure({ storeStatus: 'online' });
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await pressButton(page, 'Retry');
 
   await expect(page.getByRole('radio', { name: 'Yearly' })).toBeChecked();
 });
@@ -61,8 +58,8 @@ test('a pending purchase unlocks once it is approved', async ({
   page,
 }) => {
   await app.open({ settings: { purchaseOutcome: 'pending' } });
-  await page.getByRole('button', { name: 'Add profile' }).click();
-  await page.getByRole('button', { name: 'Subscribe' }).click();
+  await pressButton(page, 'Add profile');
+  await pressButton(page, 'Subscribe');
   await expect(page.getByText('Waiting for approval')).toBeVisible();
 
   await app.configure({ subscription: 'active' });
@@ -78,7 +75,7 @@ test('Settings restores a purchase and opens its management', async ({
 
   await openSettingsRow(page, 'Restore purchases');
   await expect(page.getByText('Otolog Plus is active.')).toBeVisible();
-  await page.getByRole('button', { name: 'Manage subscription' }).click();
+  await pressButton(page, 'Manage subscription');
 
   expect(
     await app.evaluate(({ services }) => services.billing.managementOpenCount),
@@ -87,14 +84,14 @@ test('Settings restores a purchase and opens its management', async ({
 
 test('Terms and Privacy open from Upgrade', async ({ app, page }) => {
   await app.open();
-  await page.getByRole('button', { name: 'Add profile' }).click();
+  await pressButton(page, 'Add profile');
 
-  await page.getByRole('button', { name: 'Terms' }).click();
+  await pressButton(page, 'Terms');
   await expect(
     page.getByRole('heading', { name: 'What is free' }),
   ).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Privacy' }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Privacy');
   await expect(
     page.getByRole('heading', { name: 'On your phone' }),
   ).toBeVisible();

@@ -1,5 +1,6 @@
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { selectMenuItem, getButton, openCheck } from './support/recordScreens';
+import { openCheck, selectMenuItem } from './support/recordScreens';
 import {
   openDemoMedia,
   startVoiceNote,
@@ -21,12 +22,12 @@ test('acceptance 11: after a lapse, voice notes play and recording is locked', a
   await app.open({ data: 'demo', tier: 'lapsed' });
   await openCheck(page, 'Evening check');
 
-  await getButton(page, 'Play voice note').click();
+  await pressButton(page, 'Play voice note');
   await expect
     .poll(async () => (await readAudio(app)).positionSeconds)
     .toBeGreaterThan(0.2);
 
-  await getButton(page, 'Record a voice note, needs Otolog Plus').click();
+  await pressButton(page, 'Record a voice note, needs Otolog Plus');
   await expect(getButton(page, /Restore/)).toBeVisible();
   expect(await app.query('SELECT id FROM voice_note')).toHaveLength(1);
   expect((await readAudio(app)).isPaused).toBe(true);
@@ -36,10 +37,10 @@ test('records, shares, deletes and restores a note', async ({ app, page }) => {
   await app.open({ data: 'demo' });
   await openCheck(page, 'After swimming');
   await startVoiceNote(page);
-  await getButton(page, 'Stop and save').click();
+  await pressButton(page, 'Stop and save');
 
-  await getButton(page, 'Options for voice note').click();
-  await getButton(page, 'Share voice note').click();
+  await pressButton(page, 'Options for voice note');
+  await pressButton(page, 'Share voice note');
   const [file] = await app.acceptShareSheet();
   const [row] = await app.query(
     'SELECT filePath FROM voice_note ORDER BY createdAt DESC',
@@ -47,10 +48,10 @@ test('records, shares, deletes and restores a note', async ({ app, page }) => {
   expect(file.name).toMatch(/^Mia_voice-note_.*\.m4a$/);
   expect(file.bytes).toEqual(await app.readMediaFile(String(row.filePath)));
 
-  await getButton(page, 'Options for voice note').click();
-  await getButton(page, 'Delete voice note').click();
+  await pressButton(page, 'Options for voice note');
+  await pressButton(page, 'Delete voice note');
   await expect(getButton(page, 'Play voice note')).toBeHidden();
-  await getButton(page, 'Undo').click();
+  await pressButton(page, 'Undo');
   await expect(getButton(page, 'Play voice note')).toBeVisible();
 });
 
@@ -60,7 +61,7 @@ test('plays from a scrubbed position', async ({ app, page }) => {
   await page.getByRole('slider', { name: 'Voice note position' }).tap();
   await expect(page.getByText(/^0:0[23] \/ 0:06$/)).toBeVisible();
 
-  await getButton(page, 'Play voice note').click();
+  await pressButton(page, 'Play voice note');
   await expect
     .poll(async () => (await readAudio(app)).positionSeconds, {
       intervals: [50],
@@ -74,13 +75,13 @@ test('keeps a recording when the user leaves a new Check', async ({
   page,
 }) => {
   await app.open({ tier: 'paid' });
-  await getButton(page, 'New Check').click();
+  await pressButton(page, 'New Check');
   await startVoiceNote(page);
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await expect(page.getByText('Voice note saved')).toBeVisible();
 
   await app.restart();
-  await getButton(page, /(Morning|Afternoon|Evening|Night) check/).click();
+  await pressButton(page, /(Morning|Afternoon|Evening|Night) check/);
   await expect(getButton(page, 'Play voice note')).toBeVisible();
 });
 
@@ -93,7 +94,7 @@ test('deletes a running recording together with its Check', async ({
   await startVoiceNote(page);
   await selectMenuItem(page, 'Delete Check');
   await expect(page.getByText('Voice note saved')).toBeVisible();
-  await getButton(page, 'Delete Check').click();
+  await pressButton(page, 'Delete Check');
 
   await expect(getButton(page, 'New Check')).toBeVisible();
   expect(
@@ -107,7 +108,7 @@ test('keeps a note on a photo playable after a lapse', async ({
 }) => {
   await app.open({ data: 'demo' });
   await openDemoMedia(page, 'Photo');
-  await getButton(page, /^Voice note$/).click();
+  await pressButton(page, /^Voice note$/);
   await startVoiceNote(page);
   // A rotation moves the panel, and must not end the recording.
   await page.setViewportSize({ width: 844, height: 390 });
@@ -118,8 +119,8 @@ test('keeps a note on a photo playable after a lapse', async ({
   await app.configure({ subscription: 'expired' });
   await app.restart();
   await openCheck(page, 'Evening check', 'Right');
-  await getButton(page, 'with a voice note').click();
-  await getButton(page, /^Voice note$/).click();
+  await pressButton(page, 'with a voice note');
+  await pressButton(page, /^Voice note$/);
   await expect(getButton(page, 'Play voice note')).toBeEnabled();
   await expect(getButton(page, 'Record a voice note, needs')).toBeVisible();
 });
@@ -130,10 +131,10 @@ test('disables recording until a refused microphone is allowed', async ({
 }) => {
   await app.open({ data: 'demo', settings: { microphone: 'denyOnRequest' } });
   await openCheck(page, 'Evening check');
-  await getButton(page, 'Record a voice note').click();
+  await pressButton(page, 'Record a voice note');
   await expect(getButton(page, 'Record a voice note')).toBeDisabled();
 
-  await getButton(page, 'Open Settings').click();
+  await pressButton(page, 'Open Settings');
   expect(
     await app.evaluate(
       ({ services }) => services.permissions.settingsOpenCount,
@@ -150,10 +151,10 @@ test('saves a recording on a second attempt', async ({ app, page }) => {
   await openCheck(page, 'After swimming');
   await startVoiceNote(page);
   await app.configure({ isFailingDatabaseWrites: true });
-  await getButton(page, 'Stop and save').click();
+  await pressButton(page, 'Stop and save');
   await expect(page.getByText('Voice note not saved yet')).toBeVisible();
 
   await app.configure({ isFailingDatabaseWrites: false });
-  await getButton(page, 'Save again').click();
+  await pressButton(page, 'Save again');
   await expect(getButton(page, 'Play voice note')).toBeVisible();
 });

@@ -9,7 +9,7 @@ import { buildNoisyJpeg } from '../builders/buildNoisyJpeg';
 import { buildAnnotation } from '../builders/buildRecords';
 import { createTestServices } from '../fakes/createTestServices';
 
-async function compress(bytes: Uint8Array, maxByteCount: number) {
+async function compressJpeg(bytes: Uint8Array, maxByteCount: number) {
   const { systemFonts } = await createTestServices();
   return compressImage({ bytes, annotations: [] }, maxByteCount, systemFonts);
 }
@@ -20,7 +20,7 @@ describe('compressImage', () => {
     async (maxByteCount) => {
       const bytes = buildNoisyJpeg(2048, { grainSize: 8 });
 
-      const { byteLength } = await compress(bytes, maxByteCount);
+      const { byteLength } = await compressJpeg(bytes, maxByteCount);
 
       expect(byteLength).toBeLessThanOrEqual(maxByteCount);
       expect(byteLength).toBeGreaterThan(maxByteCount * 0.6);
@@ -28,7 +28,10 @@ describe('compressImage', () => {
   );
 
   it('keeps the size of an otoscope photo that fits', async () => {
-    const jpeg = await compress(buildJpeg({ width: 640, height: 480 }), 45_000);
+    const jpeg = await compressJpeg(
+      buildJpeg({ width: 640, height: 480 }),
+      45_000,
+    );
 
     expect(withDecodedImage(jpeg, getImageSize)).toEqual({
       width: 640,

@@ -13,7 +13,7 @@ import type { Paper } from '../../src/reports/paper';
 import type { ReportCheck } from '../../src/reports/reportContent';
 import type { Rectangle } from '../../src/types/geometry';
 
-function layOut(
+function layOutChecks(
   checks: Partial<ReportCheck>[],
   paper: Paper = 'a4',
   name?: string,
@@ -26,7 +26,7 @@ function listPageTexts({ pages }: ReportDocument) {
   return pages.map((page) => getPageText(page).replace(/\n/g, ' '));
 }
 
-function doOverlap(a: Rectangle, b: Rectangle) {
+function hasOverlap(a: Rectangle, b: Rectangle) {
   const width = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
   const height = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
   return width > 0.01 && height > 0.01;
@@ -41,7 +41,7 @@ function findMisplacedElements({ pages, pageSize }: ReportDocument) {
         Math.min(element.x, element.y) < 30 ||
         element.x + element.width > pageSize.width - 30 ||
         element.y + element.height > pageSize.height - 30 ||
-        elements.slice(0, index).some((other) => doOverlap(element, other)),
+        elements.slice(0, index).some((other) => hasOverlap(element, other)),
     );
   });
 }
@@ -51,7 +51,7 @@ describe('content', () => {
     const images = buildReportImages(3);
 
     const texts = listPageTexts(
-      layOut([{ images, notes: 'Calm', details: 'Itchy' }]),
+      layOutChecks([{ images, notes: 'Calm', details: 'Itchy' }]),
     );
 
     expect(texts).toEqual([
@@ -60,7 +60,9 @@ describe('content', () => {
   });
 
   it('puts the name, page number and disclaimer on every page', () => {
-    const texts = listPageTexts(layOut([{ images: buildReportImages(30) }]));
+    const texts = listPageTexts(
+      layOutChecks([{ images: buildReportImages(30) }]),
+    );
 
     expect(texts).toHaveLength(4);
     texts.forEach((text, index) => {
@@ -74,7 +76,7 @@ describe('content', () => {
     const capturedAt = new Date(2027, 0, 9, 19, 20).toISOString();
     const images = buildReportImages(1, { side: 'left', capturedAt });
 
-    const [text] = listPageTexts(layOut([{ images }]));
+    const [text] = listPageTexts(layOutChecks([{ images }]));
 
     expect(text).toContain('Image 1 · Left ear 9 January 2027, 19:20 This');
   });
@@ -84,7 +86,7 @@ describe('content', () => {
     [{ type: 'video', durationMs: 12_000 }, 'Still from a video (0:12)'],
   ] as const)('captions %j as "%s"', (fields, remark) => {
     const [text] = listPageTexts(
-      layOut([{ images: buildReportImages(1, fields) }]),
+      layOutChecks([{ images: buildReportImages(1, fields) }]),
     );
 
     expect(text).toContain(remark);
@@ -98,7 +100,7 @@ describe('content', () => {
     ];
 
     const [text] = listPageTexts(
-      layOut([{ images: buildReportImages(1, { annotations }) }]),
+      layOutChecks([{ images: buildReportImages(1, { annotations }) }]),
     );
 
     expect(text).toContain('Pins on image 1 1 Red spot 2 Wax');
@@ -106,7 +108,7 @@ describe('content', () => {
 
   it('enlarges images only while that adds no page', () => {
     const widths = [2, 4, 6].map((count) => {
-      const { pages } = layOut([
+      const { pages } = layOutChecks([
         { images: buildReportImages(count), notes: 'a\nb\nc' },
       ]);
       expect(pages).toHaveLength(1);
@@ -121,7 +123,7 @@ describe('content', () => {
   it('keeps the aspect ratio of an image', () => {
     const images = buildReportImages(1, { width: 720, height: 1280 });
 
-    const image = layOut([{ images }]).pages[0].find(
+    const image = layOutChecks([{ images }]).pages[0].find(
       ({ kind }) => kind === 'image',
     )!;
 
@@ -133,15 +135,21 @@ describe.each(['a4', 'letter'] as const)('pagination on %s', (paper) => {
   it.each(Object.entries(EDGE_CASE_TEXTS))(
     'places all of %s',
     (_name, text) => {
-      const cut = (length: number) => [...text].slice(0, length).join('');
-      const pin = buildAnnotation({ kind: 'note', text: cut(500) });
+      const truncateText = (length: number) =>
+        [...text].slice(0, length).join('');
+      const pin = buildAnnotation({ kind: 'note', text: truncateText(500) });
       const images = buildReportImages(4, { annotations: [pin, pin, pin] });
-      const check = { title: cut(60), notes: text, details: text, images };
+      const check = {
+        title: truncateText(60),
+        notes: text,
+        details: text,
+        images,
+      };
 
-      const document = layOut(
+      const document = layOutChecks(
         [check, check],
         paper,
-        cut(40).replace(/\n/g, ' '),
+        truncateText(40).replace(/\n/g, ' '),
       );
 
       expect(findMisplacedElements(document)).toEqual([]);
@@ -151,7 +159,7 @@ describe.each(['a4', 'letter'] as const)('pagination on %s', (paper) => {
   it.each(Object.entries(EDGE_CASE_TEXTS))(
     'loses nothing of %s',
     (_name, notes) => {
-      const { pages } = layOut([{ notes }], paper);
+      const { pages } = layOutChecks([{ notes }], paper);
 
       const bodyLines = pages
         .flat()
@@ -164,7 +172,9 @@ describe.each(['a4', 'letter'] as const)('pagination on %s', (paper) => {
   );
 
   it('says which Check and field a page continues', () => {
-    const texts = listPageTexts(layOut([{ notes: 'a\n'.repeat(60) }], paper));
+    const texts = listPageTexts(
+      layOutChecks([{ notes: 'a\n'.repeat(60) }], paper),
+    );
 
     expect(texts[1]).toMatch(/January 2027, \d+:\d\d · Notes, continued a a/);
   });
@@ -173,7 +183,7 @@ describe.each(['a4', 'letter'] as const)('pagination on %s', (paper) => {
     const text = 'She slept well and says it feels better. '.repeat(48).trim();
 
     const texts = listPageTexts(
-      layOut([{ details: text, notes: text }], paper),
+      layOutChecks([{ details: text, notes: text }], paper),
     );
 
     expect(texts[1]).toContain(`Notes ${text}`);
@@ -184,7 +194,7 @@ describe.each(['a4', 'letter'] as const)('pagination on %s', (paper) => {
       const first = { notes: 'a\n'.repeat(lineCount) };
       const second = { title: 'Second', images: buildReportImages(1) };
 
-      const texts = listPageTexts(layOut([first, second], paper));
+      const texts = listPageTexts(layOutChecks([first, second], paper));
 
       expect(texts.find((text) => text.includes('Second'))).toContain(
         'Image 1',

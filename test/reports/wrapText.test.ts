@@ -3,30 +3,38 @@ import { estimateTextWidth, wrapText } from '../../src/reports/wrapText';
 
 const FONT = { size: 10, isBold: false };
 
-function wrap(text: string, maxWidth = 100) {
+function wrapLines(text: string, maxWidth = 100) {
   return wrapText(text, FONT, maxWidth).map((line) => line.text);
 }
 
 describe('wrapText', () => {
   it('breaks between words', () => {
-    expect(wrap('slept well through the whole night')).toEqual([
+    expect(wrapLines('slept well through the whole night')).toEqual([
       'slept well through',
       'the whole night',
     ]);
   });
 
   it('breaks inside a word that is longer than a line', () => {
-    expect(wrap('W'.repeat(20))).toEqual(['W'.repeat(9), 'W'.repeat(9), 'WW']);
+    expect(wrapLines('W'.repeat(20))).toEqual([
+      'W'.repeat(9),
+      'W'.repeat(9),
+      'WW',
+    ]);
   });
 
   it('keeps every kind of line break and collapses runs of blank lines', () => {
-    expect(wrap('a\r\nb\rc\n\n \n\nd\u2028e')).toEqual([...'abc', '', ...'de']);
+    expect(wrapLines('a\r\nb\rc\n\n \n\nd\u2028e')).toEqual([
+      ...'abc',
+      '',
+      ...'de',
+    ]);
   });
 
   it.each(['👩‍👩‍👧', '🇧🇷', '👍🏽', '好。', 'e\u0301'])(
     'never splits %s',
     (grapheme) => {
-      const lines = wrap(grapheme.repeat(40), 75);
+      const lines = wrapLines(grapheme.repeat(40), 75);
 
       expect(lines.map((line) => line.split(grapheme).join('')).join('')).toBe(
         '',
@@ -45,7 +53,7 @@ describe('wrapText', () => {
   });
 
   it('removes an override that would reverse the line', () => {
-    expect(wrap('left\u202Eear')).toEqual(['leftear']);
+    expect(wrapLines('left\u202Eear')).toEqual(['leftear']);
   });
 
   it('keeps every visible character within the width', () => {
@@ -54,7 +62,7 @@ describe('wrapText', () => {
     fc.assert(
       fc.property(fc.array(word), (words) => {
         const text = words.join(' ');
-        const lines = wrap(text, 200);
+        const lines = wrapLines(text, 200);
 
         expect(removeSpace(lines.join(''))).toBe(removeSpace(text));
         lines.forEach((line) =>

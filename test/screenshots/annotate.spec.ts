@@ -2,28 +2,28 @@ import { writeFile } from 'node:fs/promises';
 import {
   addTextMark,
   exportPhoto,
-  saveMarks,
-  getButton,
   locatePhotoPoint,
   openDemoPhoto,
   openEditor,
+  saveMarks,
   selectTool,
   tapPhoto,
 } from '../e2e/support/annotateScreen';
 import { captureState } from '../e2e/support/captureState';
+import { getExactButton, pressExactButton } from '../e2e/support/controls';
 import { test } from '../e2e/support/fixtures';
-import { pinch } from '../e2e/support/gestures';
+import { pinchFingers } from '../e2e/support/gestures';
 
 test('marks in the viewer and the editor', async ({ app, page }) => {
   await app.open({ data: 'demo' });
   await openDemoPhoto(page, { hasMarks: true });
   await captureState(app, 'viewer-marks', { hasLayoutVariants: true });
-  await getButton(page, 'Share').click();
+  await pressExactButton(page, 'Share');
   await captureState(app, 'viewer-marks-share');
-  await getButton(page, 'Close').click();
+  await pressExactButton(page, 'Close');
   await openEditor(page);
   await captureState(app, 'annotate', { hasLayoutVariants: true });
-  await pinch(page, await locatePhotoPoint(page, [0.5, 0.5]), 2);
+  await pinchFingers(page, await locatePhotoPoint(page, [0.5, 0.5]), 2);
   await tapPhoto(page, [0.5, 0.5]);
   await captureState(app, 'annotate-selected');
 });
@@ -38,17 +38,17 @@ test('text entry and failures', async ({ app, page }) => {
   await selectTool(page, 'Label');
   await tapPhoto(page, [0.9, 0.8]);
   await page.getByRole('textbox').fill('A label that is too long. '.repeat(3));
-  await getButton(page, 'Done').click();
+  await pressExactButton(page, 'Done');
   await captureState(app, 'annotate-text-error');
   await page
     .getByRole('textbox')
     .fill('A label that wraps near the edge of the photo');
-  await getButton(page, 'Done').click();
-  await getButton(page, 'Cancel').click();
+  await pressExactButton(page, 'Done');
+  await pressExactButton(page, 'Cancel');
   await captureState(app, 'annotate-discard');
-  await getButton(page, 'Keep editing').click();
+  await pressExactButton(page, 'Keep editing');
   await app.configure({ isFailingDatabaseWrites: true });
-  await getButton(page, 'Save').click();
+  await pressExactButton(page, 'Save');
   await captureState(app, 'annotate-save-failed');
   await app.configure({ isFailingDatabaseWrites: false });
   await saveMarks(page);
@@ -60,9 +60,9 @@ test('text entry and failures', async ({ app, page }) => {
 test('a photo that is gone', async ({ app, page }) => {
   await app.open({ data: 'demo' });
   await openDemoPhoto(page);
-  await getButton(page, 'Annotate').waitFor();
+  await getExactButton(page, 'Annotate').waitFor();
   await app.query('UPDATE media SET filePath = NULL');
-  await getButton(page, 'Annotate').click();
+  await pressExactButton(page, 'Annotate');
   await page.getByText('This photo isn’t available').waitFor();
   await captureState(app, 'annotate-unavailable');
 });

@@ -1,23 +1,27 @@
-import { getButton } from '../e2e/support/annotateScreen';
 import { captureState } from '../e2e/support/captureState';
+import {
+  getButton,
+  pressButton,
+  pressExactButton,
+} from '../e2e/support/controls';
 import { test } from '../e2e/support/fixtures';
-import { pinch } from '../e2e/support/gestures';
+import { pinchFingers } from '../e2e/support/gestures';
 
 test('two Checks', async ({ app, page }) => {
   await app.open({ data: 'demo' });
-  await getButton(page, /^Compare right ear/).click();
+  await pressButton(page, /^Compare right ear/);
   await page.getByRole('radio', { name: /with marks/ }).click();
   await captureState(app, 'compare', { hasLayoutVariants: true });
-  await getButton(page, 'Stack pictures').click();
-  await getButton(page, 'Rotate earlier photo').click();
+  await pressExactButton(page, 'Stack pictures');
+  await pressExactButton(page, 'Rotate earlier photo');
   await captureState(app, 'compare-stacked', { hasLayoutVariants: true });
-  await getButton(page, 'Show side by side').click();
-  await pinch(page, { x: 100, y: 400 }, 5, 80);
+  await pressExactButton(page, 'Show side by side');
+  await pinchFingers(page, { x: 100, y: 400 }, 5, 80);
   await captureState(app, 'compare-zoomed');
-  await getButton(page, /^Earlier Check/).click();
+  await pressButton(page, /^Earlier Check/);
   await captureState(app, 'compare-choose-check');
-  await getButton(page, 'Close').click();
-  await getButton(page, /change side/).click();
+  await pressExactButton(page, 'Close');
+  await pressButton(page, /change side/);
   await captureState(app, 'compare-choose-side');
   await page.getByRole('radio', { name: 'Other' }).click();
   await captureState(app, 'compare-not-enough');
@@ -34,7 +38,7 @@ test('a long name, a mirrored video and a download', async ({ app, page }) => {
   );
   await app.evaluate(({ services }) => services.sqlDatabase.executeBatch([]));
   await app.restart();
-  await getButton(page, /^Compare right ear/).click();
+  await pressButton(page, /^Compare right ear/);
   await page.getByRole('radio', { name: /^Video/ }).click();
   await captureState(app, 'compare-video', { hasLayoutVariants: true });
 });

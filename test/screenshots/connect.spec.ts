@@ -3,8 +3,8 @@ import {
   expectResult,
   openConnect,
   openJoinSheet,
-  pressButton,
 } from '../e2e/support/connectScreen';
+import { pressButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
 
 const RESULTS = [

@@ -1,4 +1,5 @@
 import { captureState } from '../e2e/support/captureState';
+import { pressButton } from '../e2e/support/controls';
 import { crashHome } from '../e2e/support/crashHome';
 import { test } from '../e2e/support/fixtures';
 
@@ -7,13 +8,13 @@ const LONG_NAME = 'Maximiliane Alexandra Wolfeschlegelstein';
 test('first run', async ({ app, page }) => {
   await app.open({ data: 'fresh' });
   await captureState(app, 'welcome', { hasLayoutVariants: true });
-  await page.getByRole('button', { name: 'I understand' }).click();
+  await pressButton(page, 'I understand');
   await captureState(app, 'first-profile', { hasLayoutVariants: true });
   await page.getByRole('textbox', { name: 'Name' }).fill(`${LONG_NAME} II`);
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await pressButton(page, 'Continue');
   await captureState(app, 'first-profile-error');
   await page.getByRole('textbox', { name: 'Name' }).fill(LONG_NAME);
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await pressButton(page, 'Continue');
   await page.getByText('No checks yet').waitFor();
   await captureState(app, 'home-long-name');
 });
@@ -28,7 +29,7 @@ test('Home with Checks', async ({ app, page }) => {
   await app.open({ data: 'demo' });
   await page.getByText('After swimming').waitFor();
   await captureState(app, 'home', { hasLayoutVariants: true });
-  await page.getByRole('button', { name: 'Add profile' }).click();
+  await pressButton(page, 'Add profile');
   await captureState(app, 'home-add-profile');
 });
 

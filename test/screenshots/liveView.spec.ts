@@ -1,11 +1,7 @@
 import { captureState } from '../e2e/support/captureState';
-import { pressButton } from '../e2e/support/connectScreen';
+import { getButton, pressButton, pressSwitch } from '../e2e/support/controls';
 import { test } from '../e2e/support/fixtures';
-import {
-  openLiveView,
-  pressSwitch,
-  showControls,
-} from '../e2e/support/liveViewScreen';
+import { openLiveView, showControls } from '../e2e/support/liveViewScreen';
 
 const WITH_VARIANTS = { hasLayoutVariants: true };
 
@@ -40,7 +36,7 @@ test('hidden controls', async ({ app, page, simulator }) => {
     .waitFor({ state: 'hidden' });
   await captureBriefState(page, 'live-view-hint');
   simulator.otoscope.pressButton();
-  await page.getByRole('button', { name: /1 capture$/ }).waitFor();
+  await getButton(page, /1 capture$/).waitFor();
   await captureBriefState(page, 'live-view-button-photo');
 });
 
@@ -105,6 +101,6 @@ test('low storage, then a pending and a failed video', async ({
   await page.getByText('Saving video…').waitFor();
   await captureState(app, 'pending-recording');
   await app.configure({ isForeground: true });
-  await page.getByRole('button', { name: /^Video not saved yet/ }).waitFor();
+  await getButton(page, /^Video not saved yet/).waitFor();
   await captureState(app, 'pending-recording-failed', WITH_VARIANTS);
 });

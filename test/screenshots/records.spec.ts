@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { captureState } from '../e2e/support/captureState';
+import { getButton, pressButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
 import {
-  selectFilter,
-  selectMenuItem,
-  getButton,
   getTiles,
   openCheck,
+  selectFilter,
+  selectMenuItem,
 } from '../e2e/support/recordScreens';
 import type { PreviewApp } from '../e2e/support/PreviewApp';
 
@@ -22,11 +22,11 @@ test('Check detail', async ({ app, page }) => {
   await openCheck(page, 'Evening check', 'Right');
   await captureState(app, 'check', { hasLayoutVariants: true });
 
-  await getButton(page, 'More actions').click();
+  await pressButton(page, 'More actions');
   await captureState(app, 'check-menu');
-  await getButton(page, 'Delete Check').click();
+  await pressButton(page, 'Delete Check');
   await captureState(app, 'check-delete');
-  await getButton(page, 'Cancel').click();
+  await pressButton(page, 'Cancel');
   await selectMenuItem(page, 'Select items');
   await getTiles(page, 'checkbox').first().click();
   await captureState(app, 'check-selecting');
@@ -35,18 +35,18 @@ test('Check detail', async ({ app, page }) => {
 test('Check date', async ({ app, page }) => {
   await app.open({ data: 'demo' });
   await openCheck(page, 'Evening check');
-  await getButton(page, 'Change date').click();
+  await pressButton(page, 'Change date');
   await captureState(app, 'check-date', { hasLayoutVariants: true });
 });
 
 test('a new Check and its errors', async ({ app, page }) => {
   await app.open();
-  await getButton(page, 'New Check').click();
+  await pressButton(page, 'New Check');
   await expect(getButton(page, 'Import')).toBeVisible();
   await captureState(app, 'check-new', { hasLayoutVariants: true });
 
   await app.pickFiles(
-    () => getButton(page, 'Import').click(),
+    () => pressButton(page, 'Import'),
     [
       { name: 'IMG_1.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('x') },
       { name: 'IMG_2.mp4', mimeType: 'video/mp4', buffer: Buffer.alloc(0) },
@@ -54,7 +54,7 @@ test('a new Check and its errors', async ({ app, page }) => {
   );
   await expect(page.getByText('IMG_2.mp4')).toBeVisible();
   await captureState(app, 'check-import-failed');
-  await getButton(page, 'OK').click();
+  await pressButton(page, 'OK');
 
   await app.configure({ isFailingDatabaseWrites: true });
   await page
@@ -63,19 +63,19 @@ test('a new Check and its errors', async ({ app, page }) => {
   await page.getByLabel('Notes').fill('Still tugging at it.');
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureState(app, 'check-unsaved');
-  await getButton(page, /^Back$/).click();
+  await pressButton(page, /^Back$/);
   await captureState(app, 'check-leave-unsaved');
 });
 
 test('an import in progress', async ({ app, page }) => {
   await app.open();
-  await getButton(page, 'New Check').click();
+  await pressButton(page, 'New Check');
   await app.evaluate(({ services }) => {
     services.videoCodec.readMetadata = () => new Promise(() => {});
   });
   const buffer = readFileSync('dev/frames/stills/ear-1.jpg');
   await app.pickFiles(
-    () => getButton(page, 'Import').click(),
+    () => pressButton(page, 'Import'),
     [
       { name: 'IMG_1.jpg', mimeType: 'image/jpeg', buffer },
       { name: 'IMG_2.mp4', mimeType: 'video/mp4', buffer },
@@ -103,12 +103,12 @@ test('a Check deleted while open', async ({ app, page }) => {
 test('the viewer with a video', async ({ app, page }) => {
   await app.open({ data: 'demo' });
   await openCheck(page, 'Evening check', 'Right');
-  await getButton(page, /^Video, /).click();
+  await pressButton(page, /^Video, /);
   await captureState(app, 'viewer-video', { hasLayoutVariants: true });
 
-  await getButton(page, 'More actions').click();
+  await pressButton(page, 'More actions');
   await captureState(app, 'viewer-menu');
-  await getButton(page, 'Move').click();
+  await pressButton(page, 'Move');
   await captureState(app, 'viewer-move', { hasLayoutVariants: true });
 });
 
@@ -120,7 +120,7 @@ test('the viewer with a mirrored photo', async ({ app, page }) => {
   await expect(page.getByText('Mirrored').first()).toBeVisible();
   await captureState(app, 'viewer-photo');
 
-  await getButton(page, 'Share').click();
+  await pressButton(page, 'Share');
   await expect(getButton(page, 'Leave otoscope Wi-Fi')).toBeVisible();
   await captureState(app, 'viewer-share');
 });
@@ -150,28 +150,28 @@ test('the viewer with an unreadable file', async ({ app, page }) => {
 
 test('Library', async ({ app, page }) => {
   await app.open({ data: 'demo' });
-  await getButton(page, 'Library').click();
+  await pressButton(page, 'Library');
   await expect(getTiles(page).first()).toBeVisible();
   await captureState(app, 'library', { hasLayoutVariants: true });
 
   await selectFilter(page, 'Profile', 'Mia');
-  await getButton(page, 'Select').click();
+  await pressButton(page, 'Select');
   for (const index of [0, 1, 3]) {
     await getTiles(page, 'checkbox').nth(index).click();
   }
   await captureState(app, 'library-selecting');
-  await getButton(page, 'Export').click();
+  await pressButton(page, 'Export');
   await captureState(app, 'library-export');
 });
 
 test('Library filters', async ({ app, page }) => {
   await app.open({ data: 'demo' });
-  await getButton(page, 'Library').click();
-  await getButton(page, 'Date:').click();
-  await getButton(page, 'Last 7 days').click();
-  await getButton(page, 'Date:').click();
+  await pressButton(page, 'Library');
+  await pressButton(page, 'Date:');
+  await pressButton(page, 'Last 7 days');
+  await pressButton(page, 'Date:');
   await captureState(app, 'library-dates');
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
 
   await selectFilter(page, 'Side', 'Other');
   await selectFilter(page, 'Type', 'Videos');
@@ -180,6 +180,6 @@ test('Library filters', async ({ app, page }) => {
 
 test('an empty Library', async ({ app, page }) => {
   await app.open();
-  await getButton(page, 'Library').click();
+  await pressButton(page, 'Library');
   await captureState(app, 'library-empty');
 });

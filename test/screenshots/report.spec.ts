@@ -1,14 +1,15 @@
 import { writeFile } from 'node:fs/promises';
 import { EDGE_CASE_TEXTS } from '../builders/buildReport';
 import { captureState } from '../e2e/support/captureState';
+import { getButton, pressButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
-import { getButton, getTiles } from '../e2e/support/recordScreens';
+import { getTiles } from '../e2e/support/recordScreens';
 import {
   changeRecords,
   selectPaper,
   openReport,
   shareReport,
-} from '../e2e/support/reportSteps';
+} from '../e2e/support/reportScreen';
 import type { PreviewApp } from '../e2e/support/PreviewApp';
 
 async function savePdfs(app: PreviewApp, name: string) {
@@ -25,12 +26,12 @@ test('builder and preview', async ({ app, page }) => {
   await getTiles(page, 'checkbox').first().click();
   await captureState(app, 'report', { hasLayoutVariants: true });
 
-  await getButton(page, 'Preview').click();
+  await pressButton(page, 'Preview');
   await expect(getButton(page, 'Next page')).toBeVisible();
   await captureState(app, 'report-preview', { hasLayoutVariants: true });
-  await getButton(page, 'Close preview').click();
+  await pressButton(page, 'Close preview');
 
-  await getButton(page, 'Paper').click();
+  await pressButton(page, 'Paper');
   await captureState(app, 'report-paper');
   await page.getByRole('radio', { name: 'A4' }).click();
 
@@ -44,16 +45,16 @@ test('progress, failure and lapse', async ({ app, page }) => {
   await openReport(page, 'After swimming');
   // The request stays open, so that the dialog does too.
   await page.route('**/pdf', () => {});
-  await getButton(page, 'Create and share PDF').click();
+  await pressButton(page, 'Create and share PDF');
   await expect(page.getByText('Creating the PDF')).toBeVisible();
   await captureState(app, 'report-progress');
-  await getButton(page, 'Cancel').click();
+  await pressButton(page, 'Cancel');
 
   await app.configure({ isFailingPdfRenderer: true });
-  await getButton(page, 'Create and share PDF').click();
+  await pressButton(page, 'Create and share PDF');
   await expect(page.getByText('Couldn’t create the PDF')).toBeVisible();
   await captureState(app, 'report-failed');
-  await getButton(page, 'Cancel').click();
+  await pressButton(page, 'Cancel');
 
   await app.configure({ subscription: 'expired', isForeground: false });
   await app.configure({ isForeground: true });
@@ -73,10 +74,10 @@ test('missing files and an empty range', async ({ app, page }) => {
   await openReport(page, 'Evening check');
   await captureState(app, 'report-not-downloaded');
 
-  await getButton(page, 'Create and share PDF').click();
+  await pressButton(page, 'Create and share PDF');
   await expect(getButton(page, 'Leave it out')).toBeVisible();
   await captureState(app, 'report-unreadable');
-  await getButton(page, 'Cancel').click();
+  await pressButton(page, 'Cancel');
 
   await page.getByRole('tab', { name: 'Date range' }).click();
   await expect(page.getByText('No Checks in these dates')).toBeVisible();
@@ -100,7 +101,7 @@ test('a range that is too large', async ({ app, page }) => {
     },
   ]);
   await getButton(page, 'Daily check').first().click();
-  await getButton(page, 'Report').click();
+  await pressButton(page, 'Report');
   await page.getByRole('tab', { name: 'Date range' }).click();
   await expect(page.getByText('Too much for one report')).toBeVisible();
   await captureState(app, 'report-too-large');

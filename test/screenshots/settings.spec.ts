@@ -1,18 +1,23 @@
 import { readFileSync } from 'node:fs';
 import { captureState } from '../e2e/support/captureState';
+import {
+  getButton,
+  pressButton,
+  pressExactButton,
+} from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
 import {
   deleteProfile,
   openDeleteProfileDialog,
   openSettingsRow,
   pickBackup,
-} from '../e2e/support/settingsSteps';
+} from '../e2e/support/settingsScreens';
 
 const WITH_VARIANTS = { hasLayoutVariants: true };
 
 test('Settings', async ({ app, page }) => {
   await app.open({ data: 'demo' });
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await pressButton(page, 'Settings');
   await expect(page.getByText(/^Photos \d/)).toBeVisible();
   await captureState(app, 'settings', WITH_VARIANTS);
   await page.getByText('Version').scrollIntoViewIfNeeded();
@@ -54,24 +59,24 @@ test('Recently deleted', async ({ app, page }) => {
       },
     ]),
   );
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await pressButton(page, 'Settings');
   await deleteProfile(page, 'Leo');
-  await page.getByRole('button', { name: /^Recently deleted/ }).click();
-  await page.getByRole('button', { name: 'Delete now' }).first().click();
+  await pressButton(page, /^Recently deleted/);
+  await getButton(page, 'Delete now').first().click();
   await captureState(app, 'recently-deleted-confirm');
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await pressButton(page, 'Cancel');
   await captureState(app, 'recently-deleted', WITH_VARIANTS);
 });
 
 test('Restoring a backup at first run', async ({ app, page }) => {
   const bytes = readFileSync('test/backup/fixtures/backup-v1.zip');
   await app.open({ data: 'fresh' });
-  await page.getByRole('button', { name: 'I understand' }).click();
+  await pressButton(page, 'I understand');
   await captureState(app, 'backup-first-run');
   await pickBackup(app, bytes.subarray(0, 500));
   await expect(page.getByText('This backup is damaged')).toBeVisible();
   await captureState(app, 'backup-refused');
-  await page.getByRole('button', { name: 'OK', exact: true }).click();
+  await pressExactButton(page, 'OK');
   await pickBackup(app, bytes);
   await expect(page.getByText('Backup restored')).toBeVisible();
   await captureState(app, 'backup-restored');

@@ -1,14 +1,18 @@
 import { captureState } from '../e2e/support/captureState';
+import {
+  getButton,
+  pressButton,
+  pressExactButton,
+} from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
 import {
   enterLinkCode,
   expectSyncStatus,
   getSyncSwitch,
-  pressButton,
   returnToForeground,
   showLinkCode,
   turnOnSync,
-} from '../e2e/support/syncSteps';
+} from '../e2e/support/syncScreens';
 
 test('sync statuses', async ({ app, page, syncServer }) => {
   await app.open({ data: 'demo' });
@@ -18,7 +22,7 @@ test('sync statuses', async ({ app, page, syncServer }) => {
     );
     await fileStorage.deletePath(path);
   });
-  await pressButton(app, 'Settings');
+  await pressExactButton(app.page, 'Settings');
   await getSyncSwitch(app).click();
   await captureState(app, 'sync-consent', { hasLayoutVariants: true });
 
@@ -31,26 +35,26 @@ test('sync statuses', async ({ app, page, syncServer }) => {
     }
     await route.continue();
   });
-  await pressButton(app, 'Turn on sync');
+  await pressExactButton(app.page, 'Turn on sync');
   await expect.poll(() => uploadCount).toBeGreaterThan(8);
   await captureState(app, 'sync-progress');
   releaseUploads();
 
   await expectSyncStatus(app, 'Last synced');
   await captureState(app, 'sync-failed-count', { hasLayoutVariants: true });
-  await pressButton(app, /1 item couldn’t sync/);
+  await pressButton(app.page, /1 item couldn’t sync/);
   await captureState(app, 'sync-failed-items');
-  await pressButton(app, 'Close');
+  await pressExactButton(app.page, 'Close');
 
   await app.configure({ isSyncServerReachable: false });
   await returnToForeground(app);
   await expectSyncStatus(app, 'Offline');
   await captureState(app, 'sync-offline');
-  await pressButton(app, 'Delete synced data');
-  await pressButton(app, 'Delete from server');
+  await pressExactButton(app.page, 'Delete synced data');
+  await pressExactButton(app.page, 'Delete from server');
   await expect(page.getByText(/Can’t reach/)).toBeVisible();
   await captureState(app, 'sync-delete', { hasLayoutVariants: true });
-  await pressButton(app, 'Cancel');
+  await pressExactButton(app.page, 'Cancel');
 
   await app.configure({
     isSyncServerReachable: true,
@@ -66,9 +70,9 @@ test('sync statuses', async ({ app, page, syncServer }) => {
   await returnToForeground(app);
   await expectSyncStatus(app, 'Paused');
   await captureState(app, 'sync-space-changed');
-  await pressButton(app, 'Choose how to continue');
+  await pressExactButton(app.page, 'Choose how to continue');
   await captureState(app, 'sync-space-changed-question');
-  await pressButton(app, 'Upload and keep syncing');
+  await pressExactButton(app.page, 'Upload and keep syncing');
   await expectSyncStatus(app, 'Sync storage is full');
   await captureState(app, 'sync-storage-full');
 
@@ -120,7 +124,7 @@ test('link another device', async ({
   await captureState(app, 'sync-up-to-date');
 
   await app.configure({ isSyncServerReachable: false });
-  await pressButton(app, 'Link another device');
+  await pressExactButton(app.page, 'Link another device');
   await expect(page.getByText(/Can’t reach/)).toBeVisible();
   await captureState(app, 'link-offline');
   await app.configure({ isSyncServerReachable: true });
@@ -128,20 +132,20 @@ test('link another device', async ({
   await captureState(app, 'link-code', { hasLayoutVariants: true });
 
   await turnOnSync(secondApp);
-  await pressButton(secondApp, 'Link another device');
+  await pressExactButton(secondApp.page, 'Link another device');
   await enterLinkCode(secondApp, 'ZZZZ-ZZZZ');
   await captureState(secondApp, 'link-confirm');
-  await pressButton(secondApp, 'Link and combine');
+  await pressExactButton(secondApp.page, 'Link and combine');
   await expect(
     secondApp.page.getByText(/wrong, used or expired/),
   ).toBeVisible();
   await captureState(secondApp, 'link-wrong-code');
   await enterLinkCode(secondApp, code);
-  await pressButton(secondApp, 'Link and combine');
+  await pressExactButton(secondApp.page, 'Link and combine');
 
   await expect(page.getByText('Pixel 8', { exact: true })).toBeVisible();
   await captureState(app, 'link-devices', { hasLayoutVariants: true });
-  await pressButton(app, 'Unlink');
+  await pressExactButton(app.page, 'Unlink');
   await captureState(app, 'link-unlink');
 });
 
@@ -159,12 +163,11 @@ test('media that has not arrived yet', async ({
   await expectSyncStatus(secondApp, 'Waiting for files');
   await captureState(secondApp, 'sync-waiting');
 
-  await pressButton(secondApp, 'Back');
+  await pressExactButton(secondApp.page, 'Back');
   await captureState(secondApp, 'sync-downloading-home');
-  await pressButton(secondApp, /Evening check/);
+  await pressButton(secondApp.page, /Evening check/);
   await captureState(secondApp, 'sync-downloading-check');
-  await secondApp.page
-    .getByRole('button', { name: /^Photo/ })
+  await getButton(secondApp.page, /^Photo/)
     .first()
     .click();
   await captureState(secondApp, 'sync-downloading-viewer');

@@ -1,10 +1,11 @@
 import { captureState } from '../e2e/support/captureState';
+import { pressButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
-import { openSettingsRow } from '../e2e/support/settingsSteps';
+import { openSettingsRow } from '../e2e/support/settingsScreens';
 
 test('Upgrade', async ({ app, page }) => {
   await app.open({ wifi: { network: 'home' } });
-  await page.getByRole('button', { name: 'Add profile' }).click();
+  await pressButton(page, 'Add profile');
   await expect(page.getByRole('radio', { name: 'Yearly' })).toBeVisible();
   await captureState(app, 'upgrade', { hasLayoutVariants: true });
 });
@@ -45,7 +46,7 @@ for (const purchaseOutcome of [
       wifi: { network: 'home' },
     });
     await openSettingsRow(page, 'Otolog Plus');
-    await page.getByRole('button', { name: 'Subscribe' }).click();
+    await pressButton(page, 'Subscribe');
     await captureState(app, `upgrade-${purchaseOutcome}`);
   });
 }

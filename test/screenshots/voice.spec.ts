@@ -1,6 +1,7 @@
 import { captureState } from '../e2e/support/captureState';
+import { getButton, pressButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
-import { getButton, openCheck } from '../e2e/support/recordScreens';
+import { openCheck } from '../e2e/support/recordScreens';
 import {
   openDemoMedia,
   openNarrate,
@@ -24,14 +25,14 @@ test('voice notes of a Check', async ({ app, page }) => {
   await openCheck(page, 'Evening check', 'Right');
   await page.getByRole('slider').tap();
   await captureCheckEnd(app, 'voice-paused');
-  await getButton(page, 'Options for voice note').click();
+  await pressButton(page, 'Options for voice note');
   await captureState(app, 'voice-menu');
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
 
   await startVoiceNote(page);
   await captureCheckEnd(app, 'voice-recording');
   await app.configure({ isFailingDatabaseWrites: true });
-  await getButton(page, 'Stop and save').click();
+  await pressButton(page, 'Stop and save');
   await captureCheckEnd(app, 'voice-unsaved');
 });
 
@@ -53,10 +54,10 @@ test('unavailable voice notes', async ({ app, page }) => {
 test('voice notes of a media item', async ({ app, page }) => {
   await app.open({ data: 'demo' });
   await openDemoMedia(page, 'Video');
-  await getButton(page, /^Voice note$/).click();
+  await pressButton(page, /^Voice note$/);
   await startVoiceNote(page);
   await captureState(app, 'voice-viewer-recording');
-  await getButton(page, 'Stop and save').click();
+  await pressButton(page, 'Stop and save');
   await expect(page.getByText('Voice note saved')).toBeVisible();
   await expect(page.getByText('Voice note saved')).toBeHidden();
   await captureState(app, 'voice-viewer', ALL_LAYOUTS);
@@ -67,18 +68,18 @@ test('narrated slideshow', async ({ app, page }) => {
   await app.open({ data: 'demo' });
   await openNarrate(page, 'Photo');
   await captureState(app, 'narrate-choose', ALL_LAYOUTS);
-  await getButton(page, 'Start narrating').click();
-  await getButton(page, 'Next').click();
+  await pressButton(page, 'Start narrating');
+  await pressButton(page, 'Next');
   await waitForRecordedSeconds(page, 1);
   await captureState(app, 'narrate-speaking', ALL_LAYOUTS);
   await app.evaluate(({ services }) => services.audioRecorder.interrupt());
   await getButton(page, 'Create video').waitFor();
   await captureState(app, 'narrate-interrupted');
-  await getButton(page, 'Create video').click();
+  await pressButton(page, 'Create video');
   await getButton(page, 'Share video').waitFor();
   await page.getByRole('slider').tap();
   await captureState(app, 'narrate-preview', ALL_LAYOUTS);
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await captureState(app, 'narrate-discard');
 });
 
@@ -86,6 +87,6 @@ test('narrated video', async ({ app, page }) => {
   await app.open({ data: 'demo', settings: { microphone: 'denyOnRequest' } });
   await openNarrate(page, 'Video');
   await captureState(app, 'narrate-video');
-  await getButton(page, 'Start narrating').click();
+  await pressButton(page, 'Start narrating');
   await captureState(app, 'narrate-refused');
 });

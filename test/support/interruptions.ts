@@ -2,6 +2,7 @@ import {
   createTestLibrary,
   type TestLibrary,
 } from '../builders/createTestLibrary';
+import { silenceWarnings } from './silenceWarnings';
 
 /** From its `stepNumber`th write on, the library changes nothing, as if killed. */
 export function terminateAtStep(
@@ -20,7 +21,7 @@ export function terminateAtStep(
   const executeBatch = guardWrite(sqlDatabase.executeBatch.bind(sqlDatabase));
   const writeFile = guardWrite(fileStorage.writeFile.bind(fileStorage));
   const moveFile = guardWrite(fileStorage.moveFile.bind(fileStorage));
-  jest.spyOn(console, 'warn').mockImplementation();
+  silenceWarnings();
   jest.spyOn(sqlDatabase, 'executeBatch').mockImplementation(executeBatch);
   jest.spyOn(fileStorage, 'writeFile').mockImplementation(writeFile);
   jest.spyOn(fileStorage, 'moveFile').mockImplementation(moveFile);

@@ -30,3 +30,26 @@ export function getQuadrantColors(pixels: Pixels) {
     [0.25, 0.75].map((x) => getColorName(pixels, x, y)),
   );
 }
+
+export type ColorMatcher = (
+  red: number,
+  green: number,
+  blue: number,
+) => boolean;
+
+/** Returns the normalized `[left, top, right, bottom]` of the matching pixels. */
+export function findColorBounds(
+  { width, height, rgba }: Pixels,
+  isMatch: ColorMatcher,
+) {
+  let [left, top, right, bottom] = [1, 1, 0, 0];
+  for (let index = 0; index < width * height; index += 1) {
+    if (isMatch(rgba[4 * index], rgba[4 * index + 1], rgba[4 * index + 2])) {
+      const x = (index % width) / width;
+      const y = Math.floor(index / width) / height;
+      [left, right] = [Math.min(left, x), Math.max(right, x)];
+      [top, bottom] = [Math.min(top, y), Math.max(bottom, y)];
+    }
+  }
+  return [left, top, right, bottom];
+}

@@ -52,8 +52,13 @@ export class PreviewApp {
     callback: (preview: Preview, argument: Argument) => Result,
     argument?: Argument,
   ): Promise<Awaited<Result>> {
-    const preview = await this.page.evaluateHandle('window.preview');
-    return preview.evaluate(callback as never, argument);
+    const preview = await this.page.evaluateHandle<Preview>('window.preview');
+    // Playwright's parameter type cannot be resolved for a generic `Argument`.
+    const pageFunction = callback as (
+      preview: Preview,
+      argument: unknown,
+    ) => Result;
+    return await preview.evaluate<Result, unknown>(pageFunction, argument);
   }
 
   configure(changes: Partial<StandInSettings>) {
@@ -67,6 +72,12 @@ export class PreviewApp {
     return this.evaluate(
       ({ services }, argument) => services.wifiNetwork.configure(argument),
       changes,
+    );
+  }
+
+  getOpenSocketCount() {
+    return this.evaluate(
+      ({ services }) => services.wifiNetwork.openSocketCount,
     );
   }
 

@@ -1,20 +1,17 @@
 import { expect, type Page } from '@playwright/test';
+import { getExactButton, pressButton, pressExactButton } from './controls';
 import { dragFinger } from './gestures';
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Opens a right-ear photo of the demo data in the Media viewer. */
 export async function openDemoPhoto(page: Page, { hasMarks = false } = {}) {
-  await getButton(page, /^Evening check/).click();
+  await pressButton(page, /^Evening check/);
   await page.getByRole('tab', { name: /^Right/ }).click();
   const name = hasMarks ? /^Photo, .*with marks/ : /^Photo, (?!.*with marks)/;
-  await getButton(page, name).first().click();
+  await getExactButton(page, name).first().click();
 }
 
 export async function openEditor(page: Page) {
-  await getButton(page, 'Annotate').click();
+  await pressExactButton(page, 'Annotate');
   await getEditorPhoto(page).waitFor();
 }
 
@@ -60,11 +57,11 @@ export async function addTextMark(
   await selectTool(page, tool);
   await tapPhoto(page, point);
   await page.getByRole('textbox', { name: tool }).fill(text);
-  await getButton(page, 'Done').click();
+  await pressExactButton(page, 'Done');
 }
 
 export async function saveMarks(page: Page) {
-  await getButton(page, 'Save').click();
+  await pressExactButton(page, 'Save');
   await expect(getEditorPhoto(page)).toBeHidden();
 }
 
@@ -73,8 +70,8 @@ export async function exportPhoto(
   page: Page,
   version: 'With marks' | 'Original',
 ) {
-  await getButton(page, 'More actions').click();
-  await getButton(page, /^Export/).click();
+  await pressExactButton(page, 'More actions');
+  await pressButton(page, /^Export/);
   await page.getByRole('tab', { name: version }).click();
-  await getButton(page, 'Save to Photos').click();
+  await pressExactButton(page, 'Save to Photos');
 }

@@ -1,10 +1,7 @@
 import { expect } from '@playwright/test';
+import { pressButton } from './controls';
 import type { OpenOptions, PreviewApp } from './PreviewApp';
 import type { Page } from '@playwright/test';
-
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
-}
 
 /** Installs the app and opens Connect, which starts the check. */
 export async function openConnect(app: PreviewApp, wifi?: OpenOptions['wifi']) {

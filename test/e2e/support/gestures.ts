@@ -32,7 +32,7 @@ export function dragFinger(page: Page, start: Point, end: Point) {
  * Changes the distance between two fingers by `scale`. A recognizer ignores
  * the movement before it activates, so the zoom changes by somewhat less.
  */
-export function pinch(
+export function pinchFingers(
   page: Page,
   center: Point,
   scale: number,

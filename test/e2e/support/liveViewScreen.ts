@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { pressButton } from './connectScreen';
+import { getButton, pressButton } from './controls';
 import { decodeImage } from './decodeImage';
 import type { OpenOptions, PreviewApp } from './PreviewApp';
 import type { Size } from '../../../src/types/geometry';
@@ -8,17 +8,13 @@ import type { Page } from '@playwright/test';
 /** Taps the picture, and waits until the feed can be captured. */
 export async function showControls(page: Page) {
   await pressButton(page, 'Live picture');
-  await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  await expect(getButton(page, 'Take photo')).toBeEnabled();
 }
 
 /** Installs the app with an otoscope that has passed, and opens Live View. */
 export async function openLiveView(app: PreviewApp, options: OpenOptions = {}) {
   await app.open({ isOtoscopeKnown: true, ...options });
   await pressButton(app.page, /^Live View/);
-}
-
-export function pressSwitch(page: Page, name: string) {
-  return page.getByRole('switch', { name }).click();
 }
 
 /** Returns the library's only media row, once it exists. */

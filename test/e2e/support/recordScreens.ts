@@ -1,10 +1,7 @@
 import { expect } from '@playwright/test';
+import { getButton, pressButton } from './controls';
 import { dragFinger } from './gestures';
 import type { Page } from '@playwright/test';
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name });
-}
 
 export function getTiles(page: Page, role: 'button' | 'checkbox' = 'button') {
   return page.getByRole(role, { name: /^(Photo|Video), / });
@@ -19,7 +16,7 @@ export async function openCheck(page: Page, title: string, side?: string) {
 }
 
 export async function selectMenuItem(page: Page, name: string) {
-  await getButton(page, 'More actions').click();
+  await pressButton(page, 'More actions');
   await getButton(page, name).click();
 }
 

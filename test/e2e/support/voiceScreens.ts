@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { getButton, getTiles, openCheck } from './recordScreens';
+import { getButton, pressButton } from './controls';
+import { getTiles, openCheck } from './recordScreens';
 
 /** Waits until the recording's timer shows at least `secondCount`. */
 export async function waitForRecordedSeconds(page: Page, secondCount: number) {
@@ -9,7 +10,7 @@ export async function waitForRecordedSeconds(page: Page, secondCount: number) {
 }
 
 export async function startVoiceNote(page: Page) {
-  await getButton(page, 'Record a voice note').click();
+  await pressButton(page, 'Record a voice note');
   await waitForRecordedSeconds(page, 1);
 }
 
@@ -24,6 +25,6 @@ export async function openDemoMedia(page: Page, type: 'Photo' | 'Video') {
 
 export async function openNarrate(page: Page, type: 'Photo' | 'Video') {
   await openDemoMedia(page, type);
-  await getButton(page, 'Narrate').click();
+  await pressButton(page, 'Narrate');
   await expect(getButton(page, 'Start narrating')).toBeVisible();
 }

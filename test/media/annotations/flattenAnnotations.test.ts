@@ -1,4 +1,3 @@
-import { AlphaType, ColorType } from '@shopify/react-native-skia';
 import { flattenAnnotations } from '../../../src/media/annotations/flattenAnnotations';
 import {
   getImageSize,
@@ -7,6 +6,8 @@ import {
 import { buildJpeg } from '../../builders/buildJpeg';
 import { buildAnnotation } from '../../builders/buildRecords';
 import { createTestServices } from '../../fakes/createTestServices';
+import { findColorBounds } from '../../support/pixelColors';
+import { readPixels } from '../../support/readPixels';
 import type { Annotation } from '../../../src/types/records';
 
 const SIZES = [
@@ -15,34 +16,15 @@ const SIZES = [
   { width: 1280, height: 720 },
 ];
 
-async function flatten(fields: Partial<Annotation>, size = SIZES[0]) {
+async function flattenOnBlack(fields: Partial<Annotation>, size = SIZES[0]) {
   const { systemFonts } = await createTestServices();
   const photo = buildJpeg({ ...size, color: 'black' });
   const annotation = buildAnnotation({ color: '#FFFFFF', ...fields });
   return flattenAnnotations(photo, [annotation], systemFonts);
 }
 
-/** Returns the normalized `[left, top, right, bottom]` of the bright pixels. */
 function findBrightBounds(jpeg: Uint8Array) {
-  return withDecodedImage(jpeg, (image) => {
-    const { width, height } = getImageSize(image);
-    const pixels = image.readPixels(0, 0, {
-      width,
-      height,
-      colorType: ColorType.RGBA_8888,
-      alphaType: AlphaType.Unpremul,
-    })!;
-    let [left, top, right, bottom] = [1, 1, 0, 0];
-    for (let index = 0; index < width * height; index += 1) {
-      if (pixels[index * 4] > 128) {
-        const x = (index % width) / width;
-        const y = Math.floor(index / width) / height;
-        [left, right] = [Math.min(left, x), Math.max(right, x)];
-        [top, bottom] = [Math.min(top, y), Math.max(bottom, y)];
-      }
-    }
-    return [left, top, right, bottom];
-  });
+  return findColorBounds(readPixels(jpeg), (red) => red > 128);
 }
 
 describe.each(SIZES)('on a $width x $height photo', (size) => {
@@ -51,7 +33,9 @@ describe.each(SIZES)('on a $width x $height photo', (size) => {
     async (kind) => {
       const points = [0.2, 0.3, 0.7, 0.9];
 
-      const bounds = findBrightBounds(await flatten({ kind, points }, size));
+      const bounds = findBrightBounds(
+        await flattenOnBlack({ kind, points }, size),
+      );
 
       bounds.forEach((edge, index) =>
         expect(Math.abs(edge - points[index])).toBeLessThan(0.025),
@@ -62,7 +46,7 @@ describe.each(SIZES)('on a $width x $height photo', (size) => {
   it.each(['label', 'note'] as const)(
     'centers a %s on its point',
     async (kind) => {
-      const jpeg = await flatten(
+      const jpeg = await flattenOnBlack(
         { kind, points: [0.3, 0.6], text: 'Ухо здесь' },
         size,
       );
@@ -77,20 +61,18 @@ describe.each(SIZES)('on a $width x $height photo', (size) => {
 it('wraps a long label in a corner so that none of it is clipped', async () => {
   const text = 'A long label that cannot fit on one line of the photo';
 
-  const jpeg = await flatten({ kind: 'label', points: [1, 1], text });
+  const jpeg = await flattenOnBlack({ kind: 'label', points: [1, 1], text });
 
   const [, top, right, bottom] = findBrightBounds(jpeg);
   expect(bottom - top).toBeGreaterThan(0.07);
   expect(Math.max(right, bottom)).toBeLessThan(0.99);
 });
 
-it('draws marks without an extent and labels without text', async () => {
-  await expect(
-    flatten({ kind: 'ellipse', points: [1e-9, 0.5] }),
-  ).resolves.toBeInstanceOf(Uint8Array);
-  await expect(
-    flatten({ kind: 'label', points: [0.5, 0.5], text: null }),
-  ).resolves.toBeInstanceOf(Uint8Array);
+it.each<[string, Partial<Annotation>]>([
+  ['a shape without an extent', { kind: 'ellipse', points: [1e-9, 0.5] }],
+  ['a label without text', { kind: 'label', points: [0.5, 0.5], text: null }],
+])('returns a whole photo for %s', async (_case, fields) => {
+  expect(readPixels(await flattenOnBlack(fields))).toMatchObject(SIZES[0]);
 });
 
 it('scales the photo down to maxEdge', async () => {

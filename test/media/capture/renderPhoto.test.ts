@@ -1,10 +1,8 @@
 import { renderPhoto } from '../../../src/media/capture/renderPhoto';
-import {
-  buildQuadrantJpeg,
-  buildTransform,
-  readPixels,
-} from '../../builders/buildQuadrantJpeg';
+import { buildQuadrantJpeg } from '../../builders/buildQuadrantJpeg';
+import { buildTransform } from '../../builders/buildTransform';
 import { getColorName, getQuadrantColors } from '../../support/pixelColors';
+import { readPixels } from '../../support/readPixels';
 
 function renderPixels(fields, size = { width: 128, height: 64 }) {
   return readPixels(

@@ -1,8 +1,8 @@
 import { renderSlide } from '../../../src/media/narration/renderSlide';
 import { buildJpeg } from '../../builders/buildJpeg';
-import { readPixels } from '../../builders/buildQuadrantJpeg';
 import { buildAnnotation } from '../../builders/buildRecords';
 import { createTestServices } from '../../fakes/createTestServices';
+import { readPixels } from '../../support/readPixels';
 
 async function renderRedSlide(noteTexts: string[]) {
   const { systemFonts } = await createTestServices();

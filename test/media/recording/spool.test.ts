@@ -5,10 +5,8 @@ import {
 } from '../../../src/media/recording/spoolFormat';
 import { SpoolReader } from '../../../src/media/recording/SpoolReader';
 import { SpoolWriter } from '../../../src/media/recording/SpoolWriter';
-import {
-  buildQuadrantJpeg,
-  buildTransform,
-} from '../../builders/buildQuadrantJpeg';
+import { buildQuadrantJpeg } from '../../builders/buildQuadrantJpeg';
+import { buildTransform } from '../../builders/buildTransform';
 import { createTestServices } from '../../fakes/createTestServices';
 import { getColorName, getQuadrantColors } from '../../support/pixelColors';
 

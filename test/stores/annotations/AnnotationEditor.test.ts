@@ -20,7 +20,7 @@ function buildTouch(x: number, y: number) {
   return { point: { x, y }, tolerance: 22 };
 }
 
-function drag(editor: AnnotationEditor, [x1, y1, x2, y2]: number[]) {
+function dragFinger(editor: AnnotationEditor, [x1, y1, x2, y2]: number[]) {
   editor.beginDrag(buildTouch(x1, y1));
   editor.updateDrag({ x: (x1 + x2) / 2, y: (y1 + y2) / 2 });
   editor.updateDrag({ x: x2, y: y2 });
@@ -30,7 +30,7 @@ function drag(editor: AnnotationEditor, [x1, y1, x2, y2]: number[]) {
 it('draws an arrow in normalized coordinates as one undo step', () => {
   const editor = createEditor([]);
 
-  drag(editor, [100, 300, 200, 100]);
+  dragFinger(editor, [100, 300, 200, 100]);
   expect(editor.annotations).toMatchObject([
     { kind: 'arrow', points: [0.25, 0.75, 0.5, 0.25] },
   ]);
@@ -42,7 +42,7 @@ it('draws an arrow in normalized coordinates as one undo step', () => {
 it('limits a drag that starts and ends beside the photo', () => {
   const editor = createEditor([]);
 
-  drag(editor, [100, -80, 500, 200]);
+  dragFinger(editor, [100, -80, 500, 200]);
 
   expect(editor.annotations[0].points).toEqual([0.25, 0, 1, 0.5]);
 });
@@ -50,7 +50,7 @@ it('limits a drag that starts and ends beside the photo', () => {
 it('discards a shape that is too small to see', () => {
   const editor = createEditor([]);
 
-  drag(editor, [100, 100, 104, 104]);
+  dragFinger(editor, [100, 100, 104, 104]);
 
   expect(editor.history.hasChanges).toBe(false);
 });
@@ -69,7 +69,7 @@ it('discards a cancelled drag', () => {
 it('draws over an unselected shape instead of moving it', () => {
   const editor = createEditor();
 
-  drag(editor, [100, 200, 200, 200]);
+  dragFinger(editor, [100, 200, 200, 200]);
 
   expect(editor.annotations).toMatchObject([RECTANGLE, { kind: 'arrow' }]);
 });
@@ -78,7 +78,7 @@ it('moves a shape with the select tool', () => {
   const editor = createEditor();
   editor.selectTool('select');
 
-  drag(editor, [100, 200, 150, 100]);
+  dragFinger(editor, [100, 200, 150, 100]);
 
   expect(editor.annotations[0].points).toEqual([0.375, 0, 0.875, 0.5]);
 });
@@ -87,7 +87,7 @@ it('reshapes the selected shape by a corner', () => {
   const editor = createEditor();
   editor.tap(buildTouch(100, 200));
 
-  drag(editor, [105, 305, 5, 205]);
+  dragFinger(editor, [105, 305, 5, 205]);
 
   expect(editor.annotations[0].points).toEqual([0, 0.25, 0.75, 0.5]);
 });

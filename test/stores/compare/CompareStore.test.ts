@@ -10,8 +10,8 @@ import { createTestStores } from '../../support/createTestStores';
 import type { CheckPair } from '../../../src/stores/compare/comparisonRules';
 import type { Side } from '../../../src/types/records';
 
-const R: Side[] = ['right'];
-const L: Side[] = ['left'];
+const RIGHT: Side[] = ['right'];
+const LEFT: Side[] = ['left'];
 
 /** Adds one Check a day, oldest first, titled with its index. */
 async function createChecks(
@@ -46,7 +46,14 @@ describe('findPair', () => {
     ['a neighbor instead of the same Check twice', [4, 4], [2, 4]],
     ['the latest two instead of a Check without the side', [1], [2, 4]],
   ])('returns %s', async (_title, preferredIndexes, expected) => {
-    const { database, checks, scope } = await createChecks([R, L, R, [], R, L]);
+    const { database, checks, scope } = await createChecks([
+      RIGHT,
+      LEFT,
+      RIGHT,
+      [],
+      RIGHT,
+      LEFT,
+    ]);
     const preferredIds = preferredIndexes.map((index) => checks[index].id);
 
     const pair = await findPair(database, scope, preferredIds);
@@ -55,7 +62,7 @@ describe('findPair', () => {
   });
 
   it('ignores a chosen Check that moved to another profile', async () => {
-    const { database, checks, scope } = await createChecks([R, R]);
+    const { database, checks, scope } = await createChecks([RIGHT, RIGHT]);
     const other = await database.profiles.create('Leo');
     await database.checks.moveToProfile(checks[0].id, other.id);
 
@@ -67,7 +74,12 @@ describe('findPair', () => {
 
 describe('findLatestComparison', () => {
   it('returns nothing until two Checks share a side', async () => {
-    const { database, scope } = await createChecks([L, R, ['other'], []]);
+    const { database, scope } = await createChecks([
+      LEFT,
+      RIGHT,
+      ['other'],
+      [],
+    ]);
 
     expect(await findLatestComparison(database, scope.profileId)).toBeNull();
   });
@@ -75,11 +87,11 @@ describe('findLatestComparison', () => {
   it('looks past more than a page of empty Checks', async () => {
     const emptyChecks = Array(10).fill([]);
     const { database, scope } = await createChecks([
-      R,
-      L,
-      L,
+      RIGHT,
+      LEFT,
+      LEFT,
       ...emptyChecks,
-      R,
+      RIGHT,
     ]);
 
     const comparison = await findLatestComparison(database, scope.profileId);
@@ -90,8 +102,8 @@ describe('findLatestComparison', () => {
 
   it('chooses the preferred side when the Checks share both', async () => {
     const { database, scope } = await createChecks([
-      [...L, ...R],
-      [...L, ...R],
+      [...LEFT, ...RIGHT],
+      [...LEFT, ...RIGHT],
     ]);
 
     const comparison = await findLatestComparison(
@@ -104,7 +116,7 @@ describe('findLatestComparison', () => {
   });
 
   it('reads one page however many Checks there are', async () => {
-    const { database, scope } = await createChecks(Array(20).fill(R));
+    const { database, scope } = await createChecks(Array(20).fill(RIGHT));
     const listSummaries = jest.spyOn(database.checks, 'listSummaries');
 
     await findLatestComparison(database, scope.profileId);
@@ -117,7 +129,7 @@ describe('CompareStore', () => {
   it.each(['free', 'lapsed'] as const)(
     'yields no pair in the %s tier',
     async (tier) => {
-      const { stores, scope } = await createChecks([R, R], tier);
+      const { stores, scope } = await createChecks([RIGHT, RIGHT], tier);
       const store = new CompareStore(stores, scope);
 
       await when(() => store.selection.value !== undefined);
@@ -128,7 +140,7 @@ describe('CompareStore', () => {
   );
 
   it('refuses a Check without the side, and the opposite Check', async () => {
-    const { stores, checks, scope } = await createChecks([R, R, L]);
+    const { stores, checks, scope } = await createChecks([RIGHT, RIGHT, LEFT]);
     const store = new CompareStore(stores, scope);
 
     expect(() => store.selectCheck(checks[2], checks[0].id)).toThrow(
@@ -140,7 +152,11 @@ describe('CompareStore', () => {
   });
 
   it('replaces a Check that is deleted while it is shown', async () => {
-    const { stores, database, checks, scope } = await createChecks([R, R, R]);
+    const { stores, database, checks, scope } = await createChecks([
+      RIGHT,
+      RIGHT,
+      RIGHT,
+    ]);
     const store = new CompareStore(stores, scope);
     await when(() => store.selection.value !== undefined);
 

@@ -1,7 +1,8 @@
 import { ConnectionStore } from '../../../src/stores/connection/ConnectionStore';
+import { advanceTime } from '../../support/advanceTime';
 import { createTestStores } from '../../support/createTestStores';
+import { silenceWarnings } from '../../support/silenceWarnings';
 
-const advanceTime = jest.advanceTimersByTimeAsync;
 let stores;
 let store;
 
@@ -69,7 +70,7 @@ describe('the connection check', () => {
     jest
       .spyOn(stores.database.devices, 'save')
       .mockRejectedValue(new Error('disk full'));
-    const warn = jest.spyOn(console, 'warn').mockImplementation();
+    const warn = silenceWarnings();
 
     await runCheck();
 

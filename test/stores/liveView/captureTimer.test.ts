@@ -1,4 +1,5 @@
-import { advanceTime, openTestLiveView } from '../../support/openTestLiveView';
+import { advanceTime } from '../../support/advanceTime';
+import { openTestLiveView } from '../../support/openTestLiveView';
 
 it('takes five photos 2 s apart after a 3 s countdown', async () => {
   const { store, listMedia } = await openTestLiveView();
@@ -15,11 +16,11 @@ it('takes five photos 2 s apart after a 3 s countdown', async () => {
 });
 
 it('records 15 s after the countdown', async () => {
-  const { store, leave, listMedia } = await openTestLiveView();
+  const { store, closeLiveView, listMedia } = await openTestLiveView();
 
   store.captureTimer.start('video');
   await advanceTime(20_000);
-  leave();
+  closeLiveView();
 
   expect(await listMedia()).toMatchObject([
     { type: 'video', durationMs: expect.closeTo(15_000, -2.5) },

@@ -1,5 +1,6 @@
+import { advanceTime } from '../../support/advanceTime';
 import { createTestStores } from '../../support/createTestStores';
-import { advanceTime, openTestLiveView } from '../../support/openTestLiveView';
+import { openTestLiveView } from '../../support/openTestLiveView';
 
 it('opens with hidden controls and keeps the screen awake', async () => {
   const { store, stores } = await openTestLiveView();
@@ -13,11 +14,11 @@ it('releases sockets, timers and the screen on leaving', async () => {
   const stores = await createTestStores();
   await advanceTime();
   const idleTimerCount = jest.getTimerCount();
-  const { store, leave } = await openTestLiveView({ stores });
+  const { store, closeLiveView } = await openTestLiveView({ stores });
   store.recorder.toggle();
   store.captureTimer.start('photo');
 
-  leave();
+  closeLiveView();
   await advanceTime();
   stores.snackbarStore.dismiss();
 

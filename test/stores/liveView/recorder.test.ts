@@ -1,5 +1,6 @@
 import { buildJpeg } from '../../builders/buildJpeg';
-import { advanceTime, openTestLiveView } from '../../support/openTestLiveView';
+import { advanceTime } from '../../support/advanceTime';
+import { openTestLiveView } from '../../support/openTestLiveView';
 import { getQuadrantColors } from '../../support/pixelColors';
 
 const SAVED_TEXT = 'Your 0:02 video was saved to Evening check.';
@@ -19,7 +20,7 @@ describe.each([
   },
   {
     cause: 'leaving the screen',
-    end: ({ leave }) => leave(),
+    end: ({ closeLiveView }) => closeLiveView(),
     expectedText: `Recording stopped when you left Live View. ${SAVED_TEXT}`,
   },
   {
@@ -73,7 +74,7 @@ describe.each([
     const liveView = await recordTwoSeconds();
 
     await end(liveView);
-    liveView.leave();
+    liveView.closeLiveView();
 
     const [video, ...others] = await liveView.listMedia();
     expect(others).toEqual([]);
@@ -103,11 +104,11 @@ it('counts the elapsed seconds', async () => {
 });
 
 it('ends the video and starts another when the target changes', async () => {
-  const { store, leave, listMedia } = await recordTwoSeconds();
+  const { store, closeLiveView, listMedia } = await recordTwoSeconds();
 
   store.target.selectSide('right');
   await advanceTime(1000);
-  leave();
+  closeLiveView();
 
   expect(await listMedia()).toMatchObject([
     { side: 'left', durationMs: expect.closeTo(2100, -2.5) },
@@ -123,12 +124,12 @@ it('takes a photo without ending the video', async () => {
 });
 
 it('records the live picture while the screen is frozen', async () => {
-  const { store, stores, leave } = await recordTwoSeconds();
+  const { store, stores, closeLiveView } = await recordTwoSeconds();
 
   store.feed.setFrozen(true);
   stores.otoscope.setFrames([buildJpeg({ color: 'cyan' })]);
   await advanceTime(500);
-  leave();
+  closeLiveView();
   await advanceTime();
 
   const [encoding] = stores.videoCodec.encodings;
@@ -138,11 +139,11 @@ it('records the live picture while the screen is frozen', async () => {
 });
 
 it('keeps the output size of the start when the zoom changes', async () => {
-  const { store, leave, listMedia } = await recordTwoSeconds();
+  const { store, closeLiveView, listMedia } = await recordTwoSeconds();
 
   store.view.scaleZoom(4);
   await advanceTime(500);
-  leave();
+  closeLiveView();
 
   expect(await listMedia()).toMatchObject([{ width: 64, height: 64 }]);
 });

@@ -1,7 +1,8 @@
 import { buildJpeg } from '../../builders/buildJpeg';
-import { readPixels } from '../../builders/buildQuadrantJpeg';
-import { advanceTime, openTestLiveView } from '../../support/openTestLiveView';
+import { advanceTime } from '../../support/advanceTime';
+import { openTestLiveView } from '../../support/openTestLiveView';
 import { getQuadrantColors } from '../../support/pixelColors';
+import { readPixels } from '../../support/readPixels';
 
 async function captureColors({ takePhoto, readFile }) {
   return getQuadrantColors(readPixels(await readFile(await takePhoto())));
@@ -113,11 +114,11 @@ describe('the transform', () => {
   );
 
   it('remembers rotation and mirror, and resets the zoom', async () => {
-    const { store, stores, leave } = await openTestLiveView();
+    const { store, stores, closeLiveView } = await openTestLiveView();
     store.view.rotate();
     store.view.toggleMirror();
     store.view.scaleZoom(8);
-    leave();
+    closeLiveView();
 
     const reopened = await openTestLiveView({ stores });
 

@@ -1,5 +1,6 @@
+import { advanceTime } from '../../support/advanceTime';
 import { createTestStores } from '../../support/createTestStores';
-import { advanceTime, openTestLiveView } from '../../support/openTestLiveView';
+import { openTestLiveView } from '../../support/openTestLiveView';
 
 const MINUTE_MS = 60_000;
 
@@ -15,17 +16,20 @@ async function listChecks({ database, profile }) {
 /** Opens Live View after `minuteCount` minutes, takes a photo and leaves. */
 async function takePhotoAfter(stores, minuteCount, target = {}) {
   jest.setSystemTime(Date.now() + minuteCount * MINUTE_MS);
-  const { takePhoto, leave } = await openTestLiveView({ stores, target });
+  const { takePhoto, closeLiveView } = await openTestLiveView({
+    stores,
+    target,
+  });
   const photo = await takePhoto();
-  leave();
+  closeLiveView();
   return photo;
 }
 
 it('creates nothing without a capture', async () => {
-  const { store, stores, leave } = await openTestLiveView();
+  const { store, stores, closeLiveView } = await openTestLiveView();
 
   store.target.selectNewCheck();
-  leave();
+  closeLiveView();
 
   expect(await listChecks(stores)).toEqual([]);
 });

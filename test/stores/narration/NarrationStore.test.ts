@@ -6,13 +6,14 @@ import { FeatureLockedError } from '../../../src/stores/subscription/tiers';
 import { buildJpeg } from '../../builders/buildJpeg';
 import { createFakeVideo } from '../../fakes/FakeVideoCodec';
 import { getColorName } from '../../support/pixelColors';
-import { createVoiceTest, spyOnWarnings } from '../voice/createVoiceTest';
+import { silenceWarnings } from '../../support/silenceWarnings';
+import { setUpVoice } from '../voice/setUpVoice';
 import type { SlideshowStore } from '../../../src/stores/narration/SlideshowStore';
 import type { PlaybackStore } from '../../../src/stores/records/PlaybackStore';
 
 /** The Check has a red and a blue right photo, a lime left one, and a video. */
 async function setUpNarration(type: 'photo' | 'video') {
-  const context = await createVoiceTest();
+  const context = await setUpVoice();
   const { stores, library, checkId } = context;
   const addPhoto = (color: string, side: 'left' | 'right', minute: number) =>
     library.addPhoto({
@@ -36,7 +37,7 @@ async function setUpNarration(type: 'photo' | 'video') {
 
   const startNarration = (durationMs: number) =>
     context.startRecording(store.record, durationMs);
-  async function narrate(durationMs: number) {
+  async function recordNarration(durationMs: number) {
     const { completion } = await startNarration(durationMs);
     stores.microphoneStore.stop();
     await completion;
@@ -56,7 +57,7 @@ async function setUpNarration(type: 'photo' | 'video') {
     playback: store.picture as PlaybackStore,
     close: store.open(),
     startNarration,
-    narrate,
+    recordNarration,
     getFrameColors,
   };
 }
@@ -94,7 +95,7 @@ describe('slideshow', () => {
   });
 
   it('letterboxes a photo and draws its annotations on it', async () => {
-    const { database, photo, narrate, getFrameColors } =
+    const { database, photo, recordNarration, getFrameColors } =
       await setUpNarration('photo');
     await database.annotations.replaceForMedia(photo.id, [
       {
@@ -105,7 +106,7 @@ describe('slideshow', () => {
         text: null,
       },
     ]);
-    await narrate(500);
+    await recordNarration(500);
     expect(getFrameColors(0.5, 0.1)[0]).toBe('black');
     // A quarter down a 360-pixel photo that starts at 180, of 800 pixels.
     expect(getFrameColors(0.5, 270 / 800)[0]).toBe('white');
@@ -115,17 +116,17 @@ describe('slideshow', () => {
     const context = await setUpNarration('photo');
     const { store, taskStore } = context;
     when(() => taskStore.fraction > 0, taskStore.cancel);
-    await context.narrate(2000);
+    await context.recordNarration(2000);
     expect(store.phase).toBe('recorded');
     expect(context.listTemporaryFiles()).toEqual([store.narration?.path]);
   });
 
   it('creates the video on a retry after the encoder failed', async () => {
-    const { store, configure, narrate, snackbarStore } =
+    const { store, configure, recordNarration, snackbarStore } =
       await setUpNarration('photo');
-    spyOnWarnings();
+    silenceWarnings();
     configure({ isFailingVideoEncoder: true });
-    await narrate(500);
+    await recordNarration(500);
     expect(snackbarStore.message?.text).toContain('Couldn’t create the video');
     configure({ isFailingVideoEncoder: false });
     await store.createVideo();
@@ -162,10 +163,10 @@ describe('video', () => {
   });
 
   it('rewinds and deletes both files before another attempt', async () => {
-    const { store, playback, narrate, listTemporaryFiles } =
+    const { store, playback, recordNarration, listTemporaryFiles } =
       await setUpNarration('video');
     playback.seek(2000);
-    await narrate(2000);
+    await recordNarration(2000);
     await store.discard();
     expect([store.phase, playback.positionMs]).toEqual(['ready', 0]);
     expect(listTemporaryFiles()).toEqual([]);
@@ -183,16 +184,17 @@ describe('video', () => {
   it.each(['share', 'saveToFiles'] as const)(
     'counts as sent after %s',
     async (method) => {
-      const { store, narrate } = await setUpNarration('video');
-      await narrate(2000);
+      const { store, recordNarration } = await setUpNarration('video');
+      await recordNarration(2000);
       await store.send(method);
       expect(store.hasUnsentNarration).toBe(false);
     },
   );
 
   it('stays unsent after a cancelled share sheet', async () => {
-    const { store, narrate, shareSheet } = await setUpNarration('video');
-    await narrate(2000);
+    const { store, recordNarration, shareSheet } =
+      await setUpNarration('video');
+    await recordNarration(2000);
     shareSheet.shareFiles.mockResolvedValueOnce('cancelled');
     await store.send('share');
     expect(store.hasUnsentNarration).toBe(true);

@@ -1,6 +1,7 @@
 import { autorun } from 'mobx';
 import { createAppStores } from '../../../src/stores/createAppStores';
-import { advanceTime, openTestLiveView } from '../../support/openTestLiveView';
+import { advanceTime } from '../../support/advanceTime';
+import { openTestLiveView } from '../../support/openTestLiveView';
 
 /** Leaves a stopped one-second recording pending behind the live picture. */
 async function recordVideo() {
@@ -17,14 +18,14 @@ async function recordVideo() {
 async function recordFailingVideo() {
   const recorded = await recordVideo();
   recorded.stores.configure({ isFailingVideoEncoder: true });
-  recorded.leave();
+  recorded.closeLiveView();
   await advanceTime();
   recorded.stores.configure({ isFailingVideoEncoder: false });
   return recorded;
 }
 
 /** Launches a second app on the same storage, as after a crash. */
-async function relaunch(stores) {
+async function relaunchApp(stores) {
   const relaunched = await createAppStores(stores);
   const stop = relaunched.recordingQueueStore.start();
   await advanceTime();
@@ -49,13 +50,14 @@ it('lists the recording at once, and encodes nothing behind a live picture', asy
 });
 
 it('replaces the row and the spool with the video, reporting progress', async () => {
-  const { stores, queue, mediaId, leave, listMedia } = await recordVideo();
+  const { stores, queue, mediaId, closeLiveView, listMedia } =
+    await recordVideo();
   const fractions = [];
   const stopObserving = autorun(() =>
     fractions.push(queue.getState(mediaId).fraction),
   );
 
-  leave();
+  closeLiveView();
 
   expect(await listMedia()).toMatchObject([{ id: mediaId, source: 'live' }]);
   expect(await stores.database.pendingRecordings.listAll()).toEqual([]);
@@ -67,7 +69,8 @@ it('replaces the row and the spool with the video, reporting progress', async ()
 });
 
 it('pauses an encoding in progress when Live View opens', async () => {
-  const { stores, queue, mediaId, leave, listMedia } = await recordVideo();
+  const { stores, queue, mediaId, closeLiveView, listMedia } =
+    await recordVideo();
   autorun((run) => {
     if (queue.getState(mediaId).fraction > 0.5) {
       run.dispose();
@@ -75,7 +78,7 @@ it('pauses an encoding in progress when Live View opens', async () => {
     }
   });
 
-  leave();
+  closeLiveView();
   expect(await listMedia()).toEqual([]);
 
   stores.liveActivityStore.setFeedActive(false);
@@ -83,7 +86,7 @@ it('pauses an encoding in progress when Live View opens', async () => {
 });
 
 it('restarts silently when the background invalidated the encoder', async () => {
-  const { stores, leave, listMedia } = await recordVideo();
+  const { stores, closeLiveView, listMedia } = await recordVideo();
   jest
     .spyOn(stores.videoCodec, 'createEncoder')
     .mockImplementationOnce(async () => {
@@ -92,7 +95,7 @@ it('restarts silently when the background invalidated the encoder', async () => 
       throw new Error('The encoder was invalidated');
     });
 
-  leave();
+  closeLiveView();
 
   expect(await listMedia()).toHaveLength(1);
   expect(stores.snackbarStore.message?.isError).toBe(false);
@@ -133,7 +136,7 @@ it('recovers a spool that a crash cut mid-frame, and says so', async () => {
     bytes.slice(0, bytes.length / 2),
   );
 
-  const { snackbarStore } = await relaunch(stores);
+  const { snackbarStore } = await relaunchApp(stores);
 
   expect(await listMedia()).toMatchObject([
     { durationMs: expect.closeTo(500, -2.3) },
@@ -147,7 +150,7 @@ it('removes a recording that a crash left without a frame', async () => {
   const { stores, spoolPath, listMedia } = await recordVideo();
   await stores.fileStorage.deletePath(spoolPath);
 
-  await relaunch(stores);
+  await relaunchApp(stores);
 
   expect(await stores.database.pendingRecordings.listAll()).toEqual([]);
   expect(await listMedia()).toEqual([]);
@@ -156,13 +159,14 @@ it('removes a recording that a crash left without a frame', async () => {
 it.each(['readRange', 'writeFile', 'moveFile', 'computeSha256', 'deletePath'])(
   'has exactly one video at the launch after %s failed during encoding',
   async (operation) => {
-    const { stores, mediaId, leave, listMedia, readFile } = await recordVideo();
+    const { stores, mediaId, closeLiveView, listMedia, readFile } =
+      await recordVideo();
     stores.fileStorage.faults.add({ operation });
-    leave();
+    closeLiveView();
     await advanceTime();
     stores.fileStorage.faults.clear();
 
-    await relaunch(stores);
+    await relaunchApp(stores);
 
     const media = await listMedia();
     expect(media).toMatchObject([{ id: mediaId }]);
@@ -172,19 +176,19 @@ it.each(['readRange', 'writeFile', 'moveFile', 'computeSha256', 'deletePath'])(
 );
 
 it('does not bring back a Check that was deleted before encoding', async () => {
-  const { stores, checkId, leave, listMedia } = await recordVideo();
+  const { stores, checkId, closeLiveView, listMedia } = await recordVideo();
   await stores.database.deletions.deleteCheck(checkId);
 
-  leave();
+  closeLiveView();
 
   expect(await listMedia()).toEqual([]);
   expect(await stores.database.checks.get(checkId)).toBeNull();
 });
 
 it('restores that video with its Check', async () => {
-  const { stores, checkId, leave, listMedia } = await recordVideo();
+  const { stores, checkId, closeLiveView, listMedia } = await recordVideo();
   const deletionId = await stores.database.deletions.deleteCheck(checkId);
-  leave();
+  closeLiveView();
   await advanceTime();
 
   await stores.database.deletions.restore(deletionId);

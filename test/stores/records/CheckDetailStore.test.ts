@@ -1,6 +1,7 @@
 import { CheckDetailStore } from '../../../src/stores/records/CheckDetailStore';
 import { discardAbandonedCheck } from '../../../src/stores/records/discardAbandonedCheck';
-import { flushPromises, observeValues, setUpRecords } from './setUpRecords';
+import { advanceTime } from '../../support/advanceTime';
+import { observeValues, setUpRecords } from './setUpRecords';
 
 type Records = Awaited<ReturnType<typeof setUpRecords>>;
 
@@ -10,7 +11,7 @@ async function openCheck({ stores, check }: Records, isNew = false) {
   await observeValues(() => store.media.items);
   async function closeCheck() {
     stop();
-    await flushPromises();
+    await advanceTime();
   }
   return { store, closeCheck };
 }
@@ -30,7 +31,7 @@ it('leaves an empty side when media arrives on another', async () => {
   const { store } = await openCheck(records);
 
   await records.addPhoto({ side: 'right' });
-  await flushPromises();
+  await advanceTime();
 
   expect(store.side).toBe('right');
 });
@@ -42,7 +43,7 @@ it('stays on an empty side that the user chose', async () => {
 
   store.selectSide('left');
   await store.setDate('2026-01-02T03:04:00.000Z');
-  await flushPromises();
+  await advanceTime();
 
   expect(store.side).toBe('left');
 });
@@ -101,7 +102,7 @@ it('restores a Check that was deleted during typing, with the text', async () =>
   await store.texts.save();
 
   await store.restoreCheck();
-  await flushPromises();
+  await advanceTime();
 
   expect(store.check.value?.notes).toBe('Typed here');
   expect(store.media.items).toHaveLength(1);
@@ -112,7 +113,7 @@ it('returns a Check to its profile when a move is undone', async () => {
   const leo = await records.database.profiles.create('Leo');
   const { store } = await openCheck(records);
   await store.moveToProfile(records.check, leo);
-  await flushPromises();
+  await advanceTime();
   expect(store.check.value?.profileId).toBe(leo.id);
 
   await records.pressUndo();

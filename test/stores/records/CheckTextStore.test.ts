@@ -3,7 +3,8 @@ import {
   AUTOSAVE_DELAY_MS,
   CheckTextStore,
 } from '../../../src/stores/records/CheckTextStore';
-import { flushPromises, observeValues, setUpRecords } from './setUpRecords';
+import { advanceTime } from '../../support/advanceTime';
+import { observeValues, setUpRecords } from './setUpRecords';
 
 const TOO_LONG_TEXT = 'é👂'.repeat(1001);
 
@@ -62,7 +63,7 @@ it('saves at once when the app moves to the background', async () => {
 
   texts.setText('details', 'Feels full');
   stores.configure({ isForeground: false });
-  await flushPromises();
+  await advanceTime();
 
   expect((await readCheck())?.details).toBe('Feels full');
 });
@@ -120,7 +121,7 @@ it('shows an update that arrives after its own save', async () => {
   await waitForAutosave();
 
   await database.checks.update(check.id, { notes: 'Remote' });
-  await flushPromises();
+  await advanceTime();
 
   expect(texts.getText('notes')).toBe('Remote');
 });

@@ -1,7 +1,8 @@
 import { LibraryStore } from '../../../src/stores/records/LibraryStore';
 import { createDateRange } from '../../../src/utils/dateRanges';
 import { insertMediaRows } from '../../builders/insertMediaRows';
-import { flushPromises, observeValues, setUpRecords } from './setUpRecords';
+import { advanceTime } from '../../support/advanceTime';
+import { observeValues, setUpRecords } from './setUpRecords';
 
 async function setUpLibrary() {
   const records = await setUpRecords();
@@ -18,7 +19,7 @@ it('combines filters', async () => {
 
   store.updateFilter({ side: 'left' });
   store.updateFilter({ type: 'video' });
-  await flushPromises();
+  await advanceTime();
 
   expect(store.media.items).toMatchObject([{ id }]);
 });
@@ -34,7 +35,7 @@ it('includes the whole last day of a date range', async () => {
     capturedFrom: range.from,
     capturedBefore: range.before,
   });
-  await flushPromises();
+  await advanceTime();
 
   expect(store.media.items).toMatchObject([{ id }]);
 });
@@ -43,7 +44,7 @@ it('selects all items although only one page is loaded', async () => {
   const { database, store, selection } = await setUpLibrary();
   await insertMediaRows(database, 200);
   selection.start();
-  await flushPromises();
+  await advanceTime();
 
   selection.selectAll();
 
@@ -58,7 +59,7 @@ it('excludes a selected item that a filter hides', async () => {
   selection.toggle((await addPhoto({ side: 'right' })).id);
 
   store.updateFilter({ side: 'left' });
-  await flushPromises();
+  await advanceTime();
 
   expect(selection.selectedIds).toEqual([leftPhoto.id]);
 });
@@ -69,7 +70,7 @@ it('excludes a selected item that was deleted', async () => {
   selection.start(id);
 
   await database.deletions.deleteMedia([id]);
-  await flushPromises();
+  await advanceTime();
 
   expect(selection.selectedIds).toEqual([]);
 });

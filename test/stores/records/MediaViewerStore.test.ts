@@ -1,6 +1,7 @@
 import { MediaViewerStore } from '../../../src/stores/records/MediaViewerStore';
 import { insertMediaRows } from '../../builders/insertMediaRows';
-import { flushPromises, observeValues, setUpRecords } from './setUpRecords';
+import { advanceTime } from '../../support/advanceTime';
+import { observeValues, setUpRecords } from './setUpRecords';
 import type { TestStores } from '../../support/createTestStores';
 
 const CAPTURED_AT = '2026-12-01T08:00:00.000Z';
@@ -41,7 +42,7 @@ it('steps through the whole list in order and stops at its end', async () => {
   for (let index = 0; index <= ids.length; index += 1) {
     shownIds.push(store.current?.id);
     store.step(1);
-    await flushPromises();
+    await advanceTime();
   }
 
   expect(shownIds).toEqual([...ids, ids[8]]);
@@ -55,7 +56,7 @@ it.each([
   const store = await openViewer(stores, ids[deletedIndex]);
 
   await database.deletions.deleteMedia([ids[deletedIndex]]);
-  await flushPromises();
+  await advanceTime();
 
   expect(store.current?.id).toBe(ids[expectedIndex]);
 });
@@ -67,7 +68,7 @@ it('returns to a deleted item when it is restored', async () => {
   await database.deletions.restore(
     await database.deletions.deleteMedia([ids[1]]),
   );
-  await flushPromises();
+  await advanceTime();
 
   expect(store.current?.id).toBe(ids[1]);
 });
@@ -79,7 +80,7 @@ it('saves the displayed frame beside its video and stays on it', async () => {
   store.playback?.seek(420);
 
   await store.saveFrame();
-  await flushPromises();
+  await advanceTime();
 
   const [photoId] = await database.media.listIds({ type: 'photo' });
   expect(await database.media.get(photoId)).toMatchObject({

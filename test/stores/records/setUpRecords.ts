@@ -1,14 +1,16 @@
 import { autorun } from 'mobx';
 import { buildJpeg } from '../../builders/buildJpeg';
 import { createFakeVideo } from '../../fakes/FakeVideoCodec';
+import { advanceTime } from '../../support/advanceTime';
 import { createTestStores } from '../../support/createTestStores';
+import { silenceWarnings } from '../../support/silenceWarnings';
 import type { NewMedia } from '../../../src/media/library/newFiles';
 
 const stopCallbacks: (() => void)[] = [];
 
 beforeEach(() => {
   jest.useFakeTimers();
-  jest.spyOn(console, 'warn').mockImplementation();
+  silenceWarnings();
 });
 
 afterEach(() => {
@@ -17,15 +19,10 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-/** Runs every pending promise, which includes the fakes' reads and writes. */
-export async function flushPromises() {
-  await jest.advanceTimersByTimeAsync(0);
-}
-
 /** Keeps what `read` uses observed, as a mounted screen does. */
 export async function observeValues(read: () => unknown) {
   stopCallbacks.push(autorun(read));
-  await flushPromises();
+  await advanceTime();
 }
 
 /** Returns the app's stores with one empty Check of Mia. */
@@ -51,7 +48,7 @@ export async function setUpRecords() {
     },
     async pressUndo() {
       stores.snackbarStore.runAction();
-      await flushPromises();
+      await advanceTime();
     },
   };
 }

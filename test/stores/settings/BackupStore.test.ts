@@ -1,8 +1,9 @@
 import { createBackedUpLibrary } from '../../backup/backupHelpers';
 import { createTestStores } from '../../support/createTestStores';
+import { silenceWarnings } from '../../support/silenceWarnings';
 
 beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  silenceWarnings();
 });
 
 describe('BackupStore', () => {

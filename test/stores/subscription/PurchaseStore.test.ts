@@ -1,8 +1,9 @@
 import { PurchaseStore } from '../../../src/stores/subscription/PurchaseStore';
 import { createTestStores } from '../../support/createTestStores';
+import { silenceWarnings } from '../../support/silenceWarnings';
 
 beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  silenceWarnings();
 });
 
 async function createLoadedStore() {

@@ -3,11 +3,12 @@ import {
   createTestStores,
   type TestStores,
 } from '../../support/createTestStores';
+import { silenceWarnings } from '../../support/silenceWarnings';
 
 const PRODUCT_ID = 'app.otolog.plus.yearly';
 
 beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  silenceWarnings();
 });
 
 /** Starts a lookup, and returns a function that answers it with no purchase. */

@@ -12,10 +12,11 @@ import {
 } from '../../../src/stores/subscription/tiers';
 import { buildJpeg } from '../../builders/buildJpeg';
 import { createTestStores } from '../../support/createTestStores';
+import { silenceWarnings } from '../../support/silenceWarnings';
 import type { Tier } from '../../../dev/standIns/standInSettings';
 
 beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  silenceWarnings();
 });
 
 /** Returns stores with one photo. Offline, the latest lookup has failed. */

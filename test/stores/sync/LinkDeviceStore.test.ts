@@ -5,8 +5,9 @@ import {
 } from '../../../src/stores/sync/LinkDeviceStore';
 import { POLL_INTERVAL_MS } from '../../../src/sync/SyncEngine';
 import { FakeSyncServer } from '../../fakes/FakeSyncServer';
+import { advanceTime } from '../../support/advanceTime';
 import { installFakeClock } from '../../sync/support/fakeClock';
-import { advanceTime, createSyncStores } from './createSyncStores';
+import { createSyncStores } from './createSyncStores';
 
 beforeEach(installFakeClock);
 

@@ -4,12 +4,10 @@ import {
   POLL_INTERVAL_MS,
 } from '../../../src/sync/SyncEngine';
 import { FakeSyncServer } from '../../fakes/FakeSyncServer';
+import { advanceTime } from '../../support/advanceTime';
+import { silenceWarnings } from '../../support/silenceWarnings';
 import { installFakeClock } from '../../sync/support/fakeClock';
-import {
-  advanceTime,
-  createSyncStores,
-  returnToForeground,
-} from './createSyncStores';
+import { createSyncStores, returnToForeground } from './createSyncStores';
 
 const HOUR_MS = 60 * 60 * 1000;
 let syncServer: FakeSyncServer;
@@ -110,7 +108,7 @@ it('counts a failed item until Retry succeeds', async () => {
 });
 
 it('reports a failed database write, and recovers by itself', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  silenceWarnings();
   const stores = await createSyncStores({ syncServer });
   stores.configure({ isFailingDatabaseWrites: true });
   await returnToForeground(stores);

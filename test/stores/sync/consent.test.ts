@@ -1,12 +1,9 @@
 import { FeatureLockedError } from '../../../src/stores/subscription/tiers';
 import { FakeSyncServer } from '../../fakes/FakeSyncServer';
+import { advanceTime } from '../../support/advanceTime';
 import { createTestStores } from '../../support/createTestStores';
 import { installFakeClock } from '../../sync/support/fakeClock';
-import {
-  advanceTime,
-  createSyncStores,
-  returnToForeground,
-} from './createSyncStores';
+import { createSyncStores, returnToForeground } from './createSyncStores';
 import type { TestStores } from '../../support/createTestStores';
 
 const HOUR_MS = 60 * 60 * 1000;

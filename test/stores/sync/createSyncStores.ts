@@ -1,4 +1,5 @@
 import { autorun } from 'mobx';
+import { advanceTime } from '../../support/advanceTime';
 import {
   createTestStores,
   type TestStores,
@@ -6,9 +7,6 @@ import {
 import type { TestServiceOptions } from '../../fakes/createTestServices';
 
 /** Advances the fake clock and lets the requests that it starts finish. */
-export async function advanceTime(durationMs = 0) {
-  await jest.advanceTimersByTimeAsync(durationMs);
-}
 
 export function returnToForeground({ configure }: TestStores) {
   configure({ isForeground: false });

@@ -1,6 +1,7 @@
 import { FakeSyncServer } from '../../fakes/FakeSyncServer';
+import { advanceTime } from '../../support/advanceTime';
 import { installFakeClock } from '../../sync/support/fakeClock';
-import { advanceTime, createSyncStores } from './createSyncStores';
+import { createSyncStores } from './createSyncStores';
 
 const HOUR_MS = 60 * 60 * 1000;
 let syncServer: FakeSyncServer;

@@ -1,10 +1,9 @@
 import { when } from 'mobx';
 import { VoiceNoteListStore } from '../../../src/stores/voice/VoiceNoteListStore';
-import { createVoiceTest } from './createVoiceTest';
+import { setUpVoice } from './setUpVoice';
 
 async function setUpLapsedList(ownerType: 'check' | 'media' = 'check') {
-  const { stores, library, checkId, expireSubscription } =
-    await createVoiceTest();
+  const { stores, library, checkId, expireSubscription } = await setUpVoice();
   const { id: mediaId } = await library.addPhoto({ checkId });
   const owner = ownerType === 'check' ? { checkId } : { mediaId };
   const note = await library.addVoiceNote(owner);

@@ -1,7 +1,8 @@
-import { createVoiceTest, spyOnWarnings } from './createVoiceTest';
+import { silenceWarnings } from '../../support/silenceWarnings';
+import { setUpVoice } from './setUpVoice';
 
 async function setUpPlayer() {
-  const context = await createVoiceTest();
+  const context = await setUpVoice();
   const { stores, library, checkId } = context;
   return {
     ...context,
@@ -69,7 +70,7 @@ it('does not play a note whose file has not arrived', async () => {
 
 it('reports a file that cannot be played', async () => {
   const { player, note, audioPlayer, snackbarStore } = await setUpPlayer();
-  spyOnWarnings();
+  silenceWarnings();
   jest.spyOn(audioPlayer, 'play').mockRejectedValue(new Error('bad file'));
   await player.play(note);
   expect(player.isNotePlaying(note)).toBe(false);

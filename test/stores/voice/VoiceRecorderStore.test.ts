@@ -1,10 +1,11 @@
 import { when } from 'mobx';
 import { FeatureLockedError } from '../../../src/stores/subscription/tiers';
 import { VoiceRecorderStore } from '../../../src/stores/voice/VoiceRecorderStore';
-import { createVoiceTest, spyOnWarnings } from './createVoiceTest';
+import { silenceWarnings } from '../../support/silenceWarnings';
+import { setUpVoice } from './setUpVoice';
 
 async function setUpRecorder() {
-  const context = await createVoiceTest();
+  const context = await setUpVoice();
   const { stores, checkId } = context;
   const owner = { checkId };
   const record = () => stores.voiceRecorderStore.record(owner);
@@ -111,7 +112,7 @@ it('keeps no note and no file after a double tap', async () => {
 
 it('can record again after the recorder failed to start', async () => {
   const context = await setUpRecorder();
-  spyOnWarnings();
+  silenceWarnings();
   jest
     .spyOn(context.audioRecorder, 'start')
     .mockRejectedValueOnce(new Error('the microphone is in use'));
@@ -124,7 +125,7 @@ it('can record again after the recorder failed to start', async () => {
 describe('after a failed save', () => {
   async function setUpFailedSave() {
     const context = await setUpRecorder();
-    spyOnWarnings();
+    silenceWarnings();
     context.configure({ isFailingDatabaseWrites: true });
     await context.recordNote(3000);
     context.configure({ isFailingDatabaseWrites: false });

@@ -1,12 +1,9 @@
 import { expect } from '@playwright/test';
+import { pressExactButton } from './controls';
 import type { PreviewApp } from './PreviewApp';
 
 export function getSyncSwitch({ page }: PreviewApp) {
   return page.getByRole('switch', { name: /^Sync across devices/ });
-}
-
-export function pressButton({ page }: PreviewApp, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 export function expectSyncStatus(app: PreviewApp, text: string) {
@@ -15,9 +12,9 @@ export function expectSyncStatus(app: PreviewApp, text: string) {
 
 /** Goes from Home to Settings, and gives consent. */
 export async function turnOnSync(app: PreviewApp) {
-  await pressButton(app, 'Settings');
+  await pressExactButton(app.page, 'Settings');
   await getSyncSwitch(app).click();
-  await pressButton(app, 'Turn on sync');
+  await pressExactButton(app.page, 'Turn on sync');
 }
 
 export async function returnToForeground(app: PreviewApp) {
@@ -27,7 +24,7 @@ export async function returnToForeground(app: PreviewApp) {
 
 /** On Link another device, requests a code and returns it. */
 export async function showLinkCode(app: PreviewApp) {
-  await pressButton(app, 'Get a code');
+  await pressExactButton(app.page, 'Get a code');
   return app.page.getByRole('heading', { name: /^Link code/ }).innerText();
 }
 
@@ -35,5 +32,5 @@ export async function showLinkCode(app: PreviewApp) {
 export async function enterLinkCode(app: PreviewApp, code: string) {
   await app.page.getByRole('tab', { name: 'Enter a code' }).click();
   await app.page.getByLabel('Code from the other device').fill(code);
-  await pressButton(app, 'Link this device');
+  await pressExactButton(app.page, 'Link this device');
 }

@@ -3,7 +3,7 @@ import { createTestLibrary } from '../../builders/createTestLibrary';
 import { createTestStores } from '../../support/createTestStores';
 
 /** Returns paid stores with one empty Check, and helpers that fill it. */
-export async function createVoiceTest() {
+export async function setUpVoice() {
   const stores = await createTestStores({ tier: 'paid' });
   const library = await createTestLibrary(stores);
   const { id: checkId } = await library.addCheck();
@@ -32,11 +32,6 @@ export async function createVoiceTest() {
     expireSubscription,
     listTemporaryFiles,
   };
-}
-
-/** Hides the warning that a handled error logs, and returns its spy. */
-export function spyOnWarnings() {
-  return jest.spyOn(console, 'warn').mockImplementation(() => {});
 }
 
 afterEach(() => jest.restoreAllMocks());

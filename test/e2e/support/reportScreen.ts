@@ -1,17 +1,18 @@
 import { expect } from '@playwright/test';
 import { extractImages, extractText, getDocumentProxy } from 'unpdf';
-import { getButton, openCheck } from './recordScreens';
+import { getButton, pressButton } from './controls';
+import { openCheck } from './recordScreens';
 import type { PreviewApp } from './PreviewApp';
 import type { Page } from '@playwright/test';
 
 export async function openReport(page: Page, checkTitle: string) {
   await openCheck(page, checkTitle);
-  await getButton(page, 'Report').click();
+  await pressButton(page, 'Report');
   await expect(getButton(page, 'Create and share PDF')).toBeEnabled();
 }
 
 export async function selectPaper(page: Page, paper: 'A4' | 'Letter') {
-  await getButton(page, 'Paper').click();
+  await pressButton(page, 'Paper');
   await page.getByRole('radio', { name: paper }).click();
 }
 
@@ -21,7 +22,7 @@ export async function selectLastThreeMonths(page: Page) {
 }
 
 export async function shareReport(app: PreviewApp) {
-  await getButton(app.page, 'Create and share PDF').click();
+  await pressButton(app.page, 'Create and share PDF');
   const [file] = await app.acceptShareSheet();
   return file;
 }
