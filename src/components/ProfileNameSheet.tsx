@@ -31,7 +31,7 @@ export function ProfileNameSheet({
         <ActionButton
           label="Save"
           isBusy={form.isSaving}
-          onPress={form.submit}
+          onPress={form.submitName}
         />
       }
     >

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { useEffect, useState } from 'react';
+import { Timer } from '../utils/Timer';
 import { useAppStores } from './useAppStores';
 
 function getStartOfDayMs(): number {
@@ -12,17 +13,16 @@ export function useCurrentDay(): number {
   const [startOfDayMs, setStartOfDayMs] = useState(getStartOfDayMs);
 
   useEffect(() => {
-    let midnightTimer: ReturnType<typeof setTimeout> | undefined;
+    const midnightTimer = new Timer();
     function updateDay(): void {
       setStartOfDayMs(getStartOfDayMs());
-      clearTimeout(midnightTimer);
-      midnightTimer = setTimeout(updateDay, dayjs().endOf('day').diff() + 1);
+      midnightTimer.start(dayjs().endOf('day').diff() + 1, updateDay);
     }
     updateDay();
     const unsubscribe = systemControls.addForegroundListener(updateDay);
     return () => {
       unsubscribe();
-      clearTimeout(midnightTimer);
+      midnightTimer.cancel();
     };
   }, [systemControls]);
 

@@ -7,7 +7,7 @@ import type { TextFieldProps } from '../components/TextField';
 interface ProfileNameForm {
   fieldProps: TextFieldProps;
   isSaving: boolean;
-  submit: () => Promise<void>;
+  submitName: () => Promise<void>;
 }
 
 /** Validates a profile's name and passes it to `saveName`. */
@@ -19,7 +19,7 @@ export function useProfileNameForm(
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isSaving, setIsSaving] = useState(false);
 
-  async function submit(): Promise<void> {
+  async function submitName(): Promise<void> {
     const result = profileNameSchema.safeParse(name);
     setErrorMessage(result.error?.issues[0].message);
     if (!result.success || isSaving) {
@@ -52,7 +52,7 @@ export function useProfileNameForm(
       setName(text);
       setErrorMessage(undefined);
     },
-    onSubmitEditing: submit,
+    onSubmitEditing: submitName,
   };
-  return { fieldProps, isSaving, submit };
+  return { fieldProps, isSaving, submitName };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useTemporaryFlag } from './useTemporaryFlag';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
@@ -9,23 +9,12 @@ interface SinglePressProps {
 
 /** Returns the props of a control that ignores the second tap of a double tap. */
 export function useSinglePress(onPress: () => void): SinglePressProps {
-  const [isDisabled, setIsDisabled] = useState(false);
-
-  useEffect(() => {
-    if (!isDisabled) {
-      return undefined;
-    }
-    const timer = setTimeout(
-      () => setIsDisabled(false),
-      DOUBLE_TAP_INTERVAL_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [isDisabled]);
+  const [isDisabled, disableBriefly] = useTemporaryFlag(DOUBLE_TAP_INTERVAL_MS);
 
   return {
     isDisabled,
     onPress: () => {
-      setIsDisabled(true);
+      disableBriefly();
       onPress();
     },
   };

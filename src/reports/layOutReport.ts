@@ -13,7 +13,7 @@ import {
 } from './blocks';
 import { layOutCheck } from './layOutCheck';
 import { REPORT_COLORS, type ReportDocument } from './pageModel';
-import { paginate } from './paginate';
+import { paginateSections } from './paginate';
 import { PAPER_SIZES, type Paper } from './paper';
 import { listImages, type ReportContent } from './reportContent';
 import { FONTS } from './reportFonts';
@@ -120,7 +120,7 @@ export function layOutReport(
     pageSize.height - VERTICAL_MARGIN - layOutFooter('', column).height;
   const candidates = IMAGE_ROWS.map(({ cellCount, width }) => {
     const cells = divideColumn({ x, width }, cellCount, CELL_GAP);
-    return paginate(
+    return paginateSections(
       [
         { blocks: layOutLetterhead(content, column, dateFormatter) },
         ...content.checks.flatMap((check) =>

@@ -29,7 +29,7 @@ function groupBlocks(sections: Section[]): Section[] {
  * Returns one block per page, at most `maxHeight` tall. `header` opens every
  * page after the first.
  */
-export function paginate(
+export function paginateSections(
   sections: Section[],
   header: Block,
   maxHeight: number,

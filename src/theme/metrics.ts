@@ -7,3 +7,5 @@ export const MIN_TOUCH_SIZE = 44;
 export const MAX_COLUMN_WIDTH = 640;
 /** Caps the text scale of labels inside controls that have a fixed size. */
 export const MAX_CONTROL_FONT_SCALE = 1.3;
+/** The column of controls beside a picture in landscape. */
+export const SIDE_PANEL_WIDTH = 340;

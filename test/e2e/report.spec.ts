@@ -104,7 +104,7 @@ test('recovers from a failed renderer', async ({ app, page }) => {
 });
 
 for (const paper of ['A4', 'Letter'] as const) {
-  test(`prints hard texts whole on ${paper}, on the pages of the preview`, async ({
+  test(`prints edge-case texts whole on ${paper}, on the pages of the preview`, async ({
     app,
     page,
   }) => {

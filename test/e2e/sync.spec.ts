@@ -26,6 +26,7 @@ function getEveningCheck({ page }: PreviewApp) {
   return getButton(page, /Evening check/);
 }
 
+// Requesting the fixture starts the server.
 test.beforeEach(({ syncServer: _startedServer }) => {});
 
 test('acceptance 12: a Check made on device A appears on device B after both go online', async ({

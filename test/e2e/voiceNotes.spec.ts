@@ -33,7 +33,7 @@ test('acceptance 11: after a lapse, voice notes play and recording is locked', a
   expect((await readAudio(app)).isPaused).toBe(true);
 });
 
-test('records, shares, deletes and restores a note', async ({ app, page }) => {
+test('shares the file of a recorded note', async ({ app, page }) => {
   await app.open({ data: 'demo' });
   await openCheck(page, 'After swimming');
   await startVoiceNote(page);
@@ -47,6 +47,11 @@ test('records, shares, deletes and restores a note', async ({ app, page }) => {
   );
   expect(file.name).toMatch(/^Mia_voice-note_.*\.m4a$/);
   expect(file.bytes).toEqual(await app.readMediaFile(String(row.filePath)));
+});
+
+test('restores a deleted note with Undo', async ({ app, page }) => {
+  await app.open({ data: 'demo' });
+  await openCheck(page, 'Evening check');
 
   await pressButton(page, 'Options for voice note');
   await pressButton(page, 'Delete voice note');

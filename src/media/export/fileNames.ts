@@ -6,10 +6,9 @@ import type { MediaSummary } from '../../types/summaries';
 const MAX_PART_CODE_POINTS = 40;
 const FALLBACK_PART = 'Otolog';
 
-/** Control characters, bidirectional controls and apostrophes. */
+/** Control characters but whitespace, bidirectional controls, apostrophes. */
 const REMOVED_CHARACTERS =
-  // eslint-disable-next-line no-control-regex
-  /[\u0000-\u0008\u000E-\u001F\u007F-\u009F\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069'‘’`]/g;
+  /(?!\s)\p{Cc}|[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069'‘’`]/gu;
 /** Whitespace, and what a file system or a `file://` URL gives a meaning. */
 const SEPARATOR_RUNS = /[\s/\\:*?"“”<>|%#&+;,.^[\]{}-]+/g;
 

@@ -20,7 +20,7 @@ export function FirstProfileScreen(): JSX.Element {
       <ActionButton
         label="Continue"
         isBusy={form.isSaving}
-        onPress={form.submit}
+        onPress={form.submitName}
       />
       <TextButton label="Restore a backup" onPress={pickAndRestoreBackup} />
     </ScreenLayout>

@@ -13,7 +13,7 @@ import { useStopAudioOnLeave } from '../../hooks/useStopAudioOnLeave';
 import { useIsShortWindow } from '../../hooks/windowHooks';
 import { MediaActionStore } from '../../stores/records/MediaActionStore';
 import { MediaViewerStore } from '../../stores/records/MediaViewerStore';
-import { SCREEN_MARGIN, space } from '../../theme/metrics';
+import { SCREEN_MARGIN, SIDE_PANEL_WIDTH, space } from '../../theme/metrics';
 import { MarksPanel } from './components/MarksPanel';
 import { MediaPager } from './components/MediaPager';
 import { ViewerHeader } from './components/ViewerHeader';
@@ -91,7 +91,11 @@ export const MediaViewerScreen = observer(function MediaViewerScreen({
 
 const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row' },
-  sidePanel: { width: 340, maxWidth: '55%', justifyContent: 'space-between' },
+  sidePanel: {
+    width: SIDE_PANEL_WIDTH,
+    maxWidth: '55%',
+    justifyContent: 'space-between',
+  },
   sideControls: {
     gap: space.sm,
     paddingHorizontal: SCREEN_MARGIN,

@@ -23,7 +23,10 @@ beforeEach(async () => {
   jest.useFakeTimers();
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 describe('the connection check', () => {
   it('is needed until an otoscope passes, and not after a relaunch', async () => {
@@ -70,12 +73,11 @@ describe('the connection check', () => {
     jest
       .spyOn(stores.database.devices, 'save')
       .mockRejectedValue(new Error('disk full'));
-    const warn = silenceWarnings();
+    silenceWarnings();
 
     await runCheck();
 
     expect(store.needsConnectionCheck).toBe(false);
-    warn.mockRestore();
   });
 
   it('remembers the working start form across launches', async () => {

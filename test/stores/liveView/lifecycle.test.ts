@@ -2,11 +2,16 @@ import { advanceTime } from '../../support/advanceTime';
 import { createTestStores } from '../../support/createTestStores';
 import { openTestLiveView } from '../../support/openTestLiveView';
 
-it('opens with hidden controls and keeps the screen awake', async () => {
-  const { store, stores } = await openTestLiveView();
+it('opens on the picture with hidden controls', async () => {
+  const { store } = await openTestLiveView();
 
   expect(store.feed.status).toBe('streaming');
   expect(store.areControlsVisible).toBe(false);
+});
+
+it('keeps the screen awake', async () => {
+  const { stores } = await openTestLiveView();
+
   expect(stores.systemControls.isKeepAwakeEnabled).toBe(true);
 });
 

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { useIsShortWindow } from '../../../hooks/windowHooks';
-import { SCREEN_MARGIN, space } from '../../../theme/metrics';
+import { SCREEN_MARGIN, SIDE_PANEL_WIDTH, space } from '../../../theme/metrics';
 import { ColorPicker } from './ColorPicker';
 import { ContextPanel } from './ContextPanel';
 import { EditorCanvas } from './EditorCanvas';
@@ -62,7 +62,7 @@ export const EditorLayout = observer(function EditorLayout({
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
-  sidePanel: { width: 340 },
+  sidePanel: { width: SIDE_PANEL_WIDTH },
   sideControls: {
     flexGrow: 1,
     justifyContent: 'flex-end',

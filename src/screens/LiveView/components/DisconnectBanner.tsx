@@ -9,6 +9,7 @@ import { TextButton } from '../../../components/TextButton';
 import { useConnectionStore } from '../../../hooks/storeHooks';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { usePalette } from '../../../hooks/usePalette';
+import { useTemporaryFlag } from '../../../hooks/useTemporaryFlag';
 import { describeVideo } from '../../../stores/liveView/recordingEndings';
 import { MAX_CONTROL_FONT_SCALE, radius, space } from '../../../theme/metrics';
 import { JoinSheet } from '../../Connect/components/JoinSheet';
@@ -25,7 +26,7 @@ export const DisconnectBanner = observer(function DisconnectBanner({
 }): JSX.Element {
   const navigation = useNavigation();
   const palette = usePalette();
-  const [isRetrying, setIsRetrying] = useState(false);
+  const [isRetrying, showRetryFeedback] = useTemporaryFlag(RETRY_FEEDBACK_MS);
   const [isJoinSheetOpen, setIsJoinSheetOpen] = useState(false);
   const { needsToJoin, refreshWifiStatus } = useConnectionStore();
   const advice = needsToJoin
@@ -38,16 +39,8 @@ export const DisconnectBanner = observer(function DisconnectBanner({
     void refreshWifiStatus();
   }, [refreshWifiStatus]);
 
-  useEffect(() => {
-    if (!isRetrying) {
-      return undefined;
-    }
-    const timeout = setTimeout(() => setIsRetrying(false), RETRY_FEEDBACK_MS);
-    return () => clearTimeout(timeout);
-  }, [isRetrying]);
-
   function retryConnection(): void {
-    setIsRetrying(true);
+    showRetryFeedback();
     feed.retry();
   }
 

@@ -8,7 +8,12 @@ import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import { useScreenStore } from '../../../hooks/useScreenStore';
 import { useIsLandscape } from '../../../hooks/windowHooks';
 import { NarrationStore } from '../../../stores/narration/NarrationStore';
-import { MAX_COLUMN_WIDTH, SCREEN_MARGIN, space } from '../../../theme/metrics';
+import {
+  MAX_COLUMN_WIDTH,
+  SCREEN_MARGIN,
+  SIDE_PANEL_WIDTH,
+  space,
+} from '../../../theme/metrics';
 import { isolateText } from '../../../utils/formatting';
 import { SIDE_TITLES } from '../../../utils/labels';
 import { DiscardDialog } from './DiscardDialog';
@@ -73,7 +78,7 @@ export const NarrationEditor = observer(function NarrationEditor({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  sidePanel: { flexGrow: 0, width: 340, maxWidth: '55%' },
+  sidePanel: { flexGrow: 0, width: SIDE_PANEL_WIDTH, maxWidth: '55%' },
   bottomPanel: {
     flexGrow: 0,
     alignSelf: 'center',
