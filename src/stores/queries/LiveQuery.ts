@@ -1,4 +1,4 @@
-import { createAtom, type IAtom } from 'mobx';
+import { compareStructural, createAtom, type IAtom } from 'mobx';
 import { logHandledError } from '../../utils/logging';
 import type { Database } from '../../database/Database';
 import type { Unsubscribe } from '../../types/tasks';
@@ -7,7 +7,8 @@ export type ChangeSource = Pick<Database, 'addChangeListener'>;
 
 /**
  * The result of a database read. While an observer uses it, it loads, and it
- * reloads after every write.
+ * reloads after every write. An equal result does not notify observers, so
+ * unrelated writes do not render the screens below the current one.
  */
 export class LiveQuery<Value> {
   private readonly atom: IAtom;
@@ -55,14 +56,23 @@ export class LiveQuery<Value> {
     while (this.isStale) {
       this.isStale = false;
       try {
-        this.latestValue = await this.read();
-        this.hasLatestReadFailed = false;
+        this.setResult(await this.read(), false);
       } catch (error) {
         logHandledError(error);
-        this.hasLatestReadFailed = true;
+        this.setResult(this.latestValue, true);
       }
-      this.atom.reportChanged();
     }
     this.isReading = false;
+  }
+
+  private setResult(value: Value | undefined, hasFailed: boolean): void {
+    const isUnchanged =
+      hasFailed === this.hasLatestReadFailed &&
+      compareStructural(value, this.latestValue);
+    if (!isUnchanged) {
+      this.latestValue = value;
+      this.hasLatestReadFailed = hasFailed;
+      this.atom.reportChanged();
+    }
   }
 }

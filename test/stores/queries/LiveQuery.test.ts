@@ -19,6 +19,21 @@ it('reloads after a write while it is observed', async () => {
   stopObserving();
 });
 
+it('does not notify observers of an equal result', async () => {
+  const { database, read, query } = await createProfileQuery();
+  const observedCounts: (number | undefined)[] = [];
+  const stopObserving = autorun(() => observedCounts.push(query.value?.length));
+  await when(() => query.value !== undefined);
+
+  query.reload();
+  await read.mock.results[1].value;
+  await database.profiles.create('Leo');
+  await when(() => query.value?.length === 2);
+
+  expect(observedCounts).toEqual([undefined, 1, 2]);
+  stopObserving();
+});
+
 it('stops reading once nothing observes it', async () => {
   const { database, read, query } = await createProfileQuery();
   await when(() => query.value !== undefined);
