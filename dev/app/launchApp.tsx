@@ -50,6 +50,7 @@ export async function launchApp(container: Element): Promise<void> {
 
   emulateFontScale(settings);
   suppressPictureClicks();
+  performance.mark('launch');
   createRoot(container).render(<App services={services} />);
   window.preview = {
     services,

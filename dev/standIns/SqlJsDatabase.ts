@@ -23,6 +23,8 @@ function getBoundValues({ sql, parameters = [] }: SqlStatement): SqlValue[] {
 export class SqlJsDatabase implements SqlDatabase {
   /** While true, `executeBatch` rejects and changes nothing. */
   isFailingWrites = false;
+  /** While false, a commit does not call `persist`. */
+  isPersisting = true;
 
   /** `persist` receives the database file after each committed batch. */
   constructor(
@@ -46,7 +48,9 @@ export class SqlJsDatabase implements SqlDatabase {
       this.database.run('ROLLBACK');
       throw error;
     }
-    await this.persist?.(this.database.export());
+    if (this.isPersisting) {
+      await this.persist?.(this.database.export());
+    }
   }
 
   private runStatement(statement: SqlStatement): SqlRow[] {

@@ -40,11 +40,13 @@ export function createCommonStandIns({
       settings.freeBytes,
       settings.isFailingFileWrites,
       settings.isFailingDatabaseWrites,
+      settings.isPersistingDatabase,
     ],
     () => {
       fileStorage.freeBytes = settings.freeBytes;
       fileStorage.faults.isFailingWrites = settings.isFailingFileWrites;
       sqlDatabase.isFailingWrites = settings.isFailingDatabaseWrites;
+      sqlDatabase.isPersisting = settings.isPersistingDatabase;
     },
     { fireImmediately: true },
   );

@@ -18,6 +18,8 @@ export interface StandInSettings {
   freeBytes: number | null;
   isFailingFileWrites: boolean;
   isFailingDatabaseWrites: boolean;
+  /** False keeps commits in memory, so that a restart loses them. */
+  isPersistingDatabase: boolean;
   isFailingVideoEncoder: boolean;
   isFailingPdfRenderer: boolean;
   isForeground: boolean;
@@ -39,6 +41,7 @@ const DEFAULT_SETTINGS: StandInSettings = {
   freeBytes: DEFAULT_FREE_BYTES,
   isFailingFileWrites: false,
   isFailingDatabaseWrites: false,
+  isPersistingDatabase: true,
   isFailingVideoEncoder: false,
   isFailingPdfRenderer: false,
   isForeground: true,
