@@ -3,7 +3,7 @@ import { useEffect, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useConnectionStore, useSnackbarStore } from '../hooks/storeHooks';
 import { AppText } from './AppText';
-import { TextButton } from './TextButton';
+import { TextButton } from './buttons/TextButton';
 
 /** For actions that need the internet. Renders nothing on any other network. */
 export const LeaveOtoscopeWifiLink = observer(

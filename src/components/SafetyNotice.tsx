@@ -1,5 +1,5 @@
-import { ListGroup } from './ListGroup';
-import { ListRow } from './ListRow';
+import { ListGroup } from './lists/ListGroup';
+import { ListRow } from './lists/ListRow';
 import type { JSX } from 'react';
 
 export function SafetyNotice({ title }: { title?: string }): JSX.Element {

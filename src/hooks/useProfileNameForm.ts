@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { MAX_PROFILE_NAME_LENGTH } from '../types/limits';
 import { profileNameSchema } from '../types/schemas';
 import { logHandledError } from '../utils/logging';
-import type { TextFieldProps } from '../components/TextField';
+import type { TextFieldProps } from '../components/inputs/TextField';
 
 interface ProfileNameForm {
   fieldProps: TextFieldProps;

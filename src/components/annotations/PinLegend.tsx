@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { PIN_TEXT_COLOR } from '../../media/annotations/annotationGeometry';
 import { MIN_TOUCH_SIZE, radius, space } from '../../theme/metrics';
 import { AppText } from '../AppText';
-import { PressTarget } from '../PressTarget';
+import { PressTarget } from '../buttons/PressTarget';
 import type { LegendEntry } from '../../media/annotations/legend';
 import type { JSX } from 'react';
 

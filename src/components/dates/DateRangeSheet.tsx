@@ -10,9 +10,9 @@ import {
   getLastDay,
   type DateRange,
 } from '../../utils/dateRanges';
-import { ActionButton } from '../ActionButton';
-import { BottomSheet } from '../BottomSheet';
-import { FilterChip } from '../FilterChip';
+import { ActionButton } from '../buttons/ActionButton';
+import { FilterChip } from '../inputs/FilterChip';
+import { BottomSheet } from '../modals/BottomSheet';
 import { useCalendarProps } from './useCalendarProps';
 
 const PRESETS = [

@@ -8,10 +8,10 @@ import {
   getClockTime,
   getClockTimeErrors,
 } from '../../utils/clockTime';
-import { ActionButton } from '../ActionButton';
-import { BottomSheet } from '../BottomSheet';
-import { SegmentedControl } from '../SegmentedControl';
-import { TextField } from '../TextField';
+import { ActionButton } from '../buttons/ActionButton';
+import { SegmentedControl } from '../inputs/SegmentedControl';
+import { TextField } from '../inputs/TextField';
+import { BottomSheet } from '../modals/BottomSheet';
 import { useCalendarProps } from './useCalendarProps';
 import type { Timestamp } from '../../types/records';
 

@@ -6,12 +6,12 @@ import { MoveStore } from '../../stores/records/MoveStore';
 import { space } from '../../theme/metrics';
 import { formatCount } from '../../utils/formatting';
 import { SIDE_SEGMENTS } from '../../utils/labels';
-import { ActionButton } from '../ActionButton';
-import { BottomSheet } from '../BottomSheet';
-import { CheckChoiceList } from '../CheckChoiceList';
-import { GroupLabel } from '../GroupLabel';
-import { ProfileChips } from '../ProfileChips';
-import { SegmentedControl } from '../SegmentedControl';
+import { ActionButton } from '../buttons/ActionButton';
+import { SegmentedControl } from '../inputs/SegmentedControl';
+import { CheckChoiceList } from '../lists/CheckChoiceList';
+import { GroupLabel } from '../lists/GroupLabel';
+import { BottomSheet } from '../modals/BottomSheet';
+import { ProfileChips } from '../profiles/ProfileChips';
 import type { MediaSummary } from '../../types/summaries';
 import type { JSX } from 'react';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { MediaTile } from '../MediaTile';
+import { MediaTile } from '../media/MediaTile';
 import type { SelectionStore } from '../../stores/records/SelectionStore';
 import type { MediaFilter, MediaSummary } from '../../types/summaries';
 import type { JSX } from 'react';

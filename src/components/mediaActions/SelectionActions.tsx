@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useScreenStore } from '../../hooks/useScreenStore';
 import { MediaActionStore } from '../../stores/records/MediaActionStore';
-import { FooterAction } from '../FooterAction';
+import { FooterAction } from '../buttons/FooterAction';
 import { MediaActionSheet } from './MediaActionSheet';
 import type { SelectionStore } from '../../stores/records/SelectionStore';
 import type { JSX } from 'react';

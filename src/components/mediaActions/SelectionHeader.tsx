@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, type JSX } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { HeaderBar } from '../HeaderBar';
-import { TextButton } from '../TextButton';
+import { TextButton } from '../buttons/TextButton';
+import { HeaderBar } from '../layout/HeaderBar';
 import type { SelectionStore } from '../../stores/records/SelectionStore';
 
 /** Replaces a screen's header while items are being selected. */

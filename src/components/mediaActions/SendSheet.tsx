@@ -1,8 +1,8 @@
 import { useState, type JSX } from 'react';
 import { formatCount } from '../../utils/formatting';
+import { SegmentedControl, type Segment } from '../inputs/SegmentedControl';
 import { LeaveOtoscopeWifiLink } from '../LeaveOtoscopeWifiLink';
-import { MenuSheet } from '../MenuSheet';
-import { SegmentedControl, type Segment } from '../SegmentedControl';
+import { MenuSheet } from '../modals/MenuSheet';
 import type { SendMethod } from '../../stores/records/ExportStore';
 import type {
   MediaActionRequest,

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
-import { PositionSlider } from '../PositionSlider';
+import { PositionSlider } from '../inputs/PositionSlider';
 import type { PlaybackStore } from '../../stores/records/PlaybackStore';
 import type { JSX } from 'react';
 

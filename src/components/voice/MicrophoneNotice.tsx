@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMicrophoneStore } from '../../hooks/storeHooks';
 import { space } from '../../theme/metrics';
 import { AppText } from '../AppText';
-import { TextButton } from '../TextButton';
+import { TextButton } from '../buttons/TextButton';
 import type { JSX } from 'react';
 
 /** Explains a disabled record button while the microphone is refused. */

@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { MIN_TOUCH_SIZE, radius } from '../../theme/metrics';
 import { AppIcon, type IconName } from '../AppIcon';
-import { PressTarget } from '../PressTarget';
+import { PressTarget } from '../buttons/PressTarget';
 import type { JSX } from 'react';
 
 interface RoundButtonProps {

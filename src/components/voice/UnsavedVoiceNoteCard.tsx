@@ -4,9 +4,9 @@ import { useVoiceRecorderStore } from '../../hooks/storeHooks';
 import { space } from '../../theme/metrics';
 import { formatMinutesAndSeconds } from '../../utils/formatting';
 import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { ConfirmDialog } from '../ConfirmDialog';
-import { TextButton } from '../TextButton';
+import { TextButton } from '../buttons/TextButton';
+import { Card } from '../layout/Card';
+import { ConfirmDialog } from '../modals/ConfirmDialog';
 import type { UnsavedVoiceNote } from '../../stores/voice/VoiceRecorderStore';
 
 export function UnsavedVoiceNoteCard({

@@ -9,8 +9,8 @@ import {
 import { MAX_CONTROL_FONT_SCALE, space } from '../../theme/metrics';
 import { formatMinutesAndSeconds } from '../../utils/formatting';
 import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { IconButton } from '../IconButton';
+import { IconButton } from '../buttons/IconButton';
+import { Card } from '../layout/Card';
 import { RoundButton } from './RoundButton';
 import { VoiceNoteMenu } from './VoiceNoteMenu';
 import { VoiceNoteScrubber } from './VoiceNoteScrubber';

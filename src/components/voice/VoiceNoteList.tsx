@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useVoiceRecorderStore } from '../../hooks/storeHooks';
 import { useScreenStore } from '../../hooks/useScreenStore';
 import { VoiceNoteListStore } from '../../stores/voice/VoiceNoteListStore';
-import { QueryFallback } from '../QueryFallback';
+import { QueryFallback } from '../status/QueryFallback';
 import { UnsavedVoiceNoteCard } from './UnsavedVoiceNoteCard';
 import { VoiceNoteCard } from './VoiceNoteCard';
 import type { VoiceNoteOwner } from '../../database/repositories/VoiceNoteRepository';

@@ -1,5 +1,5 @@
 import { LeaveOtoscopeWifiLink } from '../LeaveOtoscopeWifiLink';
-import { MenuSheet } from '../MenuSheet';
+import { MenuSheet } from '../modals/MenuSheet';
 import type { VoiceNoteListStore } from '../../stores/voice/VoiceNoteListStore';
 import type { VoiceNote } from '../../types/records';
 import type { JSX } from 'react';

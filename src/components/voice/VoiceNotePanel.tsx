@@ -6,7 +6,7 @@ import {
 } from 'react-native';
 import { MAX_CONTROL_FONT_SCALE, space } from '../../theme/metrics';
 import { AppText } from '../AppText';
-import { TextButton } from '../TextButton';
+import { TextButton } from '../buttons/TextButton';
 import { VoiceNoteList } from './VoiceNoteList';
 import { VoiceRecordControl } from './VoiceRecordControl';
 import type { JSX } from 'react';

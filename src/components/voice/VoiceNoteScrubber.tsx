@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useVoicePlayerStore } from '../../hooks/storeHooks';
 import { usePalette } from '../../hooks/usePalette';
 import { MIN_TOUCH_SIZE, space } from '../../theme/metrics';
-import { PositionSlider } from '../PositionSlider';
+import { PositionSlider } from '../inputs/PositionSlider';
 import type { VoiceNote } from '../../types/records';
 
 /** Pauses a playing note during a drag, and resumes it afterwards. */

@@ -6,8 +6,8 @@ import {
 } from '../../hooks/storeHooks';
 import { usePlusFeature } from '../../hooks/usePlusFeature';
 import { space } from '../../theme/metrics';
-import { ActionButton } from '../ActionButton';
-import { Card } from '../Card';
+import { ActionButton } from '../buttons/ActionButton';
+import { Card } from '../layout/Card';
 import { MicrophoneNotice } from './MicrophoneNotice';
 import { RecordingMeter } from './RecordingMeter';
 import { RoundButton } from './RoundButton';

@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, type JSX } from 'react';
-import { HeaderBar } from '../../components/HeaderBar';
-import { LockedFeaturePanel } from '../../components/LockedFeaturePanel';
-import { QueryFallback } from '../../components/QueryFallback';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { StatusPanel } from '../../components/StatusPanel';
+import { HeaderBar } from '../../components/layout/HeaderBar';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { QueryFallback } from '../../components/status/QueryFallback';
+import { StatusPanel } from '../../components/status/StatusPanel';
+import { LockedFeaturePanel } from '../../components/subscription/LockedFeaturePanel';
 import { useScreenStore } from '../../hooks/useScreenStore';
 import { AnnotateStore } from '../../stores/annotations/AnnotateStore';
 import { EditorLayout } from './components/EditorLayout';

@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type JSX } from 'react';
-import { HeaderBar } from '../../components/HeaderBar';
+import { HeaderBar } from '../../components/layout/HeaderBar';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { SelectionActions } from '../../components/mediaActions/SelectionActions';
 import { SelectionHeader } from '../../components/mediaActions/SelectionHeader';
-import { QueryFallback } from '../../components/QueryFallback';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { QueryFallback } from '../../components/status/QueryFallback';
 import { useScreenStore } from '../../hooks/useScreenStore';
 import { CheckDetailStore } from '../../stores/records/CheckDetailStore';
 import { CheckContent } from './components/CheckContent';

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
-import { HeaderBar } from '../../components/HeaderBar';
-import { LockedFeaturePanel } from '../../components/LockedFeaturePanel';
-import { QueryFallback } from '../../components/QueryFallback';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { HeaderBar } from '../../components/layout/HeaderBar';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { QueryFallback } from '../../components/status/QueryFallback';
+import { LockedFeaturePanel } from '../../components/subscription/LockedFeaturePanel';
 import { useScreenStore } from '../../hooks/useScreenStore';
 import { CompareStore } from '../../stores/compare/CompareStore';
 import { CompareHeader } from './components/CompareHeader';

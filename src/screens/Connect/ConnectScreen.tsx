@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import {
   ActionButton,
   type ActionButtonProps,
-} from '../../components/ActionButton';
-import { HeaderBar } from '../../components/HeaderBar';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { StatusPanel } from '../../components/StatusPanel';
+} from '../../components/buttons/ActionButton';
+import { HeaderBar } from '../../components/layout/HeaderBar';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { StatusPanel } from '../../components/status/StatusPanel';
 import { useConnectionStore } from '../../hooks/storeHooks';
 import { useIsLandscape } from '../../hooks/windowHooks';
 import { space } from '../../theme/metrics';

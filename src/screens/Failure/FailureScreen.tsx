@@ -1,7 +1,7 @@
-import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { StatusPanel } from '../../components/StatusPanel';
+import { ActionButton } from '../../components/buttons/ActionButton';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { StatusPanel } from '../../components/status/StatusPanel';
 import type { JSX } from 'react';
 
 const TEXTS_BY_KIND = {

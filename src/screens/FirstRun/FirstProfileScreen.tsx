@@ -1,7 +1,7 @@
-import { ActionButton } from '../../components/ActionButton';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { TextButton } from '../../components/TextButton';
-import { TextField } from '../../components/TextField';
+import { ActionButton } from '../../components/buttons/ActionButton';
+import { TextButton } from '../../components/buttons/TextButton';
+import { TextField } from '../../components/inputs/TextField';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { useBackupStore, useProfileStore } from '../../hooks/storeHooks';
 import { useProfileNameForm } from '../../hooks/useProfileNameForm';
 import { FirstRunIntroduction } from './FirstRunIntroduction';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
+import { ActionButton } from '../../components/buttons/ActionButton';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { SafetyNotice } from '../../components/SafetyNotice';
-import { ScreenLayout } from '../../components/ScreenLayout';
 import { usePreferenceStore, useSnackbarStore } from '../../hooks/storeHooks';
 import { FirstRunIntroduction } from './FirstRunIntroduction';
 import type { JSX } from 'react';

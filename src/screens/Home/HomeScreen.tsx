@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { useProfileStore } from '../../hooks/storeHooks';
 import { useCurrentDay } from '../../hooks/useCurrentDay';
 import { CheckList } from './components/CheckList';

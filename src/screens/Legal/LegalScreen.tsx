@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { HeaderBar } from '../../components/HeaderBar';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { Card } from '../../components/layout/Card';
+import { HeaderBar } from '../../components/layout/HeaderBar';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { space } from '../../theme/metrics';
 import { LEGAL_DOCUMENTS } from './legalDocuments';
 import type { ScreenProps } from '../../navigation/routes';

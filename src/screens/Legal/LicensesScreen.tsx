@@ -3,10 +3,10 @@ import { useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
-import { BottomSheet } from '../../components/BottomSheet';
-import { HeaderBar } from '../../components/HeaderBar';
-import { ListRow } from '../../components/ListRow';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { HeaderBar } from '../../components/layout/HeaderBar';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { ListRow } from '../../components/lists/ListRow';
+import { BottomSheet } from '../../components/modals/BottomSheet';
 import licenses from '../../generated/licenses.json';
 import { MAX_COLUMN_WIDTH } from '../../theme/metrics';
 

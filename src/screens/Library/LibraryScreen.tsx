@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
-import { HeaderBar } from '../../components/HeaderBar';
+import { TextButton } from '../../components/buttons/TextButton';
+import { HeaderBar } from '../../components/layout/HeaderBar';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { SelectionActions } from '../../components/mediaActions/SelectionActions';
 import { SelectionHeader } from '../../components/mediaActions/SelectionHeader';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { TextButton } from '../../components/TextButton';
 import { useScreenStore } from '../../hooks/useScreenStore';
 import { LibraryStore } from '../../stores/records/LibraryStore';
 import { LibraryFilters } from './components/LibraryFilters';

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
-import { ActionButton } from '../../components/ActionButton';
-import { HeaderBar } from '../../components/HeaderBar';
-import { QueryFallback } from '../../components/QueryFallback';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { StatusPanel } from '../../components/StatusPanel';
+import { ActionButton } from '../../components/buttons/ActionButton';
+import { HeaderBar } from '../../components/layout/HeaderBar';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { QueryFallback } from '../../components/status/QueryFallback';
+import { StatusPanel } from '../../components/status/StatusPanel';
 import { useScreenStore } from '../../hooks/useScreenStore';
 import { createNarrationSourceQuery } from '../../stores/narration/narrationSource';
 import { NarrationEditor } from './components/NarrationEditor';

@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
-import { ActionButton } from '../../components/ActionButton';
-import { HeaderBar } from '../../components/HeaderBar';
-import { ListGroup } from '../../components/ListGroup';
-import { ProfileNameSheet } from '../../components/ProfileNameSheet';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { ActionButton } from '../../components/buttons/ActionButton';
+import { HeaderBar } from '../../components/layout/HeaderBar';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ProfileNameSheet } from '../../components/profiles/ProfileNameSheet';
 import { useProfileStore } from '../../hooks/storeHooks';
 import { usePlusFeature } from '../../hooks/usePlusFeature';
 import { ProfileRow } from './components/ProfileRow';

@@ -1,10 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
-import { HeaderBar } from '../../components/HeaderBar';
-import { IconButton } from '../../components/IconButton';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { TextButton } from '../../components/TextButton';
+import { IconButton } from '../../components/buttons/IconButton';
+import { TextButton } from '../../components/buttons/TextButton';
+import { HeaderBar } from '../../components/layout/HeaderBar';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { useScreenStore } from '../../hooks/useScreenStore';
 import { useIsLandscape } from '../../hooks/windowHooks';
 import { ReportStore } from '../../stores/report/ReportStore';

@@ -1,5 +1,5 @@
-import { HeaderBar } from '../../components/HeaderBar';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { HeaderBar } from '../../components/layout/HeaderBar';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { SyncSection } from '../Sync/SyncSection';
 import { AboutSection } from './components/AboutSection';
 import { BackupSection } from './components/BackupSection';

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type JSX } from 'react';
 import { AppText } from '../../components/AppText';
-import { HeaderBar } from '../../components/HeaderBar';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentedControl } from '../../components/inputs/SegmentedControl';
+import { HeaderBar } from '../../components/layout/HeaderBar';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { useScreenStore } from '../../hooks/useScreenStore';
 import { LinkDeviceStore } from '../../stores/sync/LinkDeviceStore';
 import { EnterCodePanel } from './components/EnterCodePanel';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { ProgressBar } from '../../components/ProgressBar';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
+import { ProgressBar } from '../../components/status/ProgressBar';
 import {
   useDateFormatter,
   useSnackbarStore,

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { PressTarget } from '../../../components/PressTarget';
+import { PressTarget } from '../../../components/buttons/PressTarget';
 import { MIN_TOUCH_SIZE, radius, space } from '../../../theme/metrics';
 import { ANNOTATION_COLORS, overlayColors } from '../../../theme/palettes';
 import type { AnnotationEditor } from '../../../stores/annotations/AnnotationEditor';

@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import { PinLegend } from '../../../components/annotations/PinLegend';
 import { AppText } from '../../../components/AppText';
-import { IconButton } from '../../../components/IconButton';
+import { IconButton } from '../../../components/buttons/IconButton';
 import { useIsCompactWindow } from '../../../hooks/windowHooks';
 import { buildLegend } from '../../../media/annotations/legend';
 import { hasText } from '../../../stores/annotations/annotationText';

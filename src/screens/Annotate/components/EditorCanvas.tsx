@@ -3,7 +3,7 @@ import { useRef, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { AnnotationOverlay } from '../../../components/annotations/AnnotationOverlay';
-import { PhotoImage } from '../../../components/PhotoImage';
+import { PhotoImage } from '../../../components/media/PhotoImage';
 import { useZoom } from '../../../components/zoom/useZoom';
 import { ZoomContainer } from '../../../components/zoom/ZoomContainer';
 import { formatCount } from '../../../utils/formatting';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '../../../components/ActionButton';
-import { HeaderBar } from '../../../components/HeaderBar';
-import { IconButton } from '../../../components/IconButton';
-import { TextButton } from '../../../components/TextButton';
+import { ActionButton } from '../../../components/buttons/ActionButton';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { HeaderBar } from '../../../components/layout/HeaderBar';
 import { MIN_TOUCH_SIZE, radius, space } from '../../../theme/metrics';
 import type { AnnotateStore } from '../../../stores/annotations/AnnotateStore';
 import type { AnnotationEditor } from '../../../stores/annotations/AnnotationEditor';

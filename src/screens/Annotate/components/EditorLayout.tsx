@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { ScreenLayout } from '../../../components/ScreenLayout';
+import { ScreenLayout } from '../../../components/layout/ScreenLayout';
 import { useIsShortWindow } from '../../../hooks/windowHooks';
 import { SCREEN_MARGIN, SIDE_PANEL_WIDTH, space } from '../../../theme/metrics';
 import { ColorPicker } from './ColorPicker';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type JSX } from 'react';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import type { AnnotateStore } from '../../../stores/annotations/AnnotateStore';
 

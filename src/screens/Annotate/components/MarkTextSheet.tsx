@@ -1,9 +1,9 @@
 import { useState, type JSX } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActionButton } from '../../../components/ActionButton';
-import { BottomSheet } from '../../../components/BottomSheet';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { TextField } from '../../../components/TextField';
+import { ActionButton } from '../../../components/buttons/ActionButton';
+import { TextField } from '../../../components/inputs/TextField';
+import { BottomSheet } from '../../../components/modals/BottomSheet';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { getTextLimit } from '../../../stores/annotations/annotationText';
 import { TOOL_DESCRIPTIONS } from '../toolDescriptions';
 import type { AnnotationEditor } from '../../../stores/annotations/AnnotationEditor';

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { ToolButton } from '../../../components/ToolButton';
+import { ToolButton } from '../../../components/buttons/ToolButton';
 import { TOOL_DESCRIPTIONS, TOOLS } from '../toolDescriptions';
 import type { AnnotationEditor } from '../../../stores/annotations/AnnotationEditor';
 import type { JSX } from 'react';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { AppIcon, type IconName } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
-import { PressTarget } from '../../../components/PressTarget';
+import { PressTarget } from '../../../components/buttons/PressTarget';
 import { usePalette } from '../../../hooks/usePalette';
 import { MAX_CONTROL_FONT_SCALE, radius, space } from '../../../theme/metrics';
 import type { JSX } from 'react';

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { QueryFallback } from '../../../components/QueryFallback';
-import { SegmentedControl } from '../../../components/SegmentedControl';
+import { SegmentedControl } from '../../../components/inputs/SegmentedControl';
+import { QueryFallback } from '../../../components/status/QueryFallback';
 import { VoiceNoteList } from '../../../components/voice/VoiceNoteList';
 import { VoiceRecordControl } from '../../../components/voice/VoiceRecordControl';
 import { useStopAudioOnLeave } from '../../../hooks/useStopAudioOnLeave';

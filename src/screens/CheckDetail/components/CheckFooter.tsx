@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { ActionButton } from '../../../components/ActionButton';
+import { ActionButton } from '../../../components/buttons/ActionButton';
 import { usePlusFeature } from '../../../hooks/usePlusFeature';
 import type { CheckDetailStore } from '../../../stores/records/CheckDetailStore';
 import type { Check } from '../../../types/records';

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { TileGrid } from '../../../components/layout/TileGrid';
+import { PendingRecordingTile } from '../../../components/media/PendingRecordingTile';
 import { SelectableMediaTile } from '../../../components/mediaActions/SelectableMediaTile';
-import { PendingRecordingTile } from '../../../components/PendingRecordingTile';
-import { QueryFallback } from '../../../components/QueryFallback';
-import { TextButton } from '../../../components/TextButton';
-import { TileGrid } from '../../../components/TileGrid';
+import { QueryFallback } from '../../../components/status/QueryFallback';
 import { useOpenLiveView } from '../../../hooks/useOpenLiveView';
 import { useScreenStore } from '../../../hooks/useScreenStore';
 import { ImportStore } from '../../../stores/records/ImportStore';

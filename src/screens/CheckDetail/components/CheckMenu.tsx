@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
 import { Keyboard } from 'react-native';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { IconButton } from '../../../components/IconButton';
-import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
-import { ProfileAvatar } from '../../../components/ProfileAvatar';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
+import { MenuSheet, type MenuItem } from '../../../components/modals/MenuSheet';
+import { ProfileAvatar } from '../../../components/profiles/ProfileAvatar';
 import { useMicrophoneStore, useProfileStore } from '../../../hooks/storeHooks';
 import { DELETED_RETENTION_DAYS } from '../../../types/limits';
 import { formatCount } from '../../../utils/formatting';

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { TextField } from '../../../components/TextField';
+import { TextField } from '../../../components/inputs/TextField';
 import { MAX_CHECK_TEXT_LENGTH } from '../../../types/limits';
 import type { CheckTextStore } from '../../../stores/records/CheckTextStore';
 import type { JSX } from 'react';

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
-import { ActionButton } from '../../../components/ActionButton';
-import { StatusPanel } from '../../../components/StatusPanel';
+import { ActionButton } from '../../../components/buttons/ActionButton';
+import { StatusPanel } from '../../../components/status/StatusPanel';
 import type { CheckDetailStore } from '../../../stores/records/CheckDetailStore';
 import type { JSX } from 'react';
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import {
   MAX_PHOTO_MEGABYTES,
   MAX_PHOTO_MEGAPIXELS,

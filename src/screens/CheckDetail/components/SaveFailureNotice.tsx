@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { TextButton } from '../../../components/TextButton';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { Card } from '../../../components/layout/Card';
 import { space } from '../../../theme/metrics';
 import type { CheckTextStore } from '../../../stores/records/CheckTextStore';
 import type { JSX } from 'react';

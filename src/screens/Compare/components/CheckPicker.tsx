@@ -1,5 +1,5 @@
-import { BottomSheet } from '../../../components/BottomSheet';
-import { CheckChoiceList } from '../../../components/CheckChoiceList';
+import { CheckChoiceList } from '../../../components/lists/CheckChoiceList';
+import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { describeIneligibility } from '../compareTexts';
 import type { CompareStore } from '../../../stores/compare/CompareStore';
 import type { JSX } from 'react';

@@ -3,11 +3,11 @@ import { useState, type JSX } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
-import { HeaderBar } from '../../../components/HeaderBar';
-import { IconButton } from '../../../components/IconButton';
-import { MenuSheet } from '../../../components/MenuSheet';
-import { PressTarget } from '../../../components/PressTarget';
-import { SideDot } from '../../../components/SideDot';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { PressTarget } from '../../../components/buttons/PressTarget';
+import { HeaderBar } from '../../../components/layout/HeaderBar';
+import { SideDot } from '../../../components/media/SideDot';
+import { MenuSheet } from '../../../components/modals/MenuSheet';
 import { useProfileStore } from '../../../hooks/storeHooks';
 import { useIsLandscape } from '../../../hooks/windowHooks';
 import {

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
-import { SegmentedControl } from '../../../components/SegmentedControl';
-import { StatusPanel } from '../../../components/StatusPanel';
+import { SegmentedControl } from '../../../components/inputs/SegmentedControl';
+import { StatusPanel } from '../../../components/status/StatusPanel';
 import { usePalette } from '../../../hooks/usePalette';
 import { SIDE_PHRASES, SIDE_SEGMENTS } from '../../../utils/labels';
 import type { CompareStore } from '../../../stores/compare/CompareStore';

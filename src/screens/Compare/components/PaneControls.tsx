@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
+import { IconButton } from '../../../components/buttons/IconButton';
 import { VideoSlider } from '../../../components/video/VideoSlider';
 import { radius, space } from '../../../theme/metrics';
 import { overlayColors } from '../../../theme/palettes';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
-import { PressTarget } from '../../../components/PressTarget';
+import { PressTarget } from '../../../components/buttons/PressTarget';
 import { useDateFormatter } from '../../../hooks/storeHooks';
 import { countDaysBetween } from '../../../stores/compare/comparisonRules';
 import {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppIcon, type IconName } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
-import { TextButton } from '../../../components/TextButton';
+import { TextButton } from '../../../components/buttons/TextButton';
 import { MAX_CONTROL_FONT_SCALE, space } from '../../../theme/metrics';
 import type { JSX } from 'react';
 

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { MediaTile } from '../../../components/MediaTile';
+import { MediaTile } from '../../../components/media/MediaTile';
 import { usePalette } from '../../../hooks/usePalette';
 import { radius } from '../../../theme/metrics';
 import type { ComparePaneStore } from '../../../stores/compare/ComparePaneStore';

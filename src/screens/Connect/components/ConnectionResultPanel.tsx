@@ -1,6 +1,6 @@
-import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
-import { StatusPanel } from '../../../components/StatusPanel';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { ListRow } from '../../../components/lists/ListRow';
+import { StatusPanel } from '../../../components/status/StatusPanel';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { describeResult } from '../describeResult';
 import { ConnectionStepList } from './ConnectionStepList';

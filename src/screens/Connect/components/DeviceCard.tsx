@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
+import { Card } from '../../../components/layout/Card';
 import { space } from '../../../theme/metrics';
 import type { OtoscopeIdentity } from '../../../otoscope/identity';
 import type { JSX } from 'react';

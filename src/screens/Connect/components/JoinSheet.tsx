@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type JSX } from 'react';
-import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { BottomSheet } from '../../../components/BottomSheet';
+import { ActionButton } from '../../../components/buttons/ActionButton';
+import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { useConnectionStore } from '../../../hooks/storeHooks';
 import { useSettingsLinks } from '../useSettingsLinks';
 import { NetworkList } from './NetworkList';

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { ActivityIndicator } from 'react-native';
-import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { ListRow } from '../../../components/lists/ListRow';
 import { useConnectionStore } from '../../../hooks/storeHooks';
 import { usePalette } from '../../../hooks/usePalette';
 import type { JSX } from 'react';

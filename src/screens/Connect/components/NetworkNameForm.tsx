@@ -1,6 +1,6 @@
 import { useState, type JSX } from 'react';
-import { ActionButton } from '../../../components/ActionButton';
-import { TextField } from '../../../components/TextField';
+import { ActionButton } from '../../../components/buttons/ActionButton';
+import { TextField } from '../../../components/inputs/TextField';
 import {
   isValidNetworkName,
   MAX_NETWORK_NAME_LENGTH,

@@ -6,10 +6,10 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { getHeadingGridProps } from '../../../components/getHeadingGridProps';
-import { GroupLabel } from '../../../components/GroupLabel';
-import { QueryFallback } from '../../../components/QueryFallback';
-import { StatusPanel } from '../../../components/StatusPanel';
+import { getHeadingGridProps } from '../../../components/lists/getHeadingGridProps';
+import { GroupLabel } from '../../../components/lists/GroupLabel';
+import { QueryFallback } from '../../../components/status/QueryFallback';
+import { StatusPanel } from '../../../components/status/StatusPanel';
 import { useDateFormatter } from '../../../hooks/storeHooks';
 import { useScreenStore } from '../../../hooks/useScreenStore';
 import { CheckListStore } from '../../../stores/CheckListStore';

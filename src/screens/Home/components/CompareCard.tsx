@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import { observer } from 'mobx-react-lite';
 import { AppIcon } from '../../../components/AppIcon';
-import { FeatureCard } from '../../../components/FeatureCard';
+import { FeatureCard } from '../../../components/subscription/FeatureCard';
 import { useDateFormatter } from '../../../hooks/storeHooks';
 import { usePalette } from '../../../hooks/usePalette';
 import { usePlusFeature } from '../../../hooks/usePlusFeature';

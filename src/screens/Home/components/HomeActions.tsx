@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type JSX } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActionButton } from '../../../components/ActionButton';
-import { FooterAction } from '../../../components/FooterAction';
+import { ActionButton } from '../../../components/buttons/ActionButton';
+import { FooterAction } from '../../../components/buttons/FooterAction';
 import { useSnackbarStore } from '../../../hooks/storeHooks';
 import { useOpenLiveView } from '../../../hooks/useOpenLiveView';
 import { useScreenStore } from '../../../hooks/useScreenStore';

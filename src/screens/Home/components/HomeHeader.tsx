@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { IconButton } from '../../../components/IconButton';
+import { IconButton } from '../../../components/buttons/IconButton';
 import { OtologLogo } from '../../../components/OtologLogo';
 import { useDateFormatter } from '../../../hooks/storeHooks';
 import {

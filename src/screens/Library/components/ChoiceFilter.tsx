@@ -1,6 +1,6 @@
 import { useState, type JSX } from 'react';
-import { FilterChip } from '../../../components/FilterChip';
-import { MenuSheet } from '../../../components/MenuSheet';
+import { FilterChip } from '../../../components/inputs/FilterChip';
+import { MenuSheet } from '../../../components/modals/MenuSheet';
 
 interface ChoiceFilterProps<Value> {
   name: string;

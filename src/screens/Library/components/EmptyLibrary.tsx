@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { ScrollView, StyleSheet } from 'react-native';
-import { ActionButton } from '../../../components/ActionButton';
-import { StatusPanel } from '../../../components/StatusPanel';
+import { ActionButton } from '../../../components/buttons/ActionButton';
+import { StatusPanel } from '../../../components/status/StatusPanel';
 import { useOpenLiveView } from '../../../hooks/useOpenLiveView';
 import { SCREEN_MARGIN, space } from '../../../theme/metrics';
 import type { LibraryStore } from '../../../stores/records/LibraryStore';

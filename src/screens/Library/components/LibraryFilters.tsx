@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DateRangeSheet } from '../../../components/dates/DateRangeSheet';
-import { FilterChip } from '../../../components/FilterChip';
+import { FilterChip } from '../../../components/inputs/FilterChip';
 import { useDateFormatter, useProfileStore } from '../../../hooks/storeHooks';
 import { SCREEN_MARGIN, space } from '../../../theme/metrics';
 import { SIDES, type MediaType } from '../../../types/records';

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { PressTarget } from '../../../components/PressTarget';
+import { PressTarget } from '../../../components/buttons/PressTarget';
 import { useSinglePress } from '../../../hooks/useSinglePress';
 import { radius, space } from '../../../theme/metrics';
 import { overlayColors } from '../../../theme/palettes';

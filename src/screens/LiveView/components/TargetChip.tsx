@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
-import { PressTarget } from '../../../components/PressTarget';
+import { PressTarget } from '../../../components/buttons/PressTarget';
 import {
   MAX_CONTROL_FONT_SCALE,
   MIN_TOUCH_SIZE,

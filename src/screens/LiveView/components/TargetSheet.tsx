@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { BottomSheet } from '../../../components/BottomSheet';
-import { CheckChoiceList } from '../../../components/CheckChoiceList';
-import { ProfileChips } from '../../../components/ProfileChips';
+import { CheckChoiceList } from '../../../components/lists/CheckChoiceList';
+import { BottomSheet } from '../../../components/modals/BottomSheet';
+import { ProfileChips } from '../../../components/profiles/ProfileChips';
 import { useProfileStore } from '../../../hooks/storeHooks';
 import { space } from '../../../theme/metrics';
 import type { TargetStore } from '../../../stores/liveView/TargetStore';

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { MenuSheet } from '../../../components/MenuSheet';
+import { MenuSheet } from '../../../components/modals/MenuSheet';
 import {
   COUNTDOWN_SECONDS,
   TIMER_PHOTO_COUNT,

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { ToolButton } from '../../../components/ToolButton';
+import { ToolButton } from '../../../components/buttons/ToolButton';
 import type { LiveViewStore } from '../../../stores/liveView/LiveViewStore';
 import type { JSX } from 'react';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
-import { SegmentedControl } from '../../../components/SegmentedControl';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { SegmentedControl } from '../../../components/inputs/SegmentedControl';
 import { usePalette } from '../../../hooks/usePalette';
 import { space } from '../../../theme/metrics';
 import { SIDES } from '../../../types/records';

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
-import { PressTarget } from '../../../components/PressTarget';
+import { PressTarget } from '../../../components/buttons/PressTarget';
 import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
 import { StatusPill } from './StatusPill';
 import type { LiveViewStore } from '../../../stores/liveView/LiveViewStore';

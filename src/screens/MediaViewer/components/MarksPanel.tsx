@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { PinLegend } from '../../../components/annotations/PinLegend';
 import { AppText } from '../../../components/AppText';
-import { IconButton } from '../../../components/IconButton';
+import { IconButton } from '../../../components/buttons/IconButton';
 import { useAnnotations } from '../../../hooks/useAnnotations';
 import { buildLegend } from '../../../media/annotations/legend';
 import { radius, space } from '../../../theme/metrics';

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MediaLayers } from '../../../components/MediaLayers';
-import { MirroredLabel } from '../../../components/MirroredLabel';
+import { MediaLayers } from '../../../components/media/MediaLayers';
+import { MirroredLabel } from '../../../components/media/MirroredLabel';
 import { ZoomContainer } from '../../../components/zoom/ZoomContainer';
 import { space } from '../../../theme/metrics';
 import { MEDIA_TYPE_NAMES, SIDE_TITLES } from '../../../utils/labels';

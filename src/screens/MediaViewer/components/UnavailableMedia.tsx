@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { StatusPanel } from '../../../components/StatusPanel';
+import { StatusPanel } from '../../../components/status/StatusPanel';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
 import type { MediaType } from '../../../types/records';
 import type { JSX } from 'react';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
-import { HeaderBar } from '../../../components/HeaderBar';
-import { IconButton } from '../../../components/IconButton';
-import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { HeaderBar } from '../../../components/layout/HeaderBar';
+import { MenuSheet, type MenuItem } from '../../../components/modals/MenuSheet';
 import { useDateFormatter } from '../../../hooks/storeHooks';
 import { formatByteCount, isolateText } from '../../../utils/formatting';
 import { MEDIA_TYPE_NAMES, SIDE_TITLES } from '../../../utils/labels';

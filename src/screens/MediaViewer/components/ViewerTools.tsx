@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { ToolButton } from '../../../components/ToolButton';
+import { ToolButton } from '../../../components/buttons/ToolButton';
 import { usePlusFeature } from '../../../hooks/usePlusFeature';
 import { useSinglePress } from '../../../hooks/useSinglePress';
 import { space } from '../../../theme/metrics';

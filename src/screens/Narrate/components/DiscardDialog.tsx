@@ -1,4 +1,4 @@
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import type { JSX } from 'react';
 
 interface DiscardDialogProps {

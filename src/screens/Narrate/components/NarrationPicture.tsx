@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { ScrollView, StyleSheet } from 'react-native';
-import { StatusPanel } from '../../../components/StatusPanel';
+import { StatusPanel } from '../../../components/status/StatusPanel';
 import { VideoPicture } from '../../../components/video/VideoPicture';
 import { SlideshowStore } from '../../../stores/narration/SlideshowStore';
 import { SCREEN_MARGIN } from '../../../theme/metrics';

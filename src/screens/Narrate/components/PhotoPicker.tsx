@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { MediaTile } from '../../../components/MediaTile';
-import { TileGrid } from '../../../components/TileGrid';
+import { TileGrid } from '../../../components/layout/TileGrid';
+import { MediaTile } from '../../../components/media/MediaTile';
 import { MAX_COLUMN_WIDTH, SCREEN_MARGIN, space } from '../../../theme/metrics';
 import type { SlideshowStore } from '../../../stores/narration/SlideshowStore';
 import type { JSX } from 'react';

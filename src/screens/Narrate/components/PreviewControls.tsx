@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '../../../components/ActionButton';
+import { ActionButton } from '../../../components/buttons/ActionButton';
 import { LeaveOtoscopeWifiLink } from '../../../components/LeaveOtoscopeWifiLink';
 import { EXPORT_OPTIONS } from '../../../components/mediaActions/SendSheet';
-import { MenuSheet } from '../../../components/MenuSheet';
+import { MenuSheet } from '../../../components/modals/MenuSheet';
 import { VideoControls } from '../../../components/video/VideoControls';
 import { space } from '../../../theme/metrics';
 import { RecordAgainButton } from './RecordAgainButton';

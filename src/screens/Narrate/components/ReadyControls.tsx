@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
-import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
+import { ActionButton } from '../../../components/buttons/ActionButton';
 import { MicrophoneNotice } from '../../../components/voice/MicrophoneNotice';
 import { useMicrophoneStore } from '../../../hooks/storeHooks';
 import { usePlusFeature } from '../../../hooks/usePlusFeature';

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
-import { ActionButton } from '../../../components/ActionButton';
+import { ActionButton } from '../../../components/buttons/ActionButton';
 import { DiscardDialog } from './DiscardDialog';
 import type { NarrationStore } from '../../../stores/narration/NarrationStore';
 import type { StyleProp, ViewStyle } from 'react-native';

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
-import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
+import { ActionButton } from '../../../components/buttons/ActionButton';
 import { END_EXPLANATIONS } from '../../../stores/voice/audioEndings';
 import { formatMinutesAndSeconds } from '../../../utils/formatting';
 import { RecordAgainButton } from './RecordAgainButton';

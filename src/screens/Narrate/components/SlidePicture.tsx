@@ -1,7 +1,7 @@
 import { useState, type JSX } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { StoredAnnotationOverlay } from '../../../components/annotations/StoredAnnotationOverlay';
-import { MirroredLabel } from '../../../components/MirroredLabel';
+import { MirroredLabel } from '../../../components/media/MirroredLabel';
 import { useMediaUri } from '../../../hooks/storeHooks';
 import { space } from '../../../theme/metrics';
 import { SIDE_TITLES } from '../../../utils/labels';

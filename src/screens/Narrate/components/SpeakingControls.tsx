@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { ToolButton } from '../../../components/ToolButton';
+import { ActionButton } from '../../../components/buttons/ActionButton';
+import { ToolButton } from '../../../components/buttons/ToolButton';
+import { Card } from '../../../components/layout/Card';
 import { RecordingMeter } from '../../../components/voice/RecordingMeter';
 import { useMicrophoneStore } from '../../../hooks/storeHooks';
 import { useStopAudioOnLeave } from '../../../hooks/useStopAudioOnLeave';

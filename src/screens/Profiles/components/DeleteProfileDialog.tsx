@@ -1,6 +1,6 @@
 import { useState, type JSX } from 'react';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { TextField } from '../../../components/TextField';
+import { TextField } from '../../../components/inputs/TextField';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { isSameName } from '../../../stores/settings/ProfileRecordsStore';
 import { DELETED_RETENTION_DAYS } from '../../../types/limits';
 import { formatRecordCounts } from '../../../utils/formatRecordCounts';

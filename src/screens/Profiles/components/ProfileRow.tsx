@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
-import { ListRow } from '../../../components/ListRow';
-import { MenuSheet } from '../../../components/MenuSheet';
-import { ProfileAvatar } from '../../../components/ProfileAvatar';
-import { ProfileNameSheet } from '../../../components/ProfileNameSheet';
+import { ListRow } from '../../../components/lists/ListRow';
+import { MenuSheet } from '../../../components/modals/MenuSheet';
+import { ProfileAvatar } from '../../../components/profiles/ProfileAvatar';
+import { ProfileNameSheet } from '../../../components/profiles/ProfileNameSheet';
 import { useScreenStore } from '../../../hooks/useScreenStore';
 import { ProfileRecordsStore } from '../../../stores/settings/ProfileRecordsStore';
 import { formatRecordCounts } from '../../../utils/formatRecordCounts';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { TextButton } from '../../../components/TextButton';
-import { Thumbnail } from '../../../components/Thumbnail';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { Card } from '../../../components/layout/Card';
+import { Thumbnail } from '../../../components/media/Thumbnail';
 import { useDateFormatter } from '../../../hooks/storeHooks';
 import { usePalette } from '../../../hooks/usePalette';
 import { countRemainingDays } from '../../../stores/settings/RecentlyDeletedStore';

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
-import { QueryFallback } from '../../../components/QueryFallback';
-import { StatusPanel } from '../../../components/StatusPanel';
+import { QueryFallback } from '../../../components/status/QueryFallback';
+import { StatusPanel } from '../../../components/status/StatusPanel';
 import {
   MAX_RANGE_CHECK_COUNT,
   MAX_RANGE_MEDIA_COUNT,

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { getHeadingGridProps } from '../../../components/getHeadingGridProps';
-import { GroupLabel } from '../../../components/GroupLabel';
-import { MediaTile } from '../../../components/MediaTile';
-import { getColumnCount, TILE_GAP } from '../../../components/TileGrid';
+import { getColumnCount, TILE_GAP } from '../../../components/layout/TileGrid';
+import { getHeadingGridProps } from '../../../components/lists/getHeadingGridProps';
+import { GroupLabel } from '../../../components/lists/GroupLabel';
+import { MediaTile } from '../../../components/media/MediaTile';
 import { useDateFormatter } from '../../../hooks/storeHooks';
 import { MAX_COLUMN_WIDTH, SCREEN_MARGIN, space } from '../../../theme/metrics';
 import { isolateText } from '../../../utils/formatting';

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { useDateFormatter } from '../../../hooks/storeHooks';
 import { usePlusFeature } from '../../../hooks/usePlusFeature';
 import { SIDE_TITLES } from '../../../utils/labels';

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '../../../components/ActionButton';
+import { ActionButton } from '../../../components/buttons/ActionButton';
 import { LeaveOtoscopeWifiLink } from '../../../components/LeaveOtoscopeWifiLink';
 import { usePlusFeature } from '../../../hooks/usePlusFeature';
 import type { ReportStore } from '../../../stores/report/ReportStore';

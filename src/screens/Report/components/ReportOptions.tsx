@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
-import { MenuSheet } from '../../../components/MenuSheet';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { ListRow } from '../../../components/lists/ListRow';
+import { MenuSheet } from '../../../components/modals/MenuSheet';
 import { space } from '../../../theme/metrics';
 import type { Paper } from '../../../reports/paper';
 import type { ReportStore } from '../../../stores/report/ReportStore';

@@ -2,13 +2,13 @@ import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DateRangeSheet } from '../../../components/dates/DateRangeSheet';
-import { FilterChip } from '../../../components/FilterChip';
-import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
+import { FilterChip } from '../../../components/inputs/FilterChip';
 import {
   SegmentedControl,
   type Segment,
-} from '../../../components/SegmentedControl';
+} from '../../../components/inputs/SegmentedControl';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { ListRow } from '../../../components/lists/ListRow';
 import { useDateFormatter } from '../../../hooks/storeHooks';
 import { space } from '../../../theme/metrics';
 import { createRecentRange, formatDateRange } from '../../../utils/dateRanges';

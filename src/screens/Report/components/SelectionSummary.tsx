@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { GroupLabel } from '../../../components/GroupLabel';
-import { TextButton } from '../../../components/TextButton';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { GroupLabel } from '../../../components/lists/GroupLabel';
 import { useDateFormatter } from '../../../hooks/storeHooks';
 import { MAX_REPORT_IMAGE_COUNT } from '../../../reports/reportContent';
 import { space } from '../../../theme/metrics';

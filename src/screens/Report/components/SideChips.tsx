@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { FilterChip } from '../../../components/FilterChip';
+import { FilterChip } from '../../../components/inputs/FilterChip';
 import { space } from '../../../theme/metrics';
 import { SIDE_NAMES } from '../../../utils/labels';
 import type { ReportSelectionStore } from '../../../stores/report/ReportSelectionStore';

@@ -1,4 +1,4 @@
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { formatByteCount } from '../../../utils/formatting';
 import type { SizeWarning } from '../../../stores/report/ReportStore';
 import type { JSX } from 'react';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { ListRow } from '../../../components/lists/ListRow';
 import { useAppStores } from '../../../hooks/useAppStores';
 import type { JSX } from 'react';
 

@@ -2,9 +2,9 @@ import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
 import { AppText } from '../../../components/AppText';
 import { LeaveOtoscopeWifiLink } from '../../../components/LeaveOtoscopeWifiLink';
-import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
-import { MenuSheet } from '../../../components/MenuSheet';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { ListRow } from '../../../components/lists/ListRow';
+import { MenuSheet } from '../../../components/modals/MenuSheet';
 import { useBackupStore } from '../../../hooks/storeHooks';
 
 export const BackupSection = observer(function BackupSection(): JSX.Element {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
-import { BottomSheet } from '../../../components/BottomSheet';
-import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
-import { MenuSheet } from '../../../components/MenuSheet';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { ListRow } from '../../../components/lists/ListRow';
+import { BottomSheet } from '../../../components/modals/BottomSheet';
+import { MenuSheet } from '../../../components/modals/MenuSheet';
 import { SafetyNotice } from '../../../components/SafetyNotice';
 import {
   usePreferenceStore,

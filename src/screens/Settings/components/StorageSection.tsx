@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { ListRow } from '../../../components/lists/ListRow';
 import { useScreenStore } from '../../../hooks/useScreenStore';
 import { StorageUsageStore } from '../../../stores/settings/StorageUsageStore';
 import { DELETED_RETENTION_DAYS } from '../../../types/limits';

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { useSnackbarStore, useSyncStore } from '../../../hooks/storeHooks';
 import { useScreenStore } from '../../../hooks/useScreenStore';
 import { SyncRequest } from '../../../stores/sync/SyncRequest';

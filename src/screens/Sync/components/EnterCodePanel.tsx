@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
 import { Keyboard } from 'react-native';
-import { ActionButton } from '../../../components/ActionButton';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { TextField } from '../../../components/TextField';
+import { ActionButton } from '../../../components/buttons/ActionButton';
+import { TextField } from '../../../components/inputs/TextField';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { useSyncStore } from '../../../hooks/storeHooks';
 import { describeMissingFiles } from '../syncTexts';
 import type { LinkDeviceStore } from '../../../stores/sync/LinkDeviceStore';

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
-import { ActionButton } from '../../../components/ActionButton';
-import { BottomSheet } from '../../../components/BottomSheet';
-import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
+import { ActionButton } from '../../../components/buttons/ActionButton';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { ListRow } from '../../../components/lists/ListRow';
+import { BottomSheet } from '../../../components/modals/BottomSheet';
 import {
   useDateFormatter,
   useSnackbarStore,

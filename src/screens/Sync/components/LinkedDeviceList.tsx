@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type JSX } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
-import { TextButton } from '../../../components/TextButton';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { ListRow } from '../../../components/lists/ListRow';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { useDateFormatter } from '../../../hooks/storeHooks';
 import { usePalette } from '../../../hooks/usePalette';
 import { RequestError } from './RequestError';

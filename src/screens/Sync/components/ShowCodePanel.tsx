@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
-import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
+import { ActionButton } from '../../../components/buttons/ActionButton';
+import { Card } from '../../../components/layout/Card';
 import { useDateFormatter } from '../../../hooks/storeHooks';
 import { space } from '../../../theme/metrics';
 import { RequestError } from './RequestError';

@@ -1,6 +1,6 @@
-import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { BottomSheet } from '../../../components/BottomSheet';
+import { ActionButton } from '../../../components/buttons/ActionButton';
+import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { useSnackbarStore, useSyncStore } from '../../../hooks/storeHooks';
 import type { JSX } from 'react';
 

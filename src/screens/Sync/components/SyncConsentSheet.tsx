@@ -1,7 +1,7 @@
-import { ActionButton } from '../../../components/ActionButton';
-import { BottomSheet } from '../../../components/BottomSheet';
-import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
+import { ActionButton } from '../../../components/buttons/ActionButton';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { ListRow } from '../../../components/lists/ListRow';
+import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { useSnackbarStore, useSyncStore } from '../../../hooks/storeHooks';
 import type { JSX } from 'react';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppIcon, type IconName } from '../../../components/AppIcon';
-import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { ListRow } from '../../../components/lists/ListRow';
 import { usePalette } from '../../../hooks/usePalette';
 import { radius } from '../../../theme/metrics';
 import type { PlusFeature } from '../../../stores/subscription/tiers';

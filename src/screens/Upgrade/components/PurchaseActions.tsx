@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
-import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
+import { ActionButton } from '../../../components/buttons/ActionButton';
+import { Card } from '../../../components/layout/Card';
 import { LeaveOtoscopeWifiLink } from '../../../components/LeaveOtoscopeWifiLink';
-import { ListRow } from '../../../components/ListRow';
+import { ListRow } from '../../../components/lists/ListRow';
 import { useSubscriptionStore } from '../../../hooks/storeHooks';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { PURCHASE_NOTICES } from '../purchaseNotices';
