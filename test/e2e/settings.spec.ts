@@ -32,7 +32,7 @@ test('the connection check opens Connect', async ({ page }) => {
 
 test('a dependency shows its license', async ({ page }) => {
   await pressButton(page, 'Open-source licenses');
-  await getButton(page, /^@react-native-async-storage/)
+  await getButton(page, /^@react-native-camera-roll/)
     .first()
     .click();
 
