@@ -36,15 +36,12 @@ function keepLinesTogether(lines: Block[]): Block[] {
 
 function layOutField(label: string, text: string, column: Column): Block[] {
   const labelColumn = { x: column.x, width: LABEL_WIDTH };
-  return [
-    createGap(7),
-    ...addSideLabel(
-      stackBlocks(layOutText(label, FONTS.label, labelColumn)),
-      keepLinesTogether(
-        layOutText(text, FONTS.body, indentColumn(column, LABEL_WIDTH)),
-      ),
+  return addSideLabel(
+    stackBlocks(layOutText(label, FONTS.label, labelColumn)),
+    keepLinesTogether(
+      layOutText(text, FONTS.body, indentColumn(column, LABEL_WIDTH)),
     ),
-  ];
+  );
 }
 
 /** Lays out the heading, the details, the notes and then the images. */
@@ -66,6 +63,7 @@ export function layOutCheck(
       ...layOutText(`${date} · ${subject}`, FONTS.label, column, 'left'),
       createGap(6),
     ]);
+  const checkContinuation = layOutContinuation('Check continued');
   const fields = [
     { label: 'Details', text: check.details },
     { label: 'Notes', text: check.notes },
@@ -73,13 +71,19 @@ export function layOutCheck(
 
   return [
     { blocks: [createGap(22), keepWithNext(heading)] },
-    ...fields.map(({ label, text }) => ({
-      blocks: layOutField(label, text, column),
-      continuation: layOutContinuation(`${label}, continued`),
-    })),
+    ...fields.flatMap(({ label, text }) => {
+      const [firstPart, ...laterLines] = layOutField(label, text, column);
+      return [
+        { blocks: [createGap(7), firstPart], continuation: checkContinuation },
+        {
+          blocks: laterLines,
+          continuation: layOutContinuation(`${label}, continued`),
+        },
+      ];
+    }),
     {
       blocks: layOutImages(check.images, grid, dateFormatter),
-      continuation: layOutContinuation('Check continued'),
+      continuation: checkContinuation,
     },
   ];
 }

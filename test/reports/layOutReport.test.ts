@@ -189,6 +189,16 @@ describe.each(['a4', 'letter'] as const)('pagination on %s', (paper) => {
     expect(texts[1]).toContain(`Notes ${text}`);
   });
 
+  it('does not call a note continued on the page where it starts', () => {
+    const text = 'a\n'.repeat(25).trim();
+
+    const texts = listPageTexts(
+      layOutChecks([{ details: text, notes: text }], paper),
+    );
+
+    expect(texts[1]).toContain('Check continued Notes a');
+  });
+
   it('never ends a page with the heading of a Check', () => {
     for (let lineCount = 20; lineCount < 45; lineCount += 1) {
       const first = { notes: 'a\n'.repeat(lineCount) };
